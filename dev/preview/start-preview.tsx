@@ -1,0 +1,61 @@
+import { createRoot } from 'react-dom/client';
+
+import type { Services } from '../../src/bootstrap/create-services';
+import { registerApp } from '../../src/bootstrap/register-app';
+import { createFakePorts, type FakePorts } from '../fakes/create-fake-ports';
+import { createFakeViewPorts } from '../fakes/create-fake-view-ports';
+import { loadSampleData } from '../sample-data/load-sample-data';
+import { DocumentDirection } from './document-direction';
+import { loadFonts } from './load-fonts';
+import { localStorageKeyValueStore } from './local-storage-key-value-store';
+import { findControlsElement } from './phone-frame';
+import { PreviewControls } from './preview-controls';
+import { parsePreviewOptions } from './preview-options';
+
+const CLOCK_TICK_MS = 1000;
+
+declare global {
+  interface Window {
+    /** Lets browser tests and the console put the fakes into any state. */
+    preview: { ports: FakePorts; services: Services };
+  }
+}
+
+export async function startPreview(): Promise<void> {
+  const { scenario, language, theme, platform, nowMs } = parsePreviewOptions(location.search);
+  await loadFonts();
+
+  const ports = createFakePorts({
+    platform,
+    nowMs: nowMs ?? Date.now(),
+    timeZone: nowMs === undefined ? Intl.DateTimeFormat().resolvedOptions().timeZone : 'Asia/Qatar',
+    languageCodes: navigator.languages.map((tag) => tag.slice(0, 2)),
+  });
+  // Without a scenario, the data persists across reloads, as it does across restarts on a phone.
+  const keyValueStore = scenario === undefined ? localStorageKeyValueStore : ports.keyValueStore;
+  const services = registerApp(
+    { ...ports, ...createFakeViewPorts(ports), keyValueStore },
+    DocumentDirection,
+  );
+
+  services.preferences.updatePreferences({
+    ...(language && { language }),
+    ...(theme && { theme }),
+  });
+  if (scenario === 'sample' || scenario === 'large') {
+    loadSampleData({ ports, services, size: scenario });
+  }
+  if (nowMs === undefined) {
+    let lastTickMs = Date.now();
+    setInterval(() => {
+      ports.clock.advanceTime(Date.now() - lastTickMs);
+      lastTickMs = Date.now();
+    }, CLOCK_TICK_MS);
+  }
+
+  window.preview = { ports, services };
+  const controlsElement = findControlsElement();
+  if (controlsElement !== null) {
+    createRoot(controlsElement).render(<PreviewControls ports={ports} />);
+  }
+}

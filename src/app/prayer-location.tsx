@@ -1,0 +1,1 @@
+export { PrayerLocationScreen as default } from '../features/prayer/screens/prayer-location-screen';

@@ -1,0 +1,1 @@
+export { AlertEditorScreen as default } from '../../features/reminders/screens/alert-editor-screen';

@@ -1,0 +1,63 @@
+import { Coordinates, PrayerTimes as AdhanPrayerTimes } from 'adhan';
+
+import {
+  RAMADAN_MONTH,
+  getDateFields,
+  getHijriFields,
+  getLocalEpochDay,
+  toEpochDay,
+  type LocalDate,
+} from '../../../lib/calendar/index.ts';
+import { createCalculationParameters } from './calculation-parameters.ts';
+import type { PrayerCalculation } from './prayer-settings.ts';
+
+export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+export type Prayer = (typeof PRAYERS)[number];
+export type PrayerTimes = Record<Prayer | 'sunrise', Date>;
+
+/** Returns the prayer times of a day in `timeZone`, computing each day once. */
+export interface PrayerCalendar {
+  timeZone: string;
+  getTimes(epochDay: number): PrayerTimes;
+}
+
+function calculateTimes(calculation: PrayerCalculation, epochDay: number): PrayerTimes {
+  const isRamadan = getHijriFields(epochDay).month === RAMADAN_MONTH;
+  const parameters = createCalculationParameters(calculation, { isRamadan });
+  const coordinates = new Coordinates(calculation.lat, calculation.lon);
+
+  function calculateSolarDay(solarDay: number) {
+    const { year, month, day } = getDateFields(solarDay);
+    // eslint-disable-next-line no-restricted-syntax -- adhan reads the local date fields.
+    return new AdhanPrayerTimes(coordinates, new Date(year, month - 1, day, 12), parameters);
+  }
+
+  let times = calculateSolarDay(epochDay);
+  // A zone across the date line from its longitude, such as Samoa's, is a day off its solar day.
+  const dayShift = getLocalEpochDay(times.dhuhr.getTime(), calculation.timeZone) - epochDay;
+  if (dayShift !== 0) {
+    times = calculateSolarDay(epochDay - dayShift);
+  }
+  const { fajr, sunrise, dhuhr, asr, maghrib, isha } = times;
+  return { fajr, sunrise, dhuhr, asr, maghrib, isha };
+}
+
+/** `date` is the date at the location. */
+export function getPrayerTimes(calculation: PrayerCalculation, date: LocalDate): PrayerTimes {
+  return calculateTimes(calculation, toEpochDay(date));
+}
+
+export function createPrayerCalendar(calculation: PrayerCalculation): PrayerCalendar {
+  const timesByDay = new Map<number, PrayerTimes>();
+  return {
+    timeZone: calculation.timeZone,
+    getTimes(epochDay) {
+      let times = timesByDay.get(epochDay);
+      if (times === undefined) {
+        times = calculateTimes(calculation, epochDay);
+        timesByDay.set(epochDay, times);
+      }
+      return times;
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import type { Clock } from '../../../ports/clock';
+import type { DeviceLocale } from '../../../ports/device-locale';
+import type { LocationProvider } from '../../../ports/location-provider';
+import type { PermissionManager } from '../../../ports/permission-manager';
+import type { Database, DocumentDefinition } from '../../../storage';
+import { findCity, findNearbyCity, type City } from '../domain/cities';
+import {
+  getCustomaryMethod,
+  prayerSettingsSchema,
+  type PrayerSettings,
+} from '../domain/prayer-settings';
+import { createPrayerCalendar, type PrayerCalendar } from '../domain/prayer-times';
+
+const prayerSettingsDefinition: DocumentDefinition<PrayerSettings> = {
+  kind: 'document',
+  name: 'prayerSettings',
+  schema: prayerSettingsSchema,
+  isBackedUp: true,
+};
+
+export const prayerStorage = [prayerSettingsDefinition];
+
+interface PrayerDependencies {
+  clock: Clock;
+  database: Database;
+  deviceLocale: DeviceLocale;
+  locationPermission: PermissionManager;
+  locationProvider: LocationProvider;
+}
+
+type PrayerLocation = Pick<PrayerSettings, 'cityId' | 'lat' | 'lon' | 'timeZone'>;
+
+export type LocateResult = 'located' | 'denied' | 'unavailable';
+export type PrayerService = ReturnType<typeof createPrayerService>;
+
+/** Two decimals are about 1 km, which moves a prayer time by less than 5 seconds. */
+function roundCoordinate(degrees: number): number {
+  return Math.round(degrees * 100) / 100;
+}
+
+export function createPrayerService(dependencies: PrayerDependencies) {
+  const { clock, database, deviceLocale, locationPermission, locationProvider } = dependencies;
+  const settings = database.getOptionalDocument(prayerSettingsDefinition);
+  const calendars = new WeakMap<PrayerSettings, PrayerCalendar>();
+
+  /** The country of the prayer location, or the device's region until one is set. */
+  function getCountryCode(): string {
+    const current = settings.getValue();
+    const city = current && (findCity(current.cityId) ?? findNearbyCity(current.lat, current.lon));
+    return city?.countryCode ?? deviceLocale.getCountryCode();
+  }
+
+  /** Keeps the chosen method within a country, and takes the customary one in another. */
+  function createSettings(location: PrayerLocation, countryCode: string): PrayerSettings {
+    const current = settings.getValue();
+    const isSameCountry = current !== null && countryCode === getCountryCode();
+    const method = isSameCountry ? current.method : getCustomaryMethod(countryCode);
+    return { asrMethod: 'standard', ...current, ...location, method };
+  }
+
+  function getSettingsForCity({ id, lat, lon, timeZone, countryCode }: City): PrayerSettings {
+    return createSettings({ cityId: id, lat, lon, timeZone }, countryCode);
+  }
+
+  return {
+    settings,
+    locationPermission,
+    getCountryCode,
+    getSettingsForCity,
+    selectCity: (city: City) => settings.setValue(getSettingsForCity(city)),
+
+    /** Returns null until a location is set. */
+    getCalendar(): PrayerCalendar | null {
+      const current = settings.getValue();
+      if (current === null) {
+        return null;
+      }
+      const calendar = calendars.get(current) ?? createPrayerCalendar(current);
+      calendars.set(current, calendar);
+      return calendar;
+    },
+
+    updateCalculation(changes: Partial<Omit<PrayerSettings, keyof PrayerLocation>>): void {
+      const current = settings.getValue();
+      settings.setValue(current && { ...current, ...changes });
+    },
+
+    async selectApproximateLocation(): Promise<LocateResult> {
+      if ((await locationPermission.requestPermission()) !== 'granted') {
+        return 'denied';
+      }
+      const position = await locationProvider.getApproximateLocation();
+      if (position === null) {
+        return 'unavailable';
+      }
+      const lat = roundCoordinate(position.lat);
+      const lon = roundCoordinate(position.lon);
+      const countryCode = findNearbyCity(lat, lon)?.countryCode ?? deviceLocale.getCountryCode();
+      const location = { cityId: null, lat, lon, timeZone: clock.getTimeZone() };
+      settings.setValue(createSettings(location, countryCode));
+      return 'located';
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { boolean, number, object, string, type InferType } from 'yup';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const SNOOZE_MINUTES_RANGE = { min: 1, max: 60 };
+
+const DEFAULT_SNOOZE_MINUTES = 10;
+
+export const preferencesSchema = object({
+  language: string()
+    .required()
+    .oneOf(['en', 'ar'] as const),
+  theme: string().required().oneOf(THEME_PREFERENCES),
+  paused: boolean().required(),
+  snoozeMin: number()
+    .required()
+    .integer()
+    .min(SNOOZE_MINUTES_RANGE.min)
+    .max(SNOOZE_MINUTES_RANGE.max),
+});
+
+export type Preferences = InferType<typeof preferencesSchema>;
+
+/** `languageCodes` are the device's languages, most preferred first. */
+export function getDefaultPreferences(languageCodes: string[]): Preferences {
+  return {
+    language: languageCodes.find((code) => code === 'ar' || code === 'en') ?? 'en',
+    theme: 'system',
+    paused: false,
+    snoozeMin: DEFAULT_SNOOZE_MINUTES,
+  };
+}

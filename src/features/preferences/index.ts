@@ -1,0 +1,3 @@
+export { SNOOZE_MINUTES_RANGE, THEME_PREFERENCES, type Preferences } from './domain/preferences';
+export * from './hooks/use-preferences';
+export * from './services/preferences-service';

@@ -1,0 +1,55 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, useObservableValue } from '../../../ui';
+import { usePreferences } from '../../preferences';
+import { useSchedulingService } from '../../scheduling';
+
+function DeliveryProblemBanner() {
+  const { t } = useTranslation(['scheduling', 'common']);
+  const scheduling = useSchedulingService();
+  const status = useObservableValue(scheduling.deliveryStatus);
+
+  if (!status?.hasSchedules) {
+    return null;
+  }
+  if (status.permissionStatus !== 'granted') {
+    const action =
+      status.permissionStatus === 'denied'
+        ? { label: t('common:openSettings'), onPress: scheduling.openNotificationSettings }
+        : { label: t('common:allow'), onPress: scheduling.requestNotificationPermission };
+    return (
+      <Banner
+        icon={BellOff}
+        title={t('denied.title')}
+        message={t('denied.message')}
+        action={action}
+      />
+    );
+  }
+  if (status.hasFailed) {
+    const action = { label: t('common:retry'), onPress: scheduling.reconcile };
+    return <Banner title={t('failed.title')} message={t('failed.message')} action={action} />;
+  }
+  return null;
+}
+
+/** Shows whatever currently keeps notifications from arriving. */
+export function DeliveryBanners() {
+  const { t } = useTranslation('scheduling');
+  const { paused } = usePreferences();
+  return (
+    <>
+      {paused && (
+        <Banner
+          tint="accent"
+          icon={CirclePause}
+          title={t('paused.title')}
+          message={t('paused.message')}
+        />
+      )}
+      <DeliveryProblemBanner />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getLocalEpochDay } from '../../../lib/calendar';
+import {
+  Icon,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useCurrentTime,
+  useFormatter,
+  useTheme,
+} from '../../../ui';
+import { PRAYERS, usePrayerCalendar, type Prayer } from '../../prayer';
+import { PRAYER_ICONS } from './prayer-icons';
+
+export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer) => void }) {
+  const { t } = useTranslation(['reminders', 'prayer']);
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const { nowMs } = useCurrentTime();
+  const calendar = usePrayerCalendar();
+  const times = calendar?.getTimes(getLocalEpochDay(nowMs, calendar.timeZone));
+
+  return (
+    <Row role="radiogroup" aria-label={t('alert.prayerMode')} gap={6} align="stretch">
+      {PRAYERS.map((prayer) => {
+        const isSelected = prayer === props.prayer;
+        const detailColor = isSelected ? 'onAccent' : 'textSecondary';
+        return (
+          <Touchable
+            key={prayer}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => props.onChange(prayer)}
+            style={[styles.cell, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+          >
+            <Icon icon={PRAYER_ICONS[prayer]} color={detailColor} />
+            <Text
+              variant="subhead"
+              weight="600"
+              color={isSelected ? 'onAccent' : 'textPrimary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`prayer:names.${prayer}`)}
+            </Text>
+            {times && (
+              <Text
+                variant="caption"
+                weight="400"
+                color={detailColor}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatter.formatInstantTime(times[prayer].getTime())}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: 76,
+    paddingVertical: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.banner,
+  },
+});

@@ -1,0 +1,102 @@
+import { useRouter } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Column,
+  FieldError,
+  Icon,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Section,
+  useCurrentTime,
+  useLocalizer,
+} from '../../../ui';
+import { usePrayerCalendar } from '../../prayer';
+import type { AlertRule } from '../domain/alert';
+import type { AlertDraft } from '../domain/task';
+import { useFireTimeFinder } from '../hooks/use-fire-time-finder';
+import { useRemindersService } from '../hooks/use-reminders-service';
+import { describeAlert } from '../services/describe-alert';
+import type { AlertEditRequest } from '../services/reminders-service';
+import { PRAYER_ICONS } from './prayer-icons';
+import { PrayerLocationBanner } from './prayer-location-banner';
+
+function AlertRow({ rule, onPress }: { rule: AlertRule; onPress: () => void }) {
+  const { t } = useTranslation('reminders');
+  const localizer = useLocalizer();
+  const { nowMs, today } = useCurrentTime();
+  const next = useFireTimeFinder(rule)(nowMs);
+  const subtitle = next
+    ? t('editor.next', {
+        time: localizer.getFormatter().formatRelativeInstant(next.instantMs, today),
+      })
+    : t(rule.mode === 'prayer' ? 'alert.previewNeedsLocation' : 'editor.alertPassed');
+  return (
+    <ListRow
+      leading={<IconTile icon={rule.mode === 'prayer' ? PRAYER_ICONS[rule.prayer] : Clock} />}
+      title={describeAlert(rule, localizer)}
+      subtitle={subtitle}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+interface TaskAlertsSectionProps {
+  alerts: AlertDraft[];
+  onChange: (alerts: AlertDraft[]) => void;
+  /** Why the last attempt to save was refused. */
+  error: 'pastTime' | 'noLocation' | null;
+}
+
+export function TaskAlertsSection({ alerts, onChange, error }: TaskAlertsSectionProps) {
+  const { t } = useTranslation('reminders');
+  const router = useRouter();
+  const { alertEditRequest } = useRemindersService();
+  const needsLocation =
+    usePrayerCalendar() === null && alerts.some(({ rule }) => rule.mode === 'prayer');
+
+  function openAlertEditor(request: AlertEditRequest) {
+    alertEditRequest.setValue(request);
+    router.push('/reminder/alert');
+  }
+
+  function editAlert(edited: AlertDraft) {
+    openAlertEditor({
+      rule: edited.rule,
+      onSave: (rule) =>
+        onChange(alerts.map((alert) => (alert === edited ? { ...alert, rule } : alert))),
+      onRemove: () => onChange(alerts.filter((alert) => alert !== edited)),
+    });
+  }
+
+  return (
+    <Section title={t('editor.alerts')}>
+      <ListGroup>
+        {alerts.map((alert, index) => (
+          <AlertRow key={index} rule={alert.rule} onPress={() => editAlert(alert)} />
+        ))}
+        <ListRow
+          tint="accent"
+          leading={
+            <Column align="center" style={{ width: 36 }}>
+              <Icon icon={Plus} tint="accent" />
+            </Column>
+          }
+          title={t('editor.addAlert')}
+          onPress={() =>
+            openAlertEditor({
+              rule: null,
+              onSave: (rule) => onChange([...alerts, { id: null, rule }]),
+            })
+          }
+        />
+      </ListGroup>
+      {needsLocation && <PrayerLocationBanner />}
+      {error !== null && <FieldError message={t(`editor.alertErrors.${error}`)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import { ar } from './messages/ar';
+import { en } from './messages/en';
+
+export {
+  createOccurrenceKey,
+  getSnoozeUntilMs,
+  parseOccurrenceKey,
+  type Occurrence,
+  type OccurrenceKey,
+  type OccurrenceReference,
+} from './domain/occurrence';
+export type * from './domain/schedule';
+export * from './hooks/use-scheduling-service';
+export { createSchedulingService, type SchedulingService } from './services/scheduling-service';
+export { schedulingStorage } from './services/scheduling-storage';
+
+export const schedulingMessages = { en, ar };

@@ -1,0 +1,44 @@
+import Languages from 'lucide-react-native/icons/languages';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, OptionRow, Section, SegmentedControl } from '../../../ui';
+import { THEME_PREFERENCES, usePreferences, usePreferencesService } from '../../preferences';
+
+// Each language is named in itself, so that it can be found from the other one.
+const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'ar', label: 'العربية' },
+] as const;
+
+export function AppearanceSection() {
+  const { t } = useTranslation('settings');
+  const preferences = usePreferences();
+  const { updatePreferences } = usePreferencesService();
+  return (
+    <Section title={t('appearance')}>
+      <ListGroup>
+        <ListRow
+          icon={Languages}
+          title={t('language')}
+          trailing={
+            <SegmentedControl
+              label={t('language')}
+              options={LANGUAGE_OPTIONS}
+              value={preferences.language}
+              onChange={(language) => updatePreferences({ language })}
+              style={{ flexBasis: 168, flexShrink: 1 }}
+            />
+          }
+        />
+        <OptionRow
+          icon={SunMoon}
+          title={t('theme')}
+          options={THEME_PREFERENCES.map((value) => ({ value, label: t(`themes.${value}`) }))}
+          value={preferences.theme}
+          onSelect={(theme) => updatePreferences({ theme })}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './serialize-runs.ts';
+export * from './yield-to-event-loop.ts';

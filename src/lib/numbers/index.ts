@@ -1,0 +1,2 @@
+export * from './format-decimal.ts';
+export * from './parse-decimal.ts';

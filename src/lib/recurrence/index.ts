@@ -1,0 +1,2 @@
+export * from './fire-times.ts';
+export * from './rule.ts';

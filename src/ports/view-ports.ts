@@ -1,0 +1,6 @@
+import type { TimePicker } from './time-picker';
+
+/** Native views. Services never receive them, so services load without React Native. */
+export interface ViewPorts {
+  TimePicker: TimePicker;
+}

@@ -1,0 +1,4 @@
+export type * from './accessors';
+export * from './database';
+export type * from './definitions';
+export * from './migrations';

@@ -1,0 +1,53 @@
+import type { KeyValueStore } from '../ports/key-value-store';
+import { commitWrites, replayJournal } from './journal';
+import type { JsonReader } from './quarantine';
+import type { Table } from './table';
+
+export interface TransactionManager {
+  runTransaction<Result>(applyChanges: () => Result): Result;
+  /** Joins the open transaction, or commits at once. An undefined `value` deletes the row. */
+  writeValue(table: Table, rowKey: string, value: object | undefined): void;
+}
+
+export function createTransactionManager(
+  store: KeyValueStore,
+  reader: JsonReader,
+): TransactionManager {
+  let changedTables: Set<Table> | null = null;
+
+  function runTransaction<Result>(applyChanges: () => Result): Result {
+    if (changedTables !== null) {
+      return applyChanges();
+    }
+    // A commit that failed after writing its journal must finish before a later one replaces it.
+    replayJournal(store, reader);
+    const tables = new Set<Table>();
+    changedTables = tables;
+    let result: Result;
+    try {
+      result = applyChanges();
+      commitWrites(
+        store,
+        [...tables].flatMap((table) => table.takeStagedWrites()),
+      );
+    } catch (error) {
+      tables.forEach((table) => table.clearCache());
+      replayJournal(store, reader);
+      throw error;
+    } finally {
+      changedTables = null;
+    }
+    tables.forEach((table) => table.notifyListeners());
+    return result;
+  }
+
+  return {
+    runTransaction,
+    writeValue(table, rowKey, value) {
+      runTransaction(() => {
+        changedTables?.add(table);
+        table.stageValue(rowKey, value);
+      });
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ALL_WEEKDAYS,
+  addDays,
+  getDaysInMonth,
+  getWeekday,
+  parseDateFields,
+  toHijriDate,
+  type LocalDate,
+} from '../../lib/calendar';
+import { useCurrentTime, useFormatter } from '../hooks';
+import { Text } from '../primitives/text';
+import { Touchable } from '../primitives/touchable';
+import { RADIUS } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+
+// A constant row count keeps the sheet's height, and so its buttons, in place between months.
+const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
+
+export interface DateSelection {
+  selectedDate: LocalDate | null;
+  minDate?: LocalDate;
+  maxDate?: LocalDate;
+  onSelect: (date: LocalDate) => void;
+}
+
+function DayCell({
+  date,
+  isToday,
+  ...selection
+}: DateSelection & { date: LocalDate; isToday: boolean }) {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const isSelected = date === selection.selectedDate;
+  const isDisabled = date < (selection.minDate ?? date) || date > (selection.maxDate ?? date);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={formatter.joinDetails(
+        formatter.formatDate(date, { hasLongMonth: true, hasYear: true }),
+        formatter.formatHijriDate(date),
+      )}
+      disabled={isDisabled}
+      haptic="selection"
+      onPress={() => selection.onSelect(date)}
+      style={[
+        styles.cell,
+        isToday && { backgroundColor: colors.accentSubtle },
+        isSelected && { backgroundColor: colors.accent },
+        isDisabled && styles.disabledCell,
+      ]}
+    >
+      <Text
+        weight="500"
+        color={isSelected ? 'onAccent' : 'textPrimary'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {parseDateFields(date).day}
+      </Text>
+      <Text
+        variant="caption"
+        weight="400"
+        color={isSelected ? 'onAccent' : 'textSecondary'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.hijriDay}
+      >
+        {toHijriDate(date).day}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The days of one Gregorian month, each above its Hijri day. */
+export function MonthGrid({ firstDate, ...selection }: DateSelection & { firstDate: LocalDate }) {
+  const formatter = useFormatter();
+  const { today } = useCurrentTime();
+  const { year, month } = parseDateFields(firstDate);
+  const dayCount = getDaysInMonth(year, month);
+
+  function renderCell(weekIndex: number, weekday: number) {
+    const dayIndex = weekIndex * 7 + weekday - getWeekday(firstDate);
+    if (dayIndex < 0 || dayIndex >= dayCount) {
+      return <View key={weekday} style={styles.cell} />;
+    }
+    const date = addDays(firstDate, dayIndex);
+    return <DayCell key={weekday} date={date} isToday={date === today} {...selection} />;
+  }
+
+  return (
+    <View>
+      <View aria-hidden style={styles.week}>
+        {ALL_WEEKDAYS.map((weekday) => (
+          <Text
+            key={weekday}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}
+            style={styles.weekdayName}
+          >
+            {formatter.getBareWeekdayName(weekday)}
+          </Text>
+        ))}
+      </View>
+      {WEEK_INDEXES.map((weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {ALL_WEEKDAYS.map((weekday) => renderCell(weekIndex, weekday))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  weekdayName: { flex: 1, paddingBottom: 6 },
+  cell: {
+    flex: 1,
+    minHeight: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  disabledCell: { opacity: 0.35 },
+  hijriDay: { marginTop: -3 },
+});

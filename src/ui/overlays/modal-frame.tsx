@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../theme/metrics';
+import { useEntranceStyle } from '../theme/motion';
+import { useTheme } from '../theme/theme';
+
+interface ModalFrameProps {
+  label: string;
+  position: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A scrim over the whole window, with `children` kept above the keyboard. */
+export function ModalFrame({ label, position, onClose, children }: ModalFrameProps) {
+  const { colors, direction } = useTheme();
+  const paddingTop = useSafeAreaInsets().top + SPACING.lg;
+  const entranceStyle = useEntranceStyle('fade');
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, entranceStyle, { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[styles.fill, { direction, justifyContent: position, paddingTop }]}
+          onAccessibilityEscape={onClose}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,39 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { FONT_FAMILY, TEXT_VARIANTS, type FontWeight, type TextVariant } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import type { TintName } from '../theme/tints';
+
+export interface TextAppearance {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  /** Takes precedence over `color`. */
+  tint?: TintName;
+  align?: 'start' | 'center' | 'end';
+}
+
+export function useTextStyle(appearance: TextAppearance) {
+  const { variant = 'body', weight, color = 'textPrimary', tint, align = 'start' } = appearance;
+  const { colors, tints, direction, isRtl } = useTheme();
+  const metrics = TEXT_VARIANTS[variant];
+  return {
+    fontFamily: FONT_FAMILY,
+    fontSize: metrics.size,
+    fontWeight: weight ?? metrics.weight,
+    lineHeight: isRtl ? metrics.arabicLineHeight : metrics.latinLineHeight,
+    letterSpacing: isRtl ? 0 : metrics.latinTracking,
+    color: tint === undefined ? colors[color] : tints[tint].text,
+    textAlign: align,
+    writingDirection: direction,
+    includeFontPadding: false,
+  };
+}
+
+/** A nested `Text` does not inherit `variant`, `weight` or `color`. */
+export function Text(props: TextAppearance & NativeTextProps) {
+  const { variant, weight, color, tint, align, style, ...nativeProps } = props;
+  const textStyle = useTextStyle({ variant, weight, color, tint, align });
+  return <NativeText {...nativeProps} style={[textStyle, style]} />;
+}

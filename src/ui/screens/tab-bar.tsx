@@ -1,0 +1,97 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconComponent } from '../primitives/icon';
+import { Text } from '../primitives/text';
+import { Touchable } from '../primitives/touchable';
+import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+
+interface Tab {
+  label: string;
+  icon: IconComponent;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+interface TabBarProps {
+  tabs: Tab[];
+  addAction?: { label: string; onPress: () => void };
+}
+
+function TabButton({ label, icon, isSelected, onPress }: Tab) {
+  const { colors } = useTheme();
+  const color = isSelected ? 'accentText' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      haptic="selection"
+      onPress={onPress}
+      style={[styles.tab, isSelected && { backgroundColor: colors.accentSubtle }]}
+    >
+      <Icon icon={icon} color={color} strokeWidth={isSelected ? 2.2 : 1.9} />
+      <Text
+        variant="caption"
+        weight={isSelected ? '600' : '500'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ tabs, addAction }: TabBarProps) {
+  const { colors, shadow } = useTheme();
+  const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+  return (
+    <View style={[styles.bar, { bottom }]}>
+      <View
+        role="tablist"
+        style={[styles.tabs, { backgroundColor: colors.surfaceRaised, boxShadow: shadow }]}
+      >
+        {tabs.map((tab) => (
+          <TabButton key={tab.label} {...tab} />
+        ))}
+      </View>
+      {addAction && (
+        <Touchable
+          aria-label={addAction.label}
+          onPress={addAction.onPress}
+          style={[styles.addButton, { backgroundColor: colors.accent, boxShadow: shadow }]}
+        >
+          <Icon icon={Plus} size={26} color="onAccent" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    start: SPACING.lg,
+    end: SPACING.lg,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    gap: 10,
+  },
+  tabs: { flex: 1, flexDirection: 'row', padding: SPACING.xs, borderRadius: RADIUS.full },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: RADIUS.full,
+  },
+  addButton: {
+    width: TAB_BAR_HEIGHT,
+    borderRadius: RADIUS.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
