@@ -48,6 +48,14 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#141011' },
       },
     ],
+    './plugins/with-delivery.ts',
+    './plugins/with-tones.ts',
+    './plugins/with-widget.ts',
+    './plugins/with-privacy.ts',
+    './plugins/with-backend-url.ts',
+    './plugins/with-codes.ts',
+    './plugins/with-files.ts',
+    './plugins/with-installed-apps.ts',
   ],
 };
 

@@ -33,12 +33,15 @@ export default defineConfig({
   timeout: 240_000,
   fullyParallel: true,
   workers: 2,
-  reporter: 'line',
+  reporter: 'dot',
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-lcd-text', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

@@ -2,6 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { hidePlatformParameterFromExpo } = require('./hide-platform-parameter');
+
+hidePlatformParameterFromExpo();
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [...config.watchFolders, path.join(__dirname, '..')];
 

@@ -26,6 +26,7 @@ export function createFakeCorePorts({
 }: FakeDeviceOptions) {
   const foreground = createEmitter();
   const playedEffects: HapticEffect[] = [];
+  const copiedTexts: string[] = [];
   const locationProvider = {
     position: { lat: 25.31842, lon: 51.43867 } as Coordinates | null,
     getApproximateLocation: async (): Promise<Coordinates | null> => locationProvider.position,
@@ -37,6 +38,7 @@ export function createFakeCorePorts({
       subscribeToForeground: foreground.subscribe,
       enterForeground: foreground.notifyListeners,
     },
+    clipboard: { copiedTexts, copyText: async (text: string) => void copiedTexts.push(text) },
     clock: createFakeClock({ nowMs, timeZone }),
     deviceLocale: {
       listLanguageCodes: () => languageCodes,

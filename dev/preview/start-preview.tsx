@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 
-import type { Services } from '../../src/bootstrap/create-services';
-import { registerApp } from '../../src/bootstrap/register-app';
+import { createServices, type Services } from '../../src/bootstrap/create-services';
+import { registerRootComponents } from '../../src/bootstrap/register-app';
 import { createFakePorts, type FakePorts } from '../fakes/create-fake-ports';
 import { createFakeViewPorts } from '../fakes/create-fake-view-ports';
 import { loadSampleData } from '../sample-data/load-sample-data';
@@ -33,17 +33,15 @@ export async function startPreview(): Promise<void> {
   });
   // Without a scenario, the data persists across reloads, as it does across restarts on a phone.
   const keyValueStore = scenario === undefined ? localStorageKeyValueStore : ports.keyValueStore;
-  const services = registerApp(
-    { ...ports, ...createFakeViewPorts(ports), keyValueStore },
-    DocumentDirection,
-  );
+  const appPorts = { ...ports, ...createFakeViewPorts(ports), keyValueStore };
+  const services = createServices(appPorts);
 
   services.preferences.updatePreferences({
     ...(language && { language }),
     ...(theme && { theme }),
   });
   if (scenario === 'sample' || scenario === 'large') {
-    loadSampleData({ ports, services, size: scenario });
+    await loadSampleData({ ports, services, size: scenario });
   }
   if (nowMs === undefined) {
     let lastTickMs = Date.now();
@@ -53,6 +51,7 @@ export async function startPreview(): Promise<void> {
     }, CLOCK_TICK_MS);
   }
 
+  registerRootComponents(appPorts, services, DocumentDirection);
   window.preview = { ports, services };
   const controlsElement = findControlsElement();
   if (controlsElement !== null) {

@@ -1,7 +1,23 @@
+import { createArchivesService } from '../features/archives';
+import { createCleanerService } from '../features/cleaner';
+import { createCodesService } from '../features/codes';
+import { createCurrencyService } from '../features/currency';
+import { createDeviceInfoService } from '../features/device-info';
+import { createDiagnosticsService } from '../features/diagnostics';
+import { createFilesService } from '../features/files';
+import { createHabitsService } from '../features/habits';
+import { createInstalledAppsService } from '../features/installed-apps';
+import { createMetalsService } from '../features/metals';
 import { createPrayerService } from '../features/prayer';
 import { createPreferencesService } from '../features/preferences';
 import { createRemindersService } from '../features/reminders';
 import { createSchedulingService } from '../features/scheduling';
+import { createTonesService } from '../features/tones';
+import { createUnitsService } from '../features/units';
+import { createVehiclesService } from '../features/vehicles';
+import { createWaterService } from '../features/water';
+import { createWidgetService } from '../features/widget';
+import { createZakatService } from '../features/zakat';
 import { createLocalizer } from '../i18n';
 import type { ServicePorts } from '../ports/app-ports';
 import { MIGRATIONS, openDatabase } from '../storage';
@@ -29,7 +45,36 @@ export function createServices(ports: ServicePorts) {
   const scheduling = createSchedulingService(foundation);
   const prayer = createPrayerService(foundation);
   const reminders = createRemindersService({ ...foundation, scheduling, prayer });
+  const core = { ...foundation, scheduling, prayer, reminders };
 
-  scheduling.startScheduling([reminders.notificationSource]);
-  return { database, preferences, localizer, scheduling, prayer, reminders };
+  const currency = createCurrencyService(core);
+  const metals = createMetalsService({ ...core, currency });
+  const archives = createArchivesService(core);
+  const files = createFilesService({ ...core, archives });
+  const features = {
+    archives,
+    cleaner: createCleanerService({ ...core, files }),
+    codes: createCodesService(core),
+    currency,
+    deviceInfo: createDeviceInfoService(core),
+    diagnostics: createDiagnosticsService(core),
+    files,
+    habits: createHabitsService(core),
+    installedApps: createInstalledAppsService({ ...core, archives, files }),
+    metals,
+    tones: createTonesService(core),
+    units: createUnitsService(core),
+    vehicles: createVehiclesService(core),
+    water: createWaterService(core),
+    widget: createWidgetService(core),
+    zakat: createZakatService({ ...core, currency, metals }),
+  };
+
+  scheduling.startScheduling({
+    sources: [reminders, features.vehicles, features.water, features.habits].map(
+      ({ notificationSource }) => notificationSource,
+    ),
+    afterReconcile: features.widget.updateWidget,
+  });
+  return { database, preferences, localizer, scheduling, prayer, reminders, ...features };
 }

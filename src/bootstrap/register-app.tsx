@@ -8,15 +8,12 @@ import { createServices, type Services } from './create-services';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 
-/**
- * Builds the services at once, because a background event runs without any component, and registers
- * the root component. `Wrapper` is rendered between the providers and the router.
- */
-export function registerApp(
+/** `Wrapper` is rendered between the providers and the router. */
+export function registerRootComponents(
   ports: AppPorts,
+  services: Services,
   Wrapper: ComponentType<PropsWithChildren> = Fragment,
-): Services {
-  const services = createServices(ports);
+): void {
   registerRootComponent(function App() {
     return (
       <AppProviders ports={ports} services={services}>
@@ -24,5 +21,9 @@ export function registerApp(
       </AppProviders>
     );
   });
-  return services;
+}
+
+/** Builds the services at once, because a background event runs without any component. */
+export function registerApp(ports: AppPorts): void {
+  registerRootComponents(ports, createServices(ports));
 }

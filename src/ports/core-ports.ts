@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './app-lifecycle';
+import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeviceLocale } from './device-locale';
 import type { Haptics } from './haptics';
@@ -15,6 +16,7 @@ export interface CorePorts {
   platform: PlatformName;
   appVersion: string;
   appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
   clock: Clock;
   deviceLocale: DeviceLocale;
   haptics: Haptics;

@@ -1,4 +1,5 @@
 import { nativeApplicationVersion } from 'expo-application';
+import { setStringAsync } from 'expo-clipboard';
 import { getRandomValues } from 'expo-crypto';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -28,6 +29,7 @@ export function createCorePorts(platform: PlatformName): CorePorts {
         return () => subscription.remove();
       },
     },
+    clipboard: { copyText: async (text) => void (await setStringAsync(text)) },
     clock: createSystemClock(),
     deviceLocale: {
       listLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),

@@ -7,7 +7,7 @@ import { useRequiredContext } from './use-required-context';
 /** The ports that any screen may use. A feature reaches the others through its service. */
 export type UiPorts = Pick<
   CorePorts,
-  'appLifecycle' | 'appVersion' | 'clock' | 'haptics' | 'platform'
+  'appLifecycle' | 'appVersion' | 'clipboard' | 'clock' | 'haptics' | 'platform'
 > &
   ViewPorts;
 

@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -23,10 +23,11 @@ export function Row({ gap = SPACING.sm, align = 'center', style, ...props }: Sta
 /** A padded surface for content other than rows. */
 export function Card({ gap = SPACING.md, style, ...props }: StackProps) {
   const backgroundColor = useTheme().colors.surface;
-  const cardStyle = { backgroundColor, borderRadius: RADIUS.group, padding: SPACING.lg };
-  return <Column {...props} gap={gap} style={[cardStyle, style]} />;
+  return <Column {...props} gap={gap} style={[styles.card, { backgroundColor }, style]} />;
 }
 
 export function Separator({ style }: Pick<ViewProps, 'style'>) {
   return <View style={[{ height: 1, backgroundColor: useTheme().colors.separator }, style]} />;
 }
+
+const styles = StyleSheet.create({ card: { borderRadius: RADIUS.group, padding: SPACING.lg } });

@@ -1,14 +1,13 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Music from 'lucide-react-native/icons/music';
 import Tag from 'lucide-react-native/icons/tag';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ColorDot, ListGroup, OptionRow, Section, SegmentedControl, SwitchRow } from '../../../ui';
+import { ColorDot, ListGroup, OptionRow, SwitchRow } from '../../../ui';
 import type { TaskDraft } from '../domain/task';
 import { useCategories } from '../hooks/use-categories';
+import { ImportanceField } from './importance-field';
+import { ToneRow } from './tone-row';
 
 export function TaskOptionFields({ control }: { control: Control<TaskDraft> }) {
   const { t } = useTranslation('reminders');
@@ -21,17 +20,7 @@ export function TaskOptionFields({ control }: { control: Control<TaskDraft> }) {
 
   return (
     <>
-      <Section title={t('editor.importance')}>
-        <SegmentedControl
-          label={t('editor.importance')}
-          options={[
-            { value: false, label: t('editor.normal'), icon: Bell },
-            { value: true, label: t('editor.fullScreen'), icon: BellRing },
-          ]}
-          value={important.value}
-          onChange={important.onChange}
-        />
-      </Section>
+      <ImportanceField isImportant={important.value} onChange={important.onChange} />
       <ListGroup>
         <OptionRow
           icon={Tag}
@@ -45,16 +34,7 @@ export function TaskOptionFields({ control }: { control: Control<TaskDraft> }) {
           value={categoryId.value}
           onSelect={categoryId.onChange}
         />
-        <OptionRow
-          icon={Music}
-          title={t('editor.tone')}
-          options={[
-            { value: 'default', label: t('tones.default') },
-            { value: 'silent', label: t('tones.silent') },
-          ]}
-          value={tone.value}
-          onSelect={tone.onChange}
-        />
+        <ToneRow tone={tone.value} onChange={tone.onChange} />
         <SwitchRow
           icon={Vibrate}
           title={t('editor.vibration')}

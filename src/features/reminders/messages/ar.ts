@@ -59,7 +59,6 @@ export const ar: ArabicCatalog<typeof en> = {
     missingTitle: 'حُذف هذا التذكير',
     missingMessage: 'بقية تذكيراتك كما هي.',
   },
-  tones: { default: 'الافتراضية', silent: 'صامت' },
   alert: {
     title: 'التنبيه',
     mode: 'نوع التنبيه',

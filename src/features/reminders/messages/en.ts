@@ -56,7 +56,6 @@ export const en = {
     missingTitle: 'This reminder was deleted',
     missingMessage: 'Your other reminders are unchanged.',
   },
-  tones: { default: 'Default', silent: 'Silent' },
   alert: {
     title: 'Alert',
     mode: 'Alert type',

@@ -48,6 +48,7 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
   const deliveryStatus = createMutableValue<DeliveryStatus | null>(null);
   const requestedRoute = createMutableValue<string | null>(null);
   let sources: NotificationSource[] = [];
+  let afterReconcile = async () => {};
 
   const getContext = () => ({ nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() });
 
@@ -73,6 +74,7 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     } catch {
       hasFailed = true;
     }
+    await afterReconcile();
     const permissionStatus = await notificationPermission.getStatus();
     deliveryStatus.setValue({ permissionStatus, hasSchedules, hasFailed });
   });
@@ -171,8 +173,11 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     },
 
     /** Call once, with every source: the state of a schedule that no source lists is deleted. */
-    startScheduling(allSources: NotificationSource[]): void {
-      sources = allSources;
+    startScheduling(options: {
+      sources: NotificationSource[];
+      afterReconcile(): Promise<void>;
+    }): void {
+      ({ sources, afterReconcile } = options);
       [...sources, preferences].forEach((source) => source.subscribe(handleChange));
       clock.subscribe(recordDueOccurrences);
       appLifecycle.subscribeToForeground(() => void reconcile());

@@ -1,0 +1,10 @@
+import type { DevicePorts } from '../../src/ports/device-ports';
+import type { FakeCorePorts } from './create-fake-core-ports';
+import type { createFakeFilePorts } from './create-fake-file-ports';
+
+export function createFakeDevicePorts(
+  _ports: FakeCorePorts & ReturnType<typeof createFakeFilePorts>,
+) {
+  const ports = {};
+  return ports satisfies DevicePorts;
+}

@@ -1,0 +1,5 @@
+import type { FilePorts } from '../../ports/file-ports';
+
+export function createAndroidFilePorts(): FilePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ArchivePorts } from '../../ports/archive-ports';
+
+export function createIosArchivePorts(): ArchivePorts {
+  return {};
+}

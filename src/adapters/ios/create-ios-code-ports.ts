@@ -1,0 +1,5 @@
+import type { CodePorts } from '../../ports/code-ports';
+
+export function createIosCodePorts(): CodePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DevicePorts } from '../../ports/device-ports';
+
+export function createIosDevicePorts(): DevicePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetPorts } from '../../ports/widget-ports';
+
+export function createIosWidgetPorts(): WidgetPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RatePorts } from '../../ports/rate-ports';
+
+export function createRatePorts(): RatePorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TonePorts } from '../../ports/tone-ports';
+
+export function createTonePorts(): TonePorts {
+  return {};
+}

@@ -1,0 +1,7 @@
+import { ar } from './messages/ar';
+import { en } from './messages/en';
+
+export * from './hooks/use-archives-service';
+export { createArchivesService, archivesStorage } from './services/archives-service';
+
+export const archivesMessages = { en, ar };

@@ -1,0 +1,1 @@
+export const en = { names: { default: 'Default', silent: 'Silent' } } as const;
