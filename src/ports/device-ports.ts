@@ -1,1 +1,7 @@
-export type DevicePorts = object;
+export interface DevicePorts {
+  /**
+   * True when the build declares the permissions that Google Play restricts, which the file
+   * manager, storage cleaner, APK extractor and app permissions need. False on iOS.
+   */
+  hasRestrictedTools: boolean;
+}

@@ -1,5 +1,5 @@
 import type { DevicePorts } from '../../ports/device-ports';
 
 export function createAndroidDevicePorts(): DevicePorts {
-  return {};
+  return { hasRestrictedTools: process.env.EXPO_PUBLIC_STORE_BUILD !== '1' };
 }

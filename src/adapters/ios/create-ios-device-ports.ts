@@ -1,5 +1,5 @@
 import type { DevicePorts } from '../../ports/device-ports';
 
 export function createIosDevicePorts(): DevicePorts {
-  return {};
+  return { hasRestrictedTools: false };
 }

@@ -8,3 +8,8 @@ export const InstalledAppsContext = createContext<InstalledAppsService | null>(n
 export function useInstalledAppsService(): InstalledAppsService {
   return useRequiredContext(InstalledAppsContext, 'InstalledAppsContext');
 }
+
+/** False on iOS and in a store build, which hide the tools that need restricted permissions. */
+export function useHasRestrictedTools(): boolean {
+  return useInstalledAppsService().hasRestrictedTools;
+}
