@@ -1,5 +1,5 @@
 import type { FilePorts } from '../../ports/file-ports';
 
 export function createAndroidFilePorts(): FilePorts {
-  return {};
+  return {} as FilePorts;
 }
