@@ -1,6 +1,7 @@
 import { ar } from './messages/ar';
 import { en } from './messages/en';
 
+export { isArchiveName } from './domain/archive-name';
 export * from './hooks/use-archives-service';
 export { createArchivesService, archivesStorage } from './services/archives-service';
 
