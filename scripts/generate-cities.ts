@@ -29,6 +29,7 @@ const TIME_ZONES_BY_COUNTRY: Record<string, string> = {
 function simplifyName(name: string): string {
   return name
     .normalize('NFKD')
+    .replace(/ø/g, 'o')
     .replace(/[^A-Za-z0-9]/g, '')
     .toLowerCase();
 }

@@ -1,7 +1,4 @@
 import type { ObservableValue } from '../lib/events';
-import type { Clock } from '../ports/clock';
-import type { IdGenerator } from '../ports/id-generator';
-import type { KeyValueStore } from '../ports/key-value-store';
 import {
   createCollection,
   createDocument,
@@ -20,25 +17,21 @@ import type {
   StorageDefinition,
   StoredRecord,
 } from './definitions';
-import {
-  createGeneration,
-  deleteUnreferencedGenerations,
-  getGenerationSchemaVersion,
-  getKeyPrefix,
-  getRetainedPrevious,
-  readGeneration,
-  readPointer,
-  writeGeneration,
-  writePointer,
-  type GenerationPointer,
-} from './generations';
-import { replayJournal } from './journal';
-import { getSchemaVersion, migrateDataset, type Migration } from './migrations';
-import { createJsonReader, type JsonReader } from './quarantine';
+import { createGenerationManager, type DatabaseOptions } from './generation-manager';
+import { getSchemaVersion } from './migrations';
+import { createJsonReader } from './quarantine';
 import { createTable, type Table } from './table';
 import { createTransactionManager } from './transactions';
 
-export interface Database {
+type GenerationManager = ReturnType<typeof createGenerationManager>;
+
+export interface Database extends Pick<
+  GenerationManager,
+  'replaceDataset' | 'getReplacedAtMs' | 'undoReplacement'
+> {
+  schemaVersion: number;
+  /** Returns every backed-up row, as one consistent snapshot. */
+  exportDataset(): Dataset;
   getCollection<Row extends StoredRecord>(definition: CollectionDefinition<Row>): Collection<Row>;
   getLog<Row extends LogEntry>(definition: LogDefinition<Row>): Log<Row>;
   /** The document reads as `defaultValue` until it is written. */
@@ -61,60 +54,29 @@ export interface Database {
   quarantinedCount: ObservableValue<number>;
 }
 
-export interface DatabaseOptions {
-  keyValueStore: KeyValueStore;
-  clock: Clock;
-  idGenerator: IdGenerator;
-  definitions: readonly StorageDefinition[];
-  migrations: readonly Migration[];
-}
-
 const VALUE_CHECKS: Record<StorageDefinition['kind'], (value: object) => boolean> = {
   collection: (value) => 'id' in value,
   log: Array.isArray,
   document: (value) => !Array.isArray(value),
 };
 
-/** Returns the pointer to a generation in the current schema, migrating when there is none. */
-function preparePointer(options: DatabaseOptions, reader: JsonReader): GenerationPointer {
-  const { keyValueStore: store, clock, idGenerator, definitions, migrations } = options;
-  const schemaVersion = getSchemaVersion(migrations);
-  const pointer = readPointer(store, reader);
-  if (pointer === null) {
-    return { current: createGeneration(schemaVersion, idGenerator.createId()), previous: null };
-  }
-  const storedVersion = getGenerationSchemaVersion(pointer.current);
-  if (storedVersion === schemaVersion) {
-    return { ...pointer, previous: getRetainedPrevious(pointer, clock.getNowMs()) };
-  }
-  const storedDataset = readGeneration(store, reader, pointer.current);
-  const dataset = migrateDataset(storedDataset, storedVersion, migrations);
-  const current = createGeneration(schemaVersion, idGenerator.createId());
-  writeGeneration(store, current, definitions, dataset);
-  return {
-    current,
-    previous: { ...pointer.current, replacedAtMs: clock.getNowMs(), cause: 'migration' },
-  };
-}
-
 /** Open once per process. Throws `NewerSchemaError` for data written by a later release. */
 export function openDatabase(options: DatabaseOptions): Database {
   const { keyValueStore: store, idGenerator, definitions } = options;
   const reader = createJsonReader(store, idGenerator);
-  replayJournal(store, reader);
-  const pointer = preparePointer(options, reader);
-  writePointer(store, pointer);
-  deleteUnreferencedGenerations(store, pointer);
-
-  const transactions = createTransactionManager(store, reader);
   const tables = new Map<string, Table>();
+  const generations = createGenerationManager(options, reader, () => {
+    tables.forEach((table) => table.clearCache());
+    tables.forEach((table) => table.notifyListeners());
+  });
+  const transactions = createTransactionManager(store, reader);
   for (const { name, kind } of definitions) {
     tables.set(
       name,
       createTable({
         store,
         reader,
-        getKeyPrefix: () => getKeyPrefix(pointer.current, name),
+        getKeyPrefix: () => generations.getKeyPrefix(name),
         isValidValue: VALUE_CHECKS[kind],
       }),
     );
@@ -130,6 +92,16 @@ export function openDatabase(options: DatabaseOptions): Database {
 
   const cascadeContext = { definitions, getTable, transactions };
   return {
+    schemaVersion: getSchemaVersion(options.migrations),
+    replaceDataset: generations.replaceDataset,
+    getReplacedAtMs: generations.getReplacedAtMs,
+    undoReplacement: generations.undoReplacement,
+    exportDataset: () =>
+      Object.fromEntries(
+        definitions
+          .filter(({ isBackedUp }) => isBackedUp)
+          .map(({ name }) => [name, getTable(name).listValues().flat()]),
+      ),
     getCollection: ({ name }) =>
       createCollection(getTable(name), transactions, (id) =>
         deleteWithCascade(cascadeContext, name, id),

@@ -115,17 +115,17 @@ function groupRowsByKey(definition: StorageDefinition, rows: object[]): Map<stri
   }
 }
 
-/** The keys stay invisible until `writePointer` names `generation`. */
-export function writeGeneration(
-  store: KeyValueStore,
+export type KeyedValue = [key: string, value: object];
+
+/** Once written, the keys stay invisible until `writePointer` names `generation`. */
+export function listGenerationValues(
   generation: Generation,
   definitions: readonly StorageDefinition[],
   dataset: Dataset,
-): void {
-  for (const definition of definitions) {
+): KeyedValue[] {
+  return definitions.flatMap((definition) => {
     const keyPrefix = getKeyPrefix(generation, definition.name);
-    for (const [rowKey, value] of groupRowsByKey(definition, dataset[definition.name] ?? [])) {
-      store.setString(keyPrefix + rowKey, JSON.stringify(value));
-    }
-  }
+    const valuesByRowKey = groupRowsByKey(definition, dataset[definition.name] ?? []);
+    return [...valuesByRowKey].map(([rowKey, value]): KeyedValue => [keyPrefix + rowKey, value]);
+  });
 }

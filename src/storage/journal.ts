@@ -25,13 +25,17 @@ export function replayJournal(store: KeyValueStore, reader: JsonReader): void {
   }
 }
 
-/** Applies all of `writes` or, after an interruption and `replayJournal`, all or none. */
+/** Commits all of `writes`, or throws and commits none. The journal must be empty. */
 export function commitWrites(store: KeyValueStore, writes: readonly KeyWrite[]): void {
   if (writes.length <= 1) {
     applyWrites(store, writes);
     return;
   }
   store.setString(JOURNAL_KEY, JSON.stringify(writes));
-  applyWrites(store, writes);
-  store.removeKey(JOURNAL_KEY);
+  try {
+    applyWrites(store, writes);
+    store.removeKey(JOURNAL_KEY);
+  } catch {
+    // Writing the journal was the commit; `replayJournal` applies the rest before the next write.
+  }
 }

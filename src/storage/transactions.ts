@@ -19,20 +19,21 @@ export function createTransactionManager(
     if (changedTables !== null) {
       return applyChanges();
     }
-    // A commit that failed after writing its journal must finish before a later one replaces it.
-    replayJournal(store, reader);
     const tables = new Set<Table>();
     changedTables = tables;
     let result: Result;
     try {
       result = applyChanges();
-      commitWrites(
-        store,
-        [...tables].flatMap((table) => table.takeStagedWrites()),
-      );
+      if (tables.size > 0) {
+        // An earlier commit may have stopped after writing its journal.
+        replayJournal(store, reader);
+        commitWrites(
+          store,
+          [...tables].flatMap((table) => table.takeStagedWrites()),
+        );
+      }
     } catch (error) {
       tables.forEach((table) => table.clearCache());
-      replayJournal(store, reader);
       throw error;
     } finally {
       changedTables = null;

@@ -1,2 +1,3 @@
+export * from './run-in-batches.ts';
 export * from './serialize-runs.ts';
 export * from './yield-to-event-loop.ts';

@@ -1,4 +1,4 @@
-import { fromAbsolute, parseDateTime } from '@internationalized/date';
+import { fromAbsolute } from '@internationalized/date';
 
 import {
   MS_PER_DAY,
@@ -6,36 +6,48 @@ import {
   getTimePart,
   toEpochDay,
   toLocalDate,
-  toLocalTime,
   toMinuteOfDay,
   type LocalDate,
   type LocalDateTime,
 } from './local-date.ts';
 
-// Intl is slow on Hermes, so it is consulted once per zone and UTC day, and near a transition.
-const dayOffsetsByZone = new Map<string, Map<number, number>>();
+/** A zone's UTC offset during one UTC day, which has at most one transition. */
+interface DayOffsets {
+  startOffsetMs: number;
+  endOffsetMs: number;
+  /** The first instant with `endOffsetMs`. */
+  transitionMs: number;
+}
 
-function getOffsetAtUtcMidnightMs(epochDay: number, timeZone: string): number {
-  let dayOffsets = dayOffsetsByZone.get(timeZone);
-  if (dayOffsets === undefined) {
-    dayOffsets = new Map();
-    dayOffsetsByZone.set(timeZone, dayOffsets);
+// Intl is slow on Hermes, so it is consulted only the first time that a zone's day is needed.
+const dayOffsetsByZone = new Map<string, Map<number, DayOffsets>>();
+
+function readDayOffsets(utcDay: number, timeZone: string): DayOffsets {
+  const readOffsetMs = (instantMs: number) => fromAbsolute(instantMs, timeZone).offset;
+  let earlierMs = utcDay * MS_PER_DAY;
+  let laterMs = earlierMs + MS_PER_DAY;
+  const startOffsetMs = readOffsetMs(earlierMs);
+  const endOffsetMs = readOffsetMs(laterMs);
+  while (startOffsetMs !== endOffsetMs && laterMs - earlierMs > MS_PER_MINUTE) {
+    const middleMs = Math.floor((earlierMs + laterMs) / 2 / MS_PER_MINUTE) * MS_PER_MINUTE;
+    if (readOffsetMs(middleMs) === startOffsetMs) {
+      earlierMs = middleMs;
+    } else {
+      laterMs = middleMs;
+    }
   }
-  let offsetMs = dayOffsets.get(epochDay);
-  if (offsetMs === undefined) {
-    offsetMs = fromAbsolute(epochDay * MS_PER_DAY, timeZone).offset;
-    dayOffsets.set(epochDay, offsetMs);
-  }
-  return offsetMs;
+  return { startOffsetMs, endOffsetMs, transitionMs: laterMs };
 }
 
 export function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   const utcDay = Math.floor(instantMs / MS_PER_DAY);
-  const offsetMs = getOffsetAtUtcMidnightMs(utcDay, timeZone);
-  if (offsetMs === getOffsetAtUtcMidnightMs(utcDay + 1, timeZone)) {
-    return offsetMs;
+  let offsets = dayOffsetsByZone.get(timeZone)?.get(utcDay);
+  if (offsets === undefined) {
+    offsets = readDayOffsets(utcDay, timeZone);
+    const zoneDays = dayOffsetsByZone.get(timeZone) ?? new Map<number, DayOffsets>();
+    dayOffsetsByZone.set(timeZone, zoneDays.set(utcDay, offsets));
   }
-  return fromAbsolute(instantMs, timeZone).offset;
+  return instantMs < offsets.transitionMs ? offsets.startOffsetMs : offsets.endOffsetMs;
 }
 
 /**
@@ -47,13 +59,14 @@ export function resolveWallClockMs(
   minuteOfDay: number,
   timeZone: string,
 ): number {
-  // UTC offsets lie within ±14 hours, so these two midnights enclose the whole local day.
-  const offsetMs = getOffsetAtUtcMidnightMs(epochDay - 1, timeZone);
-  if (offsetMs === getOffsetAtUtcMidnightMs(epochDay + 2, timeZone)) {
-    return epochDay * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE - offsetMs;
+  const wallClockMs = epochDay * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE;
+  const earlierOffsetMs = getUtcOffsetMs(wallClockMs - MS_PER_DAY, timeZone);
+  const offsetMs = getUtcOffsetMs(wallClockMs - earlierOffsetMs, timeZone);
+  if (offsetMs === earlierOffsetMs) {
+    return wallClockMs - offsetMs;
   }
-  const dateTime = parseDateTime(`${toLocalDate(epochDay)}T${toLocalTime(minuteOfDay)}`);
-  return dateTime.toDate(timeZone, 'compatible').getTime();
+  const isInGap = getUtcOffsetMs(wallClockMs - offsetMs, timeZone) !== offsetMs;
+  return wallClockMs - (isInGap ? earlierOffsetMs : offsetMs);
 }
 
 export function toInstantMs(dateTime: LocalDateTime, timeZone: string): number {

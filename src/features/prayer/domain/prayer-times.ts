@@ -1,6 +1,7 @@
 import { Coordinates, PrayerTimes as AdhanPrayerTimes } from 'adhan';
 
 import {
+  MS_PER_MINUTE,
   RAMADAN_MONTH,
   getDateFields,
   getHijriFields,
@@ -38,7 +39,12 @@ function calculateTimes(calculation: PrayerCalculation, epochDay: number): Praye
   if (dayShift !== 0) {
     times = calculateSolarDay(epochDay - dayShift);
   }
-  const { fajr, sunrise, dhuhr, asr, maghrib, isha } = times;
+  const { fajr, sunrise, dhuhr, maghrib, isha } = times;
+  // Near the polar night the sun is too low for the shadow that defines Asr, and adhan's result
+  // leaves the afternoon. The middle of the afternoon is the estimate.
+  const isAsrInAfternoon = times.asr > dhuhr && times.asr < maghrib;
+  const afternoonMiddleMin = Math.round((dhuhr.getTime() + maghrib.getTime()) / 2 / MS_PER_MINUTE);
+  const asr = isAsrInAfternoon ? times.asr : new Date(afternoonMiddleMin * MS_PER_MINUTE);
   return { fajr, sunrise, dhuhr, asr, maghrib, isha };
 }
 

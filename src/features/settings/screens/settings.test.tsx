@@ -1,0 +1,71 @@
+import { screen } from 'expo-router/testing-library';
+
+import {
+  createPlatformApp,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test/render-app';
+
+async function renderSettings() {
+  const app = createPlatformApp();
+  await renderApp(app, '/settings');
+  return app;
+}
+
+describe('settings', () => {
+  it('switches to Arabic and right-to-left without a restart', async () => {
+    await renderSettings();
+
+    await pressControl('radio', 'العربية');
+
+    expect(screen.getByRole('heading', { name: 'الإعدادات' })).toHaveStyle({
+      writingDirection: 'rtl',
+    });
+  });
+
+  it('applies the dark theme', async () => {
+    await renderSettings();
+
+    await pressButton(/^Theme/);
+    await pressControl('radio', 'Dark');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F7EFE7' });
+  });
+
+  it('saves the default snooze', async () => {
+    await renderSettings();
+
+    await pressButton(/^Default snooze/);
+    await pressButton('Increase Minutes');
+    await pressButton('Save');
+
+    expect(screen.getByText('15 min')).toBeOnTheScreen();
+  });
+
+  it('states the accepted snooze length', async () => {
+    await renderSettings();
+
+    await pressButton(/^Default snooze/);
+    await enterText('Minutes', '61');
+
+    expect(screen.getByText('Enter a whole number from 1 to 60.')).toBeOnTheScreen();
+  });
+
+  it('pauses all reminders', async () => {
+    const app = await renderSettings();
+
+    await pressControl('switch', 'Pause all');
+
+    expect(app.services.preferences.getValue().paused).toBe(true);
+  });
+
+  it('credits the source of the city list', async () => {
+    await renderSettings();
+
+    await pressButton('About and privacy');
+
+    expect(await screen.findByText(/GeoNames/)).toBeOnTheScreen();
+  });
+});

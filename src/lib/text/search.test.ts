@@ -1,0 +1,22 @@
+import { createSearchMatcher, normalizeSearchText } from './index';
+
+const matches = (query, text) => createSearchMatcher(query)(normalizeSearchText(text));
+
+describe('createSearchMatcher', () => {
+  it.each([
+    ['اجازه', 'إجازة'],
+    ['كتاب', 'كِتاب'],
+    ['كتاب', 'كتـــاب'],
+    ['مستشفي', 'مستشفى'],
+    ['امال', 'آمال'],
+    ['MALAGA', 'Málaga'],
+    ['bill pay', 'Pay the bill'],
+    ['2027', 'عام ٢٠٢٧'],
+  ])('matches "%s" in "%s"', (query, text) => {
+    expect(matches(query, text)).toBe(true);
+  });
+
+  it('requires every word of the query', () => {
+    expect(matches('pay rent', 'Pay the bill')).toBe(false);
+  });
+});
