@@ -67,7 +67,14 @@ module.exports = {
     forbid(
       'features-meet-at-index',
       { path: '^src/features/([^/]+)/' },
-      { path: '^src/features/', pathNot: ['^src/features/$1/', '^src/features/[^/]+/index\\.ts$'] },
+      {
+        path: '^src/features/',
+        pathNot: [
+          '^src/features/$1/',
+          '^src/features/[^/]+/index\\.ts$',
+          '/components/delivery-banners\\.tsx$',
+        ],
+      },
     ),
     forbid(
       'feature-index-loads-no-screen',

@@ -30,7 +30,7 @@ test.describe('in the framed preview', () => {
     await page.goto(`/?scenario=empty&language=ar&platform=ios&now=${NOW}`);
     const app = page.frameLocator('iframe');
     await app.getByRole('button', { name: 'أذكار المساء' }).click();
-    await app.getByRole('button', { name: 'اختيار' }).click();
+    await app.getByRole('button', { name: 'اختيار', exact: true }).click();
     await app.getByRole('radio', { name: 'الدوحة' }).click();
     await app.getByRole('button', { name: 'رجوع' }).click();
     await app.getByRole('button', { name: 'حفظ' }).click();
