@@ -1,7 +1,8 @@
 import type { TonePorts } from '../../src/ports/tone-ports';
 import type { FakeCorePorts } from './create-fake-core-ports';
+import { createFakeTonePlayer } from './fake-tone-player';
 
 export function createFakeTonePorts(_corePorts: FakeCorePorts) {
-  const ports = {};
+  const ports = { tonePlayer: createFakeTonePlayer() };
   return ports satisfies TonePorts;
 }

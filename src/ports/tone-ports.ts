@@ -1,1 +1,5 @@
-export type TonePorts = object;
+import type { TonePlayer } from './tone-player';
+
+export interface TonePorts {
+  tonePlayer: TonePlayer;
+}

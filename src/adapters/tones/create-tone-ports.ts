@@ -1,5 +1,6 @@
 import type { TonePorts } from '../../ports/tone-ports';
+import { createExpoTonePlayer } from './expo-tone-player';
 
 export function createTonePorts(): TonePorts {
-  return {};
+  return { tonePlayer: createExpoTonePlayer() };
 }

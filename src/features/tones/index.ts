@@ -1,6 +1,7 @@
 import { ar } from './messages/ar';
 import { en } from './messages/en';
 
+export { TONE_IDS, resolveToneId } from './domain/tones';
 export * from './hooks/use-tones-service';
 export { createTonesService, tonesStorage } from './services/tones-service';
 

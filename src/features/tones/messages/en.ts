@@ -1,1 +1,25 @@
-export const en = { names: { default: 'Default', silent: 'Silent' } } as const;
+export const en = {
+  names: {
+    default: 'Default',
+    pearl: 'Pearl',
+    oasis: 'Oasis',
+    dune: 'Dune',
+    oud: 'Oud',
+    lantern: 'Lantern',
+    sunrise: 'Sunrise',
+    beacon: 'Beacon',
+    silent: 'Silent',
+  },
+  descriptions: {
+    default: 'Your phone’s notification sound',
+    pearl: 'A short, clear chime',
+    oasis: 'Light, falling drops',
+    dune: 'Warm wooden notes',
+    oud: 'Plucked strings',
+    lantern: 'Two calm bells',
+    sunrise: 'Soft and rising',
+    beacon: 'Quick beeps, hard to miss',
+    silent: 'No sound',
+  },
+  previewFailed: 'Couldn’t play it. Tap to try again.',
+} as const;
