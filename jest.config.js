@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@zip.js',
   'adhan',
+  'destr',
   'expo',
   'fast-check',
   'fast-png',
@@ -16,9 +17,11 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'modern-tar',
   'node-pg-migrate',
+  'ofetch',
   'pure-rand',
   'react-native',
   'standard-navigation',
+  'ufo',
   'uuid',
 ];
 

@@ -4,6 +4,8 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['android', 'ios'];
+/** These bundles are only inspected, so without a configured backend they get a reserved name. */
+const BACKEND_URL = process.env.EXPO_PUBLIC_BACKEND_URL ?? 'https://rates.example.com';
 const MAX_BYTECODE_BYTES = 8_000_000;
 
 interface SourceMap {
@@ -48,9 +50,20 @@ execFileSync(
     require.resolve('expo/bin/cli'),
     'export',
     '--source-maps',
+    // Metro's cache holds the inlined EXPO_PUBLIC_ values of earlier builds.
+    '--clear',
     `--output-dir=${OUTPUT_DIRECTORY}`,
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
   ],
-  { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' } },
+  {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_BACKEND_URL: BACKEND_URL,
+    },
+  },
 );
 PLATFORMS.forEach(checkBundle);
+console.log(`backend address: ${BACKEND_URL}`);

@@ -1,4 +1,5 @@
 import { createArchivesService } from '../features/archives';
+import { createBackupService } from '../features/backup';
 import { createCleanerService } from '../features/cleaner';
 import { createCodesService } from '../features/codes';
 import { createCurrencyService } from '../features/currency';
@@ -48,26 +49,27 @@ export function createServices(ports: ServicePorts) {
   const core = { ...foundation, scheduling, prayer, reminders };
 
   const currency = createCurrencyService(core);
-  const metals = createMetalsService({ ...core, currency });
+  const metals = createMetalsService({ ...core, ...{ currency } });
   const archives = createArchivesService(core);
-  const files = createFilesService({ ...core, archives });
+  const files = createFilesService({ ...core, ...{ archives } });
   const features = {
     archives,
-    cleaner: createCleanerService({ ...core, files }),
+    backup: createBackupService(core),
+    cleaner: createCleanerService({ ...core, ...{ files } }),
     codes: createCodesService(core),
     currency,
     deviceInfo: createDeviceInfoService(core),
     diagnostics: createDiagnosticsService(core),
     files,
     habits: createHabitsService(core),
-    installedApps: createInstalledAppsService({ ...core, archives, files }),
+    installedApps: createInstalledAppsService({ ...core, ...{ archives, files } }),
     metals,
     tones: createTonesService(core),
     units: createUnitsService(core),
     vehicles: createVehiclesService(core),
     water: createWaterService(core),
     widget: createWidgetService(core),
-    zakat: createZakatService({ ...core, currency, metals }),
+    zakat: createZakatService({ ...core, ...{ currency, metals } }),
   };
 
   scheduling.startScheduling({

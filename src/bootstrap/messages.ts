@@ -1,4 +1,5 @@
 import { archivesMessages } from '../features/archives';
+import { backupMessages } from '../features/backup';
 import { cleanerMessages } from '../features/cleaner';
 import { codesMessages } from '../features/codes';
 import { currencyMessages } from '../features/currency';
@@ -41,6 +42,7 @@ export const MESSAGES_BY_NAMESPACE = {
   cleaner: cleanerMessages,
   installedApps: installedAppsMessages,
   deviceInfo: deviceInfoMessages,
+  backup: backupMessages,
   settings: settingsMessages,
 };
 

@@ -1,6 +1,7 @@
 import type { Context, ReactNode } from 'react';
 
 import { ArchivesContext } from '../features/archives';
+import { BackupContext } from '../features/backup';
 import { CleanerContext } from '../features/cleaner';
 import { CodesContext } from '../features/codes';
 import { CurrencyContext } from '../features/currency';
@@ -56,5 +57,6 @@ export function ServiceProviders({
   provideValue(CleanerContext, services.cleaner);
   provideValue(InstalledAppsContext, services.installedApps);
   provideValue(DeviceInfoContext, services.deviceInfo);
+  provideValue(BackupContext, services.backup);
   return tree;
 }

@@ -1,4 +1,5 @@
 import { archivesStorage } from '../features/archives';
+import { backupStorage } from '../features/backup';
 import { cleanerStorage } from '../features/cleaner';
 import { codesStorage } from '../features/codes';
 import { currencyStorage } from '../features/currency';
@@ -20,6 +21,7 @@ import { widgetStorage } from '../features/widget';
 import { zakatStorage } from '../features/zakat';
 import type { StorageDefinition } from '../storage';
 
+/** A collection precedes those that reference it, which backup validation relies on. */
 export const STORAGE_DEFINITIONS: readonly StorageDefinition[] = [
   ...preferencesStorage,
   ...schedulingStorage,
@@ -41,4 +43,5 @@ export const STORAGE_DEFINITIONS: readonly StorageDefinition[] = [
   ...cleanerStorage,
   ...installedAppsStorage,
   ...deviceInfoStorage,
+  ...backupStorage,
 ];

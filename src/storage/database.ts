@@ -18,7 +18,7 @@ import type {
   StoredRecord,
 } from './definitions';
 import { createGenerationManager, type DatabaseOptions } from './generation-manager';
-import { getSchemaVersion } from './migrations';
+import { getSchemaVersion, migrateDataset } from './migrations';
 import { createJsonReader } from './quarantine';
 import { createTable, type Table } from './table';
 import { createTransactionManager } from './transactions';
@@ -30,6 +30,9 @@ export interface Database extends Pick<
   'replaceDataset' | 'getReplacedAtMs' | 'undoReplacement'
 > {
   schemaVersion: number;
+  backedUpDefinitions: readonly StorageDefinition[];
+  /** Converts `dataset` from an earlier `schemaVersion` to the current one. */
+  migrateDataset(dataset: Dataset, schemaVersion: number): Dataset;
   /** Returns every backed-up row, as one consistent snapshot. */
   exportDataset(): Dataset;
   getCollection<Row extends StoredRecord>(definition: CollectionDefinition<Row>): Collection<Row>;
@@ -91,16 +94,17 @@ export function openDatabase(options: DatabaseOptions): Database {
   }
 
   const cascadeContext = { definitions, getTable, transactions };
+  const backedUpDefinitions = definitions.filter(({ isBackedUp }) => isBackedUp);
   return {
     schemaVersion: getSchemaVersion(options.migrations),
+    backedUpDefinitions,
+    migrateDataset: (dataset, version) => migrateDataset(dataset, version, options.migrations),
     replaceDataset: generations.replaceDataset,
     getReplacedAtMs: generations.getReplacedAtMs,
     undoReplacement: generations.undoReplacement,
     exportDataset: () =>
       Object.fromEntries(
-        definitions
-          .filter(({ isBackedUp }) => isBackedUp)
-          .map(({ name }) => [name, getTable(name).listValues().flat()]),
+        backedUpDefinitions.map(({ name }) => [name, getTable(name).listValues().flat()]),
       ),
     getCollection: ({ name }) =>
       createCollection(getTable(name), transactions, (id) =>

@@ -11,6 +11,7 @@ import {
   useCollapsingHeader,
 } from '../../../ui';
 import { AppearanceSection } from '../components/appearance-section';
+import { DataSection } from '../components/data-section';
 import { QuarantineBanner } from '../components/quarantine-banner';
 import { ReminderSettingsSection } from '../components/reminder-settings-section';
 
@@ -24,6 +25,7 @@ export function SettingsScreen() {
       <QuarantineBanner />
       <ReminderSettingsSection />
       <AppearanceSection />
+      <DataSection />
       <ListGroup>
         <ListRow
           icon={Info}

@@ -1,0 +1,60 @@
+export const en = {
+  section: 'Your data',
+  backUp: {
+    title: 'Back up to a file',
+    never: 'Never',
+    sharedOn: 'Shared {{date}}',
+    message:
+      'One file holds all your reminders, trackers, codes and settings. Keep it somewhere other than this phone.',
+    save: 'Save file',
+    progress: 'Preparing your backup',
+    saved: 'Backup saved',
+    omitted_one: '{{count}} damaged item was left out of the backup',
+    omitted_other: '{{count}} damaged items were left out of the backup',
+    failed: 'Couldn’t make the backup',
+  },
+  restore: {
+    title: 'Restore from a file',
+    checking: 'Checking the backup',
+    progress: 'Restoring your data',
+    confirmTitle: 'Replace all your data?',
+    confirmMessage:
+      'The backup from {{date}} replaces everything on this phone. You can undo this for 7 days.',
+    confirm: 'Replace data',
+    restored: 'Backup restored',
+    refusedTitle: 'This file can’t be restored',
+    refusedMessage: '{{cause}} Your data hasn’t changed.',
+    chooseAnother: 'Choose another file',
+  },
+  undo: {
+    title: 'Undo the restore',
+    subtitle: 'Restored {{time}}',
+    confirmTitle: 'Undo the restore?',
+    confirmMessage:
+      'Your data returns to how it was before the restore. Anything you changed since then is discarded.',
+    undone: 'Restore undone',
+  },
+  contents: {
+    tasks: 'Reminders',
+    habits: 'Habits',
+    vehicles: 'Cars',
+    waterLogs: 'Water entries',
+    codes: 'Codes',
+    zakatEntries: 'Zakat calculations',
+  },
+  problems: {
+    empty: 'The file is empty.',
+    tooLarge: 'It is larger than the limit of 100 MB.',
+    notUtf8: 'It isn’t a backup, or it was saved in an encoding other than UTF-8.',
+    incomplete: 'The file is cut short or damaged.',
+    notBackup: 'It isn’t a backup from this app.',
+    newerVersion: 'A newer version of the app made it. Update the app first.',
+    missingCollection: 'Its “{{collection}}” section is missing.',
+    unknownCollection: 'It has a section, “{{collection}}”, that this version doesn’t know.',
+    invalidField: 'Item {{rowNumber}} of “{{collection}}” has an invalid “{{field}}”.',
+    invalidRow: 'Item {{rowNumber}} of “{{collection}}” is invalid.',
+    duplicateId: 'Item {{rowNumber}} of “{{collection}}” repeats an earlier one.',
+    danglingReference:
+      'The “{{field}}” of item {{rowNumber}} in “{{collection}}” points to something that isn’t in the file.',
+  },
+} as const;

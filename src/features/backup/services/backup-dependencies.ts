@@ -1,0 +1,17 @@
+import type { Clock } from '../../../ports/clock';
+import type { FilePicker } from '../../../ports/file-picker';
+import type { FileSharer } from '../../../ports/file-sharer';
+import type { FileSystem } from '../../../ports/file-system';
+import type { IdGenerator } from '../../../ports/id-generator';
+import type { Database } from '../../../storage';
+import type { SchedulingService } from '../../scheduling';
+
+export interface BackupDependencies {
+  clock: Clock;
+  database: Database;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
+  fileSystem: FileSystem;
+  idGenerator: IdGenerator;
+  scheduling: SchedulingService;
+}

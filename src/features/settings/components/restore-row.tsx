@@ -1,0 +1,79 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, ConfirmDialog, ListRow, ProgressPanel, useShowToast } from '../../../ui';
+import { useBackupService, type BackupFile } from '../../backup';
+import { useDescribeBackupError } from '../hooks/use-describe-backup-error';
+import { RestoreConfirmation } from './restore-confirmation';
+
+type RestoreState =
+  | { step: 'idle' }
+  | { step: 'checking' | 'progress'; fraction: number }
+  | { step: 'confirming'; backup: BackupFile }
+  | { step: 'refused'; error: unknown };
+
+const IDLE_STATE: RestoreState = { step: 'idle' };
+
+export function RestoreRow({ onUndo }: { onUndo: () => void }) {
+  const { t } = useTranslation(['backup', 'common']);
+  const service = useBackupService();
+  const showToast = useShowToast();
+  const describeError = useDescribeBackupError();
+  const [state, setState] = useState(IDLE_STATE);
+  const returnToIdle = () => setState(IDLE_STATE);
+
+  async function chooseBackup() {
+    try {
+      const file = await service.pickBackupFile();
+      if (file !== null) {
+        const onProgress = (fraction: number) => setState({ step: 'checking', fraction });
+        setState({ step: 'confirming', backup: await service.readBackup(file, { onProgress }) });
+      }
+    } catch (error) {
+      setState({ step: 'refused', error });
+    }
+  }
+
+  async function restoreBackup(backup: BackupFile) {
+    const onProgress = (fraction: number) => setState({ step: 'progress', fraction });
+    onProgress(0);
+    try {
+      await service.restoreBackup(backup, { onProgress });
+      returnToIdle();
+      showToast({ message: t('restore.restored'), onUndo });
+    } catch (error) {
+      setState({ step: 'refused', error });
+    }
+  }
+
+  return (
+    <>
+      <ListRow icon={History} title={t('restore.title')} hasChevron onPress={chooseBackup} />
+      {'fraction' in state && (
+        // Closing is ignored: an edit made while the data is being replaced would be lost.
+        <BottomSheet title={t('restore.title')} onClose={() => undefined}>
+          <ProgressPanel label={t(`restore.${state.step}`)} fraction={state.fraction} />
+        </BottomSheet>
+      )}
+      {state.step === 'confirming' && (
+        <RestoreConfirmation
+          backup={state.backup}
+          onConfirm={() => restoreBackup(state.backup)}
+          onCancel={returnToIdle}
+        />
+      )}
+      {state.step === 'refused' && (
+        <ConfirmDialog
+          icon={FileX}
+          title={t('restore.refusedTitle')}
+          message={t('restore.refusedMessage', { cause: describeError(state.error) })}
+          actions={[{ label: t('restore.chooseAnother'), onPress: chooseBackup }]}
+          cancelLabel={t('common:close')}
+          onCancel={returnToIdle}
+        />
+      )}
+    </>
+  );
+}
