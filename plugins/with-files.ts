@@ -1,5 +1,7 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin } from 'expo/config-plugins';
 
-const withFiles: ConfigPlugin = (config) => config;
+/** The file manager and the cleaner need all-files access; the pickers need no permission. */
+const withFiles: ConfigPlugin = (config) =>
+  AndroidConfig.Permissions.withPermissions(config, ['android.permission.MANAGE_EXTERNAL_STORAGE']);
 
 export default withFiles;

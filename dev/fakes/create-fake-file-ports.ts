@@ -2,6 +2,8 @@ import type { FilePorts } from '../../src/ports/file-ports';
 import type { FakeCorePorts } from './create-fake-core-ports';
 import { createFakeFilePicker } from './fake-file-picker';
 import { createFakeFileSystem } from './fake-file-system';
+import { createFakePermissionManager } from './fake-permission-manager';
+import { createFakeSharedStorage } from './fake-shared-storage';
 import { createMemoryFileTree } from './memory-file-tree';
 
 export function createFakeFilePorts({ clock }: FakeCorePorts) {
@@ -9,7 +11,9 @@ export function createFakeFilePorts({ clock }: FakeCorePorts) {
   const fileSystem = createFakeFileSystem(tree);
   const shares: { paths: string[]; mimeType?: string }[] = [];
   const ports = {
+    allFilesPermission: createFakePermissionManager(),
     fileSystem,
+    sharedStorage: createFakeSharedStorage(tree, fileSystem),
     filePicker: createFakeFilePicker(fileSystem),
     fileSharer: {
       shares,
