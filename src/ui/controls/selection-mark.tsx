@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../primitives/icon';
@@ -7,17 +8,22 @@ import { useTheme } from '../theme/theme';
 interface SelectionMarkProps {
   shape: 'checkbox' | 'radio';
   isSelected: boolean;
+  /** For the checkbox of a group in which only some items are selected. */
+  isMixed?: boolean;
 }
 
 /** The picture of a checkbox or radio button, for a row that is itself the control. */
-export function SelectionMark({ shape, isSelected }: SelectionMarkProps) {
+export function SelectionMark({ shape, isSelected, isMixed = false }: SelectionMarkProps) {
   const { colors } = useTheme();
-  const stateStyle = isSelected
+  const isFilled = isSelected || isMixed;
+  const stateStyle = isFilled
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { borderColor: colors.borderStrong };
   return (
     <View style={[styles.mark, { borderRadius: shape === 'radio' ? 12 : 7 }, stateStyle]}>
-      {isSelected && <Icon icon={Check} size={15} strokeWidth={3} color="onAccent" />}
+      {isFilled && (
+        <Icon icon={isMixed ? Minus : Check} size={15} strokeWidth={3} color="onAccent" />
+      )}
     </View>
   );
 }
