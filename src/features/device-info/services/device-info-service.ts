@@ -1,9 +1,12 @@
+import type { DevicePorts } from '../../../ports/device-ports';
 import type { StorageDefinition } from '../../../storage';
 
 export const deviceInfoStorage: StorageDefinition[] = [];
 
 export type DeviceInfoService = ReturnType<typeof createDeviceInfoService>;
 
-export function createDeviceInfoService(_dependencies: object) {
-  return {};
+export function createDeviceInfoService({
+  deviceInfoProvider,
+}: Pick<DevicePorts, 'deviceInfoProvider'>) {
+  return deviceInfoProvider;
 }

@@ -1,0 +1,1 @@
+export { ApkExtractorScreen as default } from '../features/installed-apps/screens/apk-extractor-screen';

@@ -1,0 +1,1 @@
+export { AppPermissionsScreen as default } from '../features/installed-apps/screens/app-permissions-screen';

@@ -1,0 +1,1 @@
+export { DeviceInfoScreen as default } from '../features/device-info/screens/device-info-screen';
