@@ -6,6 +6,7 @@ import { loadSampleHabits } from './sample-habits';
 import { loadSampleCodes } from './sample-codes';
 import { loadSampleFiles } from './sample-files';
 import { loadSampleArchives } from './sample-archives';
+import { loadSampleApps } from './sample-apps';
 import type { SampleContext } from './sample-context';
 
 export async function loadSampleData(context: SampleContext): Promise<void> {
@@ -18,4 +19,5 @@ export async function loadSampleData(context: SampleContext): Promise<void> {
   await loadSampleCodes(context);
   await loadSampleFiles(context);
   await loadSampleArchives(context);
+  loadSampleApps(context);
 }
