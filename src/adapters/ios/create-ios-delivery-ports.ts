@@ -1,16 +1,27 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
 
+import { getReminderResponsesModule } from '../../../modules/reminder-delivery';
 import type { DeliveryPorts } from '../../ports/delivery-ports';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
-import { expoNotificationScheduler } from './expo-notification-scheduler';
+import { createExpoNotificationScheduler } from './delivery/expo-notification-scheduler';
 
 export function createIosDeliveryPorts(): DeliveryPorts {
   return {
-    notificationScheduler: expoNotificationScheduler,
+    notificationScheduler: createExpoNotificationScheduler(),
     notificationPermission: createExpoPermissionManager({
       getPermission: getPermissionsAsync,
       requestPermission: () =>
         requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
     }),
+    importantAlertAccess: {
+      getStatus: async () =>
+        (await getReminderResponsesModule().isTimeSensitiveAllowed()) ? 'granted' : 'denied',
+      openSettings: () => Linking.openSettings(),
+    },
+    exactAlarmAccess: null,
+    batteryExemption: null,
+    hibernationExemption: null,
+    alertWindow: null,
   };
 }

@@ -11,7 +11,10 @@ export {
 } from './domain/occurrence';
 export type * from './domain/schedule';
 export * from './hooks/use-scheduling-service';
+export { DIAGNOSTICS_ROUTE } from './services/notification-texts';
+export type { DeliveryStatus } from './services/reconciler';
 export { createSchedulingService, type SchedulingService } from './services/scheduling-service';
 export { schedulingStorage } from './services/scheduling-storage';
+export { TEST_REMINDER_DELAY_SECONDS } from './services/test-reminder';
 
 export const schedulingMessages = { en, ar };

@@ -1,95 +1,89 @@
+import { MS_PER_DAY } from '../../../lib/calendar/index.ts';
 import type { NotificationRequest } from '../../../lib/notifications/request.ts';
-import type { FireTime } from '../../../lib/recurrence/index.ts';
-import { findUpcomingFireTime, type OccurrenceContext } from './find-fire-times.ts';
+import { listFireTimes } from '../../../lib/recurrence/index.ts';
 import {
-  createOccurrenceKey,
-  getSnoozeUntilMs,
-  parseOccurrenceKey,
-  type Occurrence,
-} from './occurrence.ts';
-import type { NotificationSchedule } from './schedule.ts';
+  createCandidateQueue,
+  type Candidate,
+  type CandidateQueue,
+  type QueueInput,
+} from './candidate-queue.ts';
+import { createNoticeRequest, createRequest, type RequestContext } from './create-request.ts';
+import { EXTRA_REQUEST_COUNT, REQUEST_BUDGET, type DeliveryLimits } from './delivery-limits.ts';
 
-const REQUEST_BUDGET = 50;
+const SHORTEST_MONTH_MS = 28 * MS_PER_DAY;
 
-export interface PlanInput extends OccurrenceContext {
-  schedules: readonly NotificationSchedule[];
-  listOpenOccurrences(schedule: NotificationSchedule): Occurrence[];
-  actionLabels: NotificationRequest['actionLabels'];
+export interface PlanInput extends QueueInput, RequestContext {
+  limits: DeliveryLimits;
+  /** Requests that stay pending besides the plan, and count toward `limits.maxRequestCount`. */
+  lateRequestCount: number;
 }
 
-interface Candidate {
-  schedule: NotificationSchedule;
-  fireTime: FireTime;
+export interface NotificationPlan {
+  requests: NotificationRequest[];
+  /** When the next reminder fires, or null when there is none. */
+  nextFireMs: number | null;
+  /** The first occurrence without a request, or null when the requests cover every one. */
+  firstUnscheduledMs: number | null;
 }
 
-function createDatedRequest(
-  { schedule, fireTime }: Candidate,
-  input: PlanInput,
-): NotificationRequest {
-  const { instantMs, localDue } = fireTime;
-  const occurrenceKey = createOccurrenceKey(schedule.id, localDue);
-  return {
-    id: occurrenceKey,
-    occurrenceKey,
-    dueAtMs: instantMs,
-    trigger:
-      schedule.rule === null
-        ? { kind: 'instant', instantMs }
-        : { kind: 'wallClock', instantMs, dateTime: localDue },
-    content: schedule.getContent(fireTime),
-    actionLabels: input.actionLabels,
-  };
-}
-
-function planSnoozes(schedule: NotificationSchedule, input: PlanInput): NotificationRequest[] {
-  const requests: NotificationRequest[] = [];
-  for (const occurrence of input.listOpenOccurrences(schedule)) {
-    const snoozeUntilMs = getSnoozeUntilMs(occurrence);
-    if (snoozeUntilMs !== null && snoozeUntilMs > input.nowMs) {
-      const { localDue } = parseOccurrenceKey(occurrence.id);
-      const fireTime = { instantMs: Date.parse(occurrence.dueAt), localDue };
-      requests.push({
-        ...createDatedRequest({ schedule, fireTime }, input),
-        id: `${occurrence.id}#snooze`,
-        trigger: { kind: 'instant', instantMs: snoozeUntilMs },
-      });
-    }
-  }
-  return requests;
-}
-
-/** Merges the fire times of all schedules in ascending order, up to the budget. */
-function selectSoonestCandidates(input: PlanInput): Candidate[] {
-  const queue: Candidate[] = [];
-  const enqueueNext = (schedule: NotificationSchedule, afterMs: number) => {
-    const fireTime = findUpcomingFireTime(schedule, afterMs, input);
-    if (fireTime !== null) {
-      queue.push({ schedule, fireTime });
-    }
-  };
-  input.schedules.forEach((schedule) => enqueueNext(schedule, input.nowMs));
-
+function takeSoonest(queue: CandidateQueue, { limits, lateRequestCount, nowMs }: PlanInput) {
+  const maxCount = limits.maxRequestCount - EXTRA_REQUEST_COUNT - lateRequestCount;
   const selected: Candidate[] = [];
-  while (selected.length < REQUEST_BUDGET) {
-    queue.sort((first, second) => first.fireTime.instantMs - second.fireTime.instantMs);
-    const candidate = queue.shift();
+  const overQuota: Candidate[] = [];
+  const countsByGroup = new Map<string | undefined, number>();
+  while (selected.length < maxCount) {
+    const candidate = queue.candidates[0];
     if (candidate === undefined) {
       break;
     }
+    if (selected.length >= REQUEST_BUDGET && candidate.fireAtMs > nowMs + limits.extensionMs) {
+      break;
+    }
     const quota = candidate.schedule.requestQuota;
-    const isInGroup = ({ schedule }: Candidate) => schedule.requestQuota?.group === quota?.group;
-    if (quota === undefined || selected.filter(isInGroup).length < quota.maxRequestCount) {
-      selected.push(candidate);
-      enqueueNext(candidate.schedule, candidate.fireTime.instantMs);
+    const groupCount = countsByGroup.get(quota?.group) ?? 0;
+    if (quota !== undefined && groupCount >= quota.maxRequestCount) {
+      queue.removeCandidate(candidate);
+      overQuota.push(candidate);
+    } else {
+      countsByGroup.set(quota?.group, groupCount + 1);
+      selected.push(queue.takeCandidate(candidate));
     }
   }
-  return selected;
+  return { selected, overQuota };
 }
 
-/** Returns the requests that should be pending: every snooze, and the soonest occurrences. */
-export function planNotifications(input: PlanInput): NotificationRequest[] {
-  return [
-    ...input.schedules.flatMap((schedule) => planSnoozes(schedule, input)),
-    ...selectSoonestCandidates(input).map((candidate) => createDatedRequest(candidate, input)),
-  ];
+/** True for one-time, monthly and yearly schedules, and for a document's warning and expiry. */
+function isInfrequent({ schedule, fireAtMs }: Candidate): boolean {
+  const thirdFireTime = listFireTimes(schedule.findNextFireTime, fireAtMs, 2)[1];
+  return thirdFireTime === undefined || thirdFireTime.instantMs - fireAtMs > SHORTEST_MONTH_MS;
+}
+
+/** Takes the next occurrence of infrequent schedules that have no request, important first. */
+function takeExtras(queue: CandidateQueue): Candidate[] {
+  const important: Candidate[] = [];
+  const normal: Candidate[] = [];
+  for (const candidate of queue.candidates) {
+    if (candidate.kind === 'first' && isInfrequent(candidate)) {
+      const content = candidate.schedule.getContent(candidate.fireTime);
+      (content.important ? important : normal).push(candidate);
+    }
+  }
+  return [...important, ...normal].slice(0, EXTRA_REQUEST_COUNT).map(queue.takeCandidate);
+}
+
+/** Returns the requests that should be pending. docs/reminders.md states the rules. */
+export function planNotifications(input: PlanInput): NotificationPlan {
+  const queue = createCandidateQueue(input, input.limits);
+  const nextFireMs = queue.candidates[0]?.fireAtMs ?? null;
+  const { selected, overQuota } = takeSoonest(queue, input);
+  const requests = [...selected, ...takeExtras(queue)].map((candidate) =>
+    createRequest(candidate, input),
+  );
+
+  // A candidate over its quota left the queue before everything that takeSoonest left in it.
+  const firstUnscheduledMs = (overQuota[0] ?? queue.candidates[0])?.fireAtMs ?? null;
+  if (firstUnscheduledMs !== null && !input.limits.isRunOnDelivery) {
+    requests.push(createNoticeRequest(firstUnscheduledMs, input));
+  }
+  return { requests, nextFireMs, firstUnscheduledMs };
 }

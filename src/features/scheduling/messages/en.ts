@@ -16,6 +16,32 @@ export const en = {
     title: 'Some alerts aren’t scheduled',
     message: 'The phone didn’t accept them.',
   },
+  inexact: {
+    title: 'Alerts may be late',
+    message: 'Allow exact timing to get them on the minute.',
+  },
+  fullScreenOff: {
+    title: 'Full-screen alerts are off',
+    message: 'This arrives as a notification.',
+  },
+  timeSensitiveOff: {
+    title: 'Time-sensitive alerts are off',
+    message: 'A Focus can hold this back.',
+  },
+  timeSensitiveHint: 'On iPhone this is a time-sensitive notification, which gets through a Focus.',
+  channel: {
+    normal: 'Reminders',
+    important: 'Full-screen reminders',
+    noVibration: 'No vibration',
+  },
+  notice: {
+    title: 'Open the app to keep your reminders coming',
+    body: 'iPhone holds a limited number of alerts. Opening the app schedules the next ones.',
+  },
+  test: {
+    title: 'Test reminder',
+    body: 'It works. Your reminders will arrive like this.',
+  },
   permission: {
     title: 'Get your reminders on time',
     message: 'Alerts arrive as notifications, made on this phone.',

@@ -1,38 +1,42 @@
-import type { NotificationRequest } from '../../../lib/notifications/request';
-import { getSnoozeUntilMs, parseOccurrenceKey } from '../domain/occurrence';
+import type { RequestContext } from '../domain/create-request';
+import type { DeliveryLimits } from '../domain/delivery-limits';
+import { createOccurrence } from '../domain/occurrence';
 import { planNotifications } from '../domain/plan-notifications';
+import {
+  listDismissedRequests,
+  listEarlyDeliveries,
+  listLateRequests,
+} from '../domain/review-requests';
 import type { NotificationSchedule } from '../domain/schedule';
 import type { OccurrenceTracker } from './occurrence-tracker';
-import type { SchedulePlan } from './reconcile-schedule';
+import type { SchedulePlan, SchedulerState } from './reconcile-schedule';
 
-interface SchedulePlanInput {
+interface SchedulePlanInput extends RequestContext, SchedulerState {
   schedules: NotificationSchedule[];
   tracker: OccurrenceTracker;
-  nowMs: number;
+  limits: DeliveryLimits;
   isPaused: boolean;
-  actionLabels: NotificationRequest['actionLabels'];
 }
 
+/** Combines the planner's requests with those that are late, and selects what to dismiss. */
 export function createSchedulePlan(input: SchedulePlanInput): SchedulePlan {
-  const { schedules, tracker, nowMs, isPaused, actionLabels } = input;
+  const { schedules, tracker, limits, pending, displayed } = input;
   const schedulesById = new Map(schedules.map((schedule) => [schedule.id, schedule]));
+  const context = { ...input, ...tracker, getSchedule: (id: string) => schedulesById.get(id) };
 
-  function isObsolete({ occurrenceKey, dueAtMs, trigger }: NotificationRequest): boolean {
-    const { scheduleId, localDue } = parseOccurrenceKey(occurrenceKey);
-    const schedule = schedulesById.get(scheduleId);
-    const occurrence = tracker.getOccurrence(occurrenceKey);
-    return (
-      schedule === undefined ||
-      dueAtMs < (tracker.getActiveSinceMs(scheduleId) ?? Infinity) ||
-      occurrence?.state === 'done' ||
-      trigger.instantMs < (getSnoozeUntilMs(occurrence) ?? -Infinity) ||
-      schedule.isSatisfied?.(localDue) === true
-    );
+  for (const { occurrenceKey: key, dueAtMs } of listEarlyDeliveries(displayed, context)) {
+    tracker.openOccurrence(createOccurrence({ key, dueAtMs }, 'fired'));
+  }
+  const dismissed = listDismissedRequests(displayed, limits.maxDisplayedCount, context);
+  if (input.isPaused) {
+    return { requests: [], dismissed, nextFireMs: null, firstUnscheduledMs: null };
   }
 
-  const { getOccurrence, listOpenOccurrences } = tracker;
-  const requests = isPaused
-    ? []
-    : planNotifications({ schedules, nowMs, actionLabels, getOccurrence, listOpenOccurrences });
-  return { nowMs, isPaused, requests, isObsolete };
+  const lateRequests = listLateRequests(pending, displayed, context);
+  const plan = planNotifications({ ...context, lateRequestCount: lateRequests.length });
+  // Westward travel can make a late request upcoming again, in which case the planned one wins.
+  const requestsById = new Map(
+    [...lateRequests, ...plan.requests].map((request) => [request.id, request]),
+  );
+  return { ...plan, requests: [...requestsById.values()], dismissed };
 }

@@ -1,53 +1,66 @@
-import { MS_PER_DAY } from '../../../lib/calendar';
 import type { NotificationRequest } from '../../../lib/notifications/request';
 import type { NotificationScheduler } from '../../../ports/notification-scheduler';
+import type { NotificationPlan } from '../domain/plan-notifications';
 
-/** An inexact alarm may be late, so a request that became due this recently stays pending. */
-const LATE_DELIVERY_WINDOW_MS = MS_PER_DAY;
-
-export interface SchedulePlan {
-  nowMs: number;
-  isPaused: boolean;
-  requests: NotificationRequest[];
-  /** True when the request's occurrence was done, snoozed, edited, disabled or deleted. */
-  isObsolete(request: NotificationRequest): boolean;
+export interface SchedulerState {
+  pending: NotificationRequest[];
+  displayed: NotificationRequest[];
 }
 
-function isAwaitingLateDelivery(request: NotificationRequest, plan: SchedulePlan): boolean {
-  const delayMs = plan.nowMs - request.trigger.instantMs;
-  const isRecentlyDue = delayMs >= 0 && delayMs <= LATE_DELIVERY_WINDOW_MS;
-  return isRecentlyDue && !plan.isPaused && !plan.isObsolete(request);
+export interface SchedulePlan extends NotificationPlan {
+  dismissed: NotificationRequest[];
+}
+
+interface ReconcileOptions {
+  createPlan(state: SchedulerState): SchedulePlan;
+  /** Schedules unchanged requests again too, for when their alarms may be gone or inexact. */
+  isReplacingAll: boolean;
+}
+
+/** A repeating request stays the same request while its first occurrence moves on. */
+function serializeRequest(request: NotificationRequest): string {
+  const { trigger } = request;
+  return JSON.stringify(
+    trigger.kind === 'repeating'
+      ? { ...request, occurrenceKey: null, dueAtMs: null, trigger: trigger.pattern }
+      : request,
+  );
 }
 
 /**
- * Makes the scheduler's pending requests equal the plan, and dismisses obsolete notifications.
+ * Makes the scheduler's pending requests equal the plan, and dismisses what the plan lists.
  * One rejected request does not stop the others; the first rejection is rethrown at the end.
  */
 export async function reconcileSchedule(
   scheduler: NotificationScheduler,
-  createPlan: () => SchedulePlan,
-): Promise<void> {
-  const pendingRequests = await scheduler.listPending();
-  const displayedRequests = await scheduler.listDisplayed();
-  const plan = createPlan();
+  { createPlan, isReplacingAll }: ReconcileOptions,
+): Promise<SchedulePlan> {
+  const pending = await scheduler.listPending();
+  const displayed = await scheduler.listDisplayed();
+  const plan = createPlan({ pending, displayed });
 
   const plannedIds = new Set(plan.requests.map(({ id }) => id));
-  const cancelledRequests = pendingRequests.filter(
-    (request) => !plannedIds.has(request.id) && !isAwaitingLateDelivery(request, plan),
-  );
-  await scheduler.cancelNotifications(cancelledRequests.map(({ id }) => id));
-  await scheduler.dismissNotifications(
-    displayedRequests.filter(plan.isObsolete).map(({ id }) => id),
-  );
+  const pendingById = new Map(pending.map((request) => [request.id, request]));
+  function isUnchanged(request: NotificationRequest): boolean {
+    const pendingRequest = pendingById.get(request.id);
+    return !!pendingRequest && serializeRequest(pendingRequest) === serializeRequest(request);
+  }
 
-  const serializedPending = new Set(pendingRequests.map((request) => JSON.stringify(request)));
-  const results = await Promise.allSettled(
+  // Cancelling comes first, because iOS drops whatever exceeds its limit.
+  const removalResults = await Promise.allSettled([
+    scheduler.cancelNotifications([...pendingById.keys()].filter((id) => !plannedIds.has(id))),
+    scheduler.dismissNotifications(plan.dismissed.map(({ id }) => id)),
+  ]);
+  const schedulingResults = await Promise.allSettled(
     plan.requests
-      .filter((request) => !serializedPending.has(JSON.stringify(request)))
+      .filter((request) => isReplacingAll || !isUnchanged(request))
       .map((request) => scheduler.scheduleNotification(request)),
   );
-  const rejection = results.find((result) => result.status === 'rejected');
+  const rejection = [...removalResults, ...schedulingResults].find(
+    (result) => result.status === 'rejected',
+  );
   if (rejection !== undefined) {
     throw rejection.reason;
   }
+  return plan;
 }

@@ -1,40 +1,38 @@
 import type { Localizer } from '../../../i18n';
-import { serializeRuns } from '../../../lib/async';
-import { MS_PER_MINUTE } from '../../../lib/calendar';
 import { createMutableValue } from '../../../lib/events';
+import type { NotificationRequest } from '../../../lib/notifications/request';
 import type { AppLifecycle } from '../../../ports/app-lifecycle';
 import type { Clock } from '../../../ports/clock';
+import type { PlatformName } from '../../../ports/core-ports';
 import type { DeliveryPorts } from '../../../ports/delivery-ports';
 import type { NotificationEvent } from '../../../ports/notification-scheduler';
-import type { PermissionStatus } from '../../../ports/permission-manager';
 import type { Database } from '../../../storage';
 import type { PreferencesService } from '../../preferences';
 import { findUpcomingFireTime } from '../domain/find-fire-times';
-import {
-  createOccurrence,
-  isSnoozePending,
-  parseOccurrenceKey,
-  type OccurrenceReference,
-} from '../domain/occurrence';
+import type { OccurrenceReference } from '../domain/occurrence';
+import { sortNewestFirst } from '../domain/review-requests';
 import type { NotificationSchedule, NotificationSource } from '../domain/schedule';
-import { createSchedulePlan } from './create-schedule-plan';
+import { createNotificationTexts } from './notification-texts';
+import { createOccurrenceActions } from './occurrence-actions';
 import { createOccurrenceTracker } from './occurrence-tracker';
-import { reconcileSchedule } from './reconcile-schedule';
-import { pauseDefinition } from './scheduling-storage';
+import { createReconciler } from './reconciler';
+import { createTestReminder } from './test-reminder';
 
 interface SchedulingDependencies extends DeliveryPorts {
   appLifecycle: AppLifecycle;
   clock: Clock;
   database: Database;
   localizer: Localizer;
+  platform: PlatformName;
   preferences: PreferencesService;
 }
 
-/** The result of the latest reconciliation. */
-export interface DeliveryStatus {
-  permissionStatus: PermissionStatus;
-  hasSchedules: boolean;
-  hasFailed: boolean;
+interface StartOptions {
+  sources: NotificationSource[];
+  /** Awaited at the end of every reconciliation. Its failure doesn't affect delivery. */
+  afterReconcile(): Promise<void>;
+  /** Names the tone in Android's channel settings; the default is the tone's id. */
+  getToneName?(tone: string): string;
 }
 
 export type SchedulingService = ReturnType<typeof createSchedulingService>;
@@ -42,42 +40,34 @@ export type SchedulingService = ReturnType<typeof createSchedulingService>;
 export function createSchedulingService(dependencies: SchedulingDependencies) {
   const { appLifecycle, clock, database, localizer, preferences } = dependencies;
   const { notificationPermission, notificationScheduler } = dependencies;
-  const t = localizer.i18n.getFixedT(null, 'scheduling');
-  const tracker = createOccurrenceTracker(database);
-  const pause = database.getOptionalDocument(pauseDefinition);
-  const deliveryStatus = createMutableValue<DeliveryStatus | null>(null);
+  let options: StartOptions = { sources: [], afterReconcile: async () => {} };
   const requestedRoute = createMutableValue<string | null>(null);
-  let sources: NotificationSource[] = [];
-  let afterReconcile = async () => {};
-
-  const getContext = () => ({ nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() });
-
-  function recordDueOccurrences() {
-    const context = getContext();
-    const schedules = sources.flatMap((source) => source.listSchedules(context));
-    const state = { nowMs: context.nowMs, isPaused: preferences.getValue().paused };
-    tracker.recordDueOccurrences(schedules, state);
-    return { schedules, ...state };
-  }
-
-  const reconcile = serializeRuns(async () => {
-    let hasSchedules = false;
-    let hasFailed = false;
-    try {
-      await reconcileSchedule(notificationScheduler, () => {
-        const snooze = t('snoozeAction', { count: preferences.getValue().snoozeMin });
-        const actionLabels = { done: t('doneAction'), snooze };
-        const recorded = recordDueOccurrences();
-        hasSchedules = recorded.schedules.length > 0;
-        return createSchedulePlan({ ...recorded, tracker, actionLabels });
-      });
-    } catch {
-      hasFailed = true;
-    }
-    await afterReconcile();
-    const permissionStatus = await notificationPermission.getStatus();
-    deliveryStatus.setValue({ permissionStatus, hasSchedules, hasFailed });
+  const tracker = createOccurrenceTracker(database);
+  const testReminder = createTestReminder(dependencies);
+  const listSources = () => [...options.sources, testReminder.notificationSource];
+  const actions = createOccurrenceActions({ ...dependencies, tracker, listSources });
+  const { deliveryStatus, reconcile } = createReconciler({
+    ...dependencies,
+    actions,
+    tracker,
+    afterReconcile: () => options.afterReconcile(),
+    createTexts: () =>
+      createNotificationTexts({
+        localizer,
+        snoozeMin: preferences.getValue().snoozeMin,
+        getToneName: (tone) => options.getToneName?.(tone) ?? tone,
+      }),
   });
+
+  /** Runs in listeners, where a throw would fail a save that has already been committed. */
+  function recordDueOccurrences(): void {
+    try {
+      actions.recordDueOccurrences();
+    } catch {
+      // The reconciliation tries again, and reports a failure in deliveryStatus.
+      void reconcile();
+    }
+  }
 
   /** Records at once, so that an edit takes effect at its own instant, and reconciles later. */
   function handleChange(): void {
@@ -85,72 +75,28 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     void reconcile();
   }
 
-  function findSource(reference: OccurrenceReference): NotificationSource | undefined {
-    const { scheduleId } = parseOccurrenceKey(reference.key);
-    const context = getContext();
-    return sources.find((source) => source.listSchedules(context).some((s) => s.id === scheduleId));
-  }
-
-  /** Marks one occurrence done, also ahead of time, and returns a function that undoes the mark. */
-  function completeOccurrence(reference: OccurrenceReference): () => void {
-    recordDueOccurrences();
-    const previousOccurrence = tracker.getOccurrence(reference.key);
-    const source = findSource(reference);
-    if (source !== undefined && previousOccurrence?.state !== 'done') {
-      database.runTransaction(() => {
-        tracker.setOccurrence(reference.key, createOccurrence(reference, 'done'));
-        source.completeOccurrence?.(reference.key);
-      });
+  /** Rejects when the response cannot be stored, which leaves the occurrence overdue. */
+  async function respondToNotification(
+    { occurrenceKey: key, dueAtMs }: NotificationRequest,
+    response: 'done' | 'snooze',
+  ): Promise<void> {
+    try {
+      const applyResponse =
+        response === 'done' ? actions.completeOccurrence : actions.snoozeOccurrence;
+      applyResponse({ key, dueAtMs });
+    } finally {
+      await reconcile();
     }
-    void reconcile();
-    return () => {
-      tracker.setOccurrence(reference.key, previousOccurrence);
-      void reconcile();
-    };
   }
 
-  function snoozeOccurrence(reference: OccurrenceReference): void {
-    const { nowMs } = recordDueOccurrences();
-    const occurrence = tracker.getOccurrence(reference.key);
-    const activeSinceMs = tracker.getActiveSinceMs(parseOccurrenceKey(reference.key).scheduleId);
-    const isCurrent = reference.dueAtMs >= (activeSinceMs ?? Infinity);
-    if (isCurrent && occurrence?.state !== 'done' && !isSnoozePending(occurrence, nowMs)) {
-      const snoozeUntilMs = nowMs + preferences.getValue().snoozeMin * MS_PER_MINUTE;
-      tracker.openOccurrence({
-        ...createOccurrence(reference, 'snoozed'),
-        snoozeUntil: new Date(snoozeUntilMs).toISOString(),
-      });
+  function handleNotificationEvent(event: NotificationEvent): Promise<void> {
+    if (event.type === 'done' || event.type === 'snooze') {
+      return respondToNotification(event.request, event.type);
     }
-    void reconcile();
-  }
-
-  async function handleNotificationEvent({ type, request }: NotificationEvent): Promise<void> {
-    const reference = { key: request.occurrenceKey, dueAtMs: request.dueAtMs };
-    if (type === 'done') {
-      completeOccurrence(reference);
-    } else if (type === 'snooze') {
-      snoozeOccurrence(reference);
-    } else if (type === 'open') {
-      requestedRoute.setValue(request.content.route);
+    if (event.type === 'open') {
+      requestedRoute.setValue(event.request.content.route);
     }
-    await reconcile();
-  }
-
-  function pauseAll(): void {
-    database.runTransaction(() => {
-      const { nowMs } = recordDueOccurrences();
-      pause.setValue(pause.getValue() ?? { startedAtMs: nowMs });
-      preferences.updatePreferences({ paused: true });
-    });
-  }
-
-  function resumeAll(): void {
-    database.runTransaction(() => {
-      const { nowMs } = recordDueOccurrences();
-      tracker.markSnoozesMissed(pause.getValue()?.startedAtMs ?? nowMs, nowMs);
-      pause.setValue(null);
-      preferences.updatePreferences({ paused: false });
-    });
+    return reconcile();
   }
 
   return {
@@ -161,24 +107,45 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     requestedRoute,
     getOccurrence: tracker.getOccurrence,
     listOpenOccurrences: tracker.listOpenOccurrences,
-    completeOccurrence,
-    snoozeOccurrence,
-    pauseAll,
-    resumeAll,
-    /** Resolves once the scheduler matches the current data; a failure sets `deliveryStatus`. */
+    pauseAll: actions.pauseAll,
+    resumeAll: actions.resumeAll,
+    respondToNotification,
+    scheduleTestReminder: testReminder.scheduleTestReminder,
+    /**
+     * Applies the responses that iOS stored, and resolves once the scheduler matches the data. It
+     * never rejects: a failure sets `deliveryStatus`.
+     */
     reconcile,
+
+    /** Marks one occurrence done, also ahead of time, and returns a function that undoes the mark. */
+    completeOccurrence(reference: OccurrenceReference): () => void {
+      const undoCompletion = actions.completeOccurrence(reference);
+      void reconcile();
+      return () => {
+        undoCompletion();
+        void reconcile();
+      };
+    },
+
+    snoozeOccurrence(reference: OccurrenceReference): void {
+      actions.snoozeOccurrence(reference);
+      void reconcile();
+    },
 
     findUpcomingFireTime(schedule: NotificationSchedule, nowMs: number) {
       return findUpcomingFireTime(schedule, nowMs, { nowMs, getOccurrence: tracker.getOccurrence });
     },
 
+    /** Returns the displayed full-screen reminders, newest first. */
+    async listFullScreenAlerts(): Promise<NotificationRequest[]> {
+      const displayed = await notificationScheduler.listDisplayed();
+      return sortNewestFirst(displayed.filter(({ content }) => content.important));
+    },
+
     /** Call once, with every source: the state of a schedule that no source lists is deleted. */
-    startScheduling(options: {
-      sources: NotificationSource[];
-      afterReconcile(): Promise<void>;
-    }): void {
-      ({ sources, afterReconcile } = options);
-      [...sources, preferences].forEach((source) => source.subscribe(handleChange));
+    startScheduling(startOptions: StartOptions): void {
+      options = startOptions;
+      [...listSources(), preferences].forEach((source) => source.subscribe(handleChange));
       clock.subscribe(recordDueOccurrences);
       appLifecycle.subscribeToForeground(() => void reconcile());
       notificationScheduler.setEventHandler(handleNotificationEvent);
@@ -197,5 +164,8 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     },
 
     openNotificationSettings: notificationPermission.openSettings,
+    openImportantAlertSettings: dependencies.importantAlertAccess.openSettings,
+    openExactAlarmSettings: async () => dependencies.exactAlarmAccess?.openSettings(),
+    closeAlertWindow: async () => dependencies.alertWindow?.closeWindow(),
   };
 }

@@ -38,4 +38,17 @@ export const pauseDefinition: DocumentDefinition<{ startedAtMs: number }> = {
   isBackedUp: false,
 };
 
-export const schedulingStorage = [scheduleStatesDefinition, occurrencesDefinition, pauseDefinition];
+/** The latest test reminder that the user asked for. */
+export const testReminderDefinition: DocumentDefinition<{ dueAtMs: number }> = {
+  kind: 'document',
+  name: 'testReminder',
+  schema: object({ dueAtMs: number().required() }),
+  isBackedUp: false,
+};
+
+export const schedulingStorage = [
+  scheduleStatesDefinition,
+  occurrencesDefinition,
+  pauseDefinition,
+  testReminderDefinition,
+];

@@ -1,0 +1,105 @@
+import * as Notifications from 'expo-notifications';
+
+import { getReminderResponsesModule } from '../../../../modules/reminder-delivery';
+import type { NotificationActions } from '../../../lib/notifications/request';
+import type {
+  NotificationEvent,
+  NotificationScheduler,
+} from '../../../ports/notification-scheduler';
+import { CATEGORY_ID, parseRequest, toContentInput, toTriggerInput } from './notification-payload';
+
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+function parseDelivered({ request, date }: Notifications.Notification) {
+  return parseRequest(request.content.data, date);
+}
+
+function subscribeToEvents(handleEvent: (event: NotificationEvent) => Promise<void>): void {
+  function forwardResponse(response: Notifications.NotificationResponse): void {
+    Notifications.clearLastNotificationResponse();
+    const request = parseDelivered(response.notification);
+    const isTap = response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER;
+    // The Swift handler has already stored Done and Snooze, and the reconciliation applies them.
+    void handleEvent(isTap && request ? { type: 'open', request } : { type: 'systemChange' });
+  }
+
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  Notifications.addNotificationReceivedListener((notification) => {
+    const request = parseDelivered(notification);
+    if (request !== null) {
+      void handleEvent({ type: 'delivered', request });
+    }
+  });
+  Notifications.addNotificationResponseReceivedListener(forwardResponse);
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse !== null) {
+    forwardResponse(launchResponse);
+  }
+}
+
+export function createExpoNotificationScheduler(): NotificationScheduler {
+  const nativeModule = getReminderResponsesModule();
+  let registeredLabels: string | null = null;
+
+  /** Every notification shares the category, so its labels also change on those already shown. */
+  async function registerCategory({ doneLabel, snoozeLabel }: NotificationActions): Promise<void> {
+    const labels = `${doneLabel}\n${snoozeLabel}`;
+    if (labels !== registeredLabels) {
+      const options = { opensAppToForeground: false };
+      await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [
+        { identifier: 'done', buttonTitle: doneLabel, options },
+        { identifier: 'snooze', buttonTitle: snoozeLabel, options },
+      ]);
+      registeredLabels = labels;
+    }
+  }
+
+  return {
+    async listPending() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.flatMap(({ content }) => parseRequest(content.data) ?? []);
+    },
+
+    async listDisplayed() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.flatMap((notification) => parseDelivered(notification) ?? []);
+    },
+
+    async scheduleNotification(request) {
+      if (request.actions !== null) {
+        await registerCategory(request.actions);
+      }
+      await Notifications.scheduleNotificationAsync({
+        identifier: request.id,
+        content: toContentInput(request),
+        trigger: toTriggerInput(request.trigger),
+      });
+    },
+
+    async cancelNotifications(ids) {
+      await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+    },
+
+    async dismissNotifications(ids) {
+      await Promise.all(ids.map((id) => Notifications.dismissNotificationAsync(id)));
+    },
+
+    async listStoredResponses() {
+      const responses = await nativeModule.listResponses();
+      return responses
+        .sort((first, second) => first.respondedAtMs - second.respondedAtMs)
+        .flatMap(({ id, action, data, deliveredAtMs, respondedAtMs }) => {
+          const request = parseRequest(data, deliveredAtMs);
+          return request === null ? [] : [{ id, type: action, request, respondedAtMs }];
+        });
+    },
+
+    deleteStoredResponse: (id) => nativeModule.deleteResponse(id),
+    setEventHandler: subscribeToEvents,
+  };
+}

@@ -1,0 +1,90 @@
+import { getLocalDateTime, getTimePart, type LocalTime } from '../../../lib/calendar/index.ts';
+import type {
+  NotificationActions,
+  NotificationContent,
+  NotificationRequest,
+  NotificationTrigger,
+} from '../../../lib/notifications/request.ts';
+import { findNextFireTime } from '../../../lib/recurrence/index.ts';
+import type { Candidate } from './candidate-queue.ts';
+import { findLatestFireTime } from './find-fire-times.ts';
+import { createOccurrenceKey } from './occurrence.ts';
+import type { PlanningContext } from './schedule.ts';
+
+export const NOTICE_ID = 'open-app-notice';
+const NOTICE_RULE = { repeat: 'daily', startAt: '2000-01-01T20:00' } as const;
+
+/** The parts of a request that depend on the language. */
+export interface NotificationTexts {
+  actions: NotificationActions;
+  noticeContent: NotificationContent;
+  formatTime(time: LocalTime): string;
+  getChannelName(content: NotificationContent): string;
+}
+
+export interface RequestContext extends PlanningContext {
+  texts: NotificationTexts;
+}
+
+function getRequestId(candidate: Candidate, occurrenceKey: string): string {
+  switch (candidate.kind) {
+    case 'repeating':
+      return `${candidate.schedule.id}#repeat${candidate.pattern.weekday ?? ''}`;
+    case 'snooze':
+      return `${occurrenceKey}#snooze`;
+    default:
+      return occurrenceKey;
+  }
+}
+
+function getTrigger(candidate: Candidate): NotificationTrigger {
+  const { schedule, fireTime, fireAtMs: instantMs } = candidate;
+  if (candidate.kind === 'repeating') {
+    return { kind: 'repeating', instantMs, pattern: candidate.pattern };
+  }
+  return candidate.kind === 'snooze' || schedule.rule === null
+    ? { kind: 'instant', instantMs }
+    : { kind: 'wallClock', instantMs, dateTime: fireTime.localDue };
+}
+
+export function createRequest(
+  candidate: Candidate,
+  { texts, timeZone }: RequestContext,
+): NotificationRequest {
+  const { schedule, fireTime } = candidate;
+  const occurrenceKey = createOccurrenceKey(schedule.id, fireTime.localDue);
+  const content = schedule.getContent(fireTime);
+  const dueDateTime =
+    schedule.rule === null ? getLocalDateTime(fireTime.instantMs, timeZone) : fireTime.localDue;
+  return {
+    id: getRequestId(candidate, occurrenceKey),
+    occurrenceKey,
+    dueAtMs: fireTime.instantMs,
+    trigger: getTrigger(candidate),
+    content,
+    dueTimeText: texts.formatTime(getTimePart(dueDateTime)),
+    channelName: texts.getChannelName(content),
+    actions: texts.actions,
+  };
+}
+
+/** Fires at the last 20:00 before `firstUnscheduledMs`, or at that instant if 20:00 has passed. */
+export function createNoticeRequest(
+  firstUnscheduledMs: number,
+  { nowMs, texts, timeZone }: RequestContext,
+): NotificationRequest {
+  const findNextEvening = (afterMs: number) => findNextFireTime(NOTICE_RULE, afterMs, timeZone);
+  const lastEvening = findLatestFireTime(findNextEvening, nowMs, firstUnscheduledMs - 1);
+  const instantMs = lastEvening?.instantMs ?? firstUnscheduledMs;
+  const dateTime = getLocalDateTime(instantMs, timeZone);
+  return {
+    id: NOTICE_ID,
+    occurrenceKey: createOccurrenceKey(NOTICE_ID, dateTime),
+    dueAtMs: instantMs,
+    trigger: { kind: 'instant', instantMs },
+    content: texts.noticeContent,
+    dueTimeText: texts.formatTime(getTimePart(dateTime)),
+    channelName: texts.getChannelName(texts.noticeContent),
+    actions: null,
+  };
+}

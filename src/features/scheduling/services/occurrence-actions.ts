@@ -1,0 +1,126 @@
+import { MS_PER_MINUTE } from '../../../lib/calendar';
+import type { Clock } from '../../../ports/clock';
+import type { StoredResponse } from '../../../ports/notification-scheduler';
+import type { Database } from '../../../storage';
+import type { PreferencesService } from '../../preferences';
+import {
+  createOccurrence,
+  isSnoozePending,
+  parseOccurrenceKey,
+  type OccurrenceReference,
+} from '../domain/occurrence';
+import type { NotificationSchedule, NotificationSource } from '../domain/schedule';
+import type { OccurrenceTracker } from './occurrence-tracker';
+import { pauseDefinition } from './scheduling-storage';
+
+interface ActionDependencies {
+  clock: Clock;
+  database: Database;
+  preferences: PreferencesService;
+  tracker: OccurrenceTracker;
+  listSources(): NotificationSource[];
+}
+
+export interface ScheduleSnapshot {
+  nowMs: number;
+  timeZone: string;
+  isPaused: boolean;
+  schedules: NotificationSchedule[];
+  sourcesByScheduleId: Map<string, NotificationSource>;
+}
+
+export type OccurrenceActions = ReturnType<typeof createOccurrenceActions>;
+
+/** Changes the stored state of occurrences. The caller reconciles afterwards. */
+export function createOccurrenceActions(dependencies: ActionDependencies) {
+  const { clock, database, preferences, tracker, listSources } = dependencies;
+  const pause = database.getOptionalDocument(pauseDefinition);
+
+  function takeSnapshot(): ScheduleSnapshot {
+    const context = { nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
+    const schedules: NotificationSchedule[] = [];
+    const sourcesByScheduleId = new Map<string, NotificationSource>();
+    for (const source of listSources()) {
+      for (const schedule of source.listSchedules(context)) {
+        schedules.push(schedule);
+        sourcesByScheduleId.set(schedule.id, source);
+      }
+    }
+    return { ...context, isPaused: preferences.getValue().paused, schedules, sourcesByScheduleId };
+  }
+
+  function recordDueOccurrences(snapshot = takeSnapshot()): ScheduleSnapshot {
+    tracker.recordDueOccurrences(snapshot.schedules, snapshot);
+    return snapshot;
+  }
+
+  function markDone(
+    reference: OccurrenceReference,
+    completedAtMs: number,
+    snapshot: ScheduleSnapshot,
+  ): void {
+    const source = snapshot.sourcesByScheduleId.get(parseOccurrenceKey(reference.key).scheduleId);
+    if (source !== undefined && tracker.getOccurrence(reference.key)?.state !== 'done') {
+      database.runTransaction(() => {
+        tracker.setOccurrence(reference.key, createOccurrence(reference, 'done'));
+        source.completeOccurrence?.(reference.key, completedAtMs);
+      });
+    }
+  }
+
+  function markSnoozed(reference: OccurrenceReference, startMs: number, snoozeMin: number): void {
+    const occurrence = tracker.getOccurrence(reference.key);
+    const activeSinceMs = tracker.getActiveSinceMs(parseOccurrenceKey(reference.key).scheduleId);
+    const isCurrent = reference.dueAtMs >= (activeSinceMs ?? Infinity);
+    if (isCurrent && occurrence?.state !== 'done' && !isSnoozePending(occurrence, startMs)) {
+      tracker.openOccurrence({
+        ...createOccurrence(reference, 'snoozed'),
+        snoozeUntil: new Date(startMs + snoozeMin * MS_PER_MINUTE).toISOString(),
+      });
+    }
+  }
+
+  return {
+    takeSnapshot,
+    recordDueOccurrences,
+
+    /** Returns a function that undoes the mark. */
+    completeOccurrence(reference: OccurrenceReference): () => void {
+      const snapshot = recordDueOccurrences();
+      const previousOccurrence = tracker.getOccurrence(reference.key);
+      markDone(reference, snapshot.nowMs, snapshot);
+      return () => tracker.setOccurrence(reference.key, previousOccurrence);
+    },
+
+    snoozeOccurrence(reference: OccurrenceReference): void {
+      markSnoozed(reference, recordDueOccurrences().nowMs, preferences.getValue().snoozeMin);
+    },
+
+    /** Applies the response as of its own time. Applying it twice changes nothing. */
+    applyStoredResponse(response: StoredResponse, snapshot: ScheduleSnapshot): void {
+      const { occurrenceKey: key, dueAtMs, actions } = response.request;
+      if (response.type === 'done') {
+        markDone({ key, dueAtMs }, response.respondedAtMs, snapshot);
+      } else if (actions !== null) {
+        markSnoozed({ key, dueAtMs }, response.respondedAtMs, actions.snoozeMin);
+      }
+    },
+
+    pauseAll(): void {
+      database.runTransaction(() => {
+        const { nowMs } = recordDueOccurrences();
+        pause.setValue(pause.getValue() ?? { startedAtMs: nowMs });
+        preferences.updatePreferences({ paused: true });
+      });
+    },
+
+    resumeAll(): void {
+      database.runTransaction(() => {
+        const { nowMs } = recordDueOccurrences();
+        tracker.markSnoozesMissed(pause.getValue()?.startedAtMs ?? nowMs, nowMs);
+        pause.setValue(null);
+        preferences.updatePreferences({ paused: false });
+      });
+    },
+  };
+}
