@@ -50,6 +50,16 @@ export const ar: ArabicCatalog<typeof en> = {
     previousYear: 'السنة السابقة',
     nextYear: 'السنة التالية',
   },
+  conversion: {
+    from: 'من',
+    to: 'إلى',
+    swap: 'تبديل',
+    copyHint: 'ينسخ النتيجة',
+    copied: 'نُسخت النتيجة',
+    decimalPoint: 'الفاصلة العشرية',
+    toggleSign: 'موجب أو سالب',
+    backspace: 'حذف آخر رقم',
+  },
   date: {
     today: 'اليوم',
     tomorrow: 'غدًا',

@@ -47,6 +47,16 @@ export const en = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
   },
+  conversion: {
+    from: 'From',
+    to: 'To',
+    swap: 'Swap',
+    copyHint: 'Copies the result',
+    copied: 'Result copied',
+    decimalPoint: 'Decimal point',
+    toggleSign: 'Plus or minus',
+    backspace: 'Delete last digit',
+  },
   date: {
     today: 'Today',
     tomorrow: 'Tomorrow',
