@@ -1,4 +1,61 @@
 import type { ArabicCatalog } from '../../../i18n';
 import type { en } from './en';
 
-export const ar: ArabicCatalog<typeof en> = {};
+export const ar: ArabicCatalog<typeof en> = {
+  title: 'الماء',
+  unit: 'مل',
+  amount: '{{amount}} مل',
+  ofGoal: 'من {{amount}} مل',
+  progress: '{{total}} من {{goal}} مل اليوم',
+  remaining: 'بقي {{amount}} مل',
+  goalMet: 'بلغت هدفك',
+  nextReminder: 'التذكير القادم {{time}}',
+  notification: { title: 'حان وقت شرب الماء', body: 'اضغط «تم» لتسجيل {{amount}} مل.' },
+  quickAdd: {
+    add: 'إضافة {{amount}} مل',
+    added: 'أُضيف {{amount}} مل',
+    other: 'أخرى',
+    otherTitle: 'كمية أخرى',
+    amount: 'الكمية',
+  },
+  history: {
+    title: 'آخر 30 يومًا',
+    metDays_zero: 'لم تبلغ الهدف بعد',
+    metDays_one: 'بلغت الهدف في يوم واحد',
+    metDays_two: 'بلغت الهدف في يومين',
+    metDays_few: 'بلغت الهدف في {{count}} أيام',
+    metDays_many: 'بلغت الهدف في {{count}} يومًا',
+    metDays_other: 'بلغت الهدف في {{count}} يوم',
+    summary: 'المجموع اليومي لآخر 30 يومًا. المتوسط {{average}} مل، والأعلى {{highest}} مل.',
+    empty: 'يظهر هنا مجموع ما تشربه كل يوم.',
+  },
+  log: {
+    emptyTitle: 'لم تسجّل شيئًا اليوم',
+    emptyMessage: 'اضغط إحدى الكميات أعلاه بعد أن تشرب.',
+    delete: 'حذف {{amount}} مل المسجّلة في {{time}}',
+    deleted: 'حُذف {{amount}} مل',
+  },
+  settings: {
+    title: 'إعدادات الماء',
+    goal: 'الهدف اليومي',
+    goalRange: 'من {{min}} إلى {{max}} مل',
+    quickAdd: 'الإضافة السريعة',
+    containers: { cup: 'كوب صغير', glass: 'كأس', bottle: 'قارورة' },
+    reminders: 'التذكير بالشرب',
+    remindMe: 'ذكّرني',
+    start: 'من',
+    end: 'إلى',
+    interval: 'التكرار',
+    every: 'كل {{duration}}',
+    everyHour: 'كل ساعة',
+    timeCount_zero: '{{count}} مرة يوميًا',
+    timeCount_one: 'مرة واحدة يوميًا',
+    timeCount_two: 'مرتان يوميًا',
+    timeCount_few: '{{count}} مرات يوميًا',
+    timeCount_many: '{{count}} مرة يوميًا',
+    timeCount_other: '{{count}} مرة يوميًا',
+    hint: 'تتوقف تذكيرات اليوم عند بلوغ الهدف.',
+    iosLimit:
+      'على الآيفون تصلك {{max}} تذكيرات يوميًا كحد أقصى. وإن اخترت تكرارًا أقصر وُزّعت بين الوقتين.',
+  },
+};

@@ -1,0 +1,38 @@
+import type { TFunction } from 'i18next';
+
+import { formatDecimal } from '../../../lib/numbers';
+import type { ServiceRecord } from '../domain/service-record';
+import type { VehicleWarning } from '../domain/vehicle-status';
+
+type VehiclesT = TFunction<'vehicles'>;
+
+export function formatDistance(distanceKm: number, t: VehiclesT): string {
+  return t('distance', { amount: formatDecimal(distanceKm) });
+}
+
+export function formatCost(cost: number, t: VehiclesT): string {
+  const minFractionDigits = Number.isInteger(cost) ? 0 : 2;
+  return t('cost', { amount: formatDecimal(cost, { minFractionDigits }) });
+}
+
+/** A record of type `other` is named by its notes. */
+export function getServiceTitle({ type, notes }: ServiceRecord, t: VehiclesT): string {
+  return type === 'other' && notes !== '' ? notes : t(`serviceTitles.${type}`);
+}
+
+export function describeServiceDue(record: ServiceRecord, t: VehiclesT): string {
+  return record.type === 'other' && record.notes !== ''
+    ? t('serviceDue.named', { name: record.notes })
+    : t(`serviceDue.${record.type}`);
+}
+
+export function describeWarning(warning: VehicleWarning, t: VehiclesT): string {
+  if (warning.kind === 'serviceDue') {
+    return describeServiceDue(warning.record, t);
+  }
+  const [firstDocument] = warning.documents;
+  const count = warning.documents.length;
+  return firstDocument !== undefined && count === 1
+    ? t(`warnings.${warning.kind}.${firstDocument.type}`)
+    : t(`warnings.${warning.kind}.documents`, { count });
+}
