@@ -1,4 +1,80 @@
 import type { ArabicCatalog } from '../../../i18n';
 import type { en } from './en';
 
-export const ar: ArabicCatalog<typeof en> = {};
+export const ar: ArabicCatalog<typeof en> = {
+  title: 'حالة التذكيرات',
+  healthy: {
+    title: 'كل شيء يعمل',
+    message: 'لا شيء يؤخر تنبيهاتك.',
+  },
+  problems: {
+    title_zero: 'لا شيء يحتاج إلى انتباهك',
+    title_one: 'أمر واحد يحتاج إلى انتباهك',
+    title_two: 'أمران يحتاجان إلى انتباهك',
+    title_few: '{{count}} أمور تحتاج إلى انتباهك',
+    title_many: '{{count}} أمرًا يحتاج إلى انتباهك',
+    title_other: '{{count}} أمر يحتاج إلى انتباهك',
+    message_zero: 'ستصلك التنبيهات في وقتها.',
+    message_one: 'أصلحه لتصلك التنبيهات في وقتها.',
+    message_two: 'أصلحهما لتصلك التنبيهات في وقتها.',
+    message_few: 'أصلحها لتصلك التنبيهات في وقتها.',
+    message_many: 'أصلحها لتصلك التنبيهات في وقتها.',
+    message_other: 'أصلحها لتصلك التنبيهات في وقتها.',
+  },
+  row: {
+    checking: 'جارٍ الفحص…',
+    blocked: 'لن تصلك التنبيهات الآن',
+    problems_zero: 'لا شيء يؤخر تنبيهاتك',
+    problems_one: 'أمر واحد قد يؤخر تنبيهاتك',
+    problems_two: 'أمران قد يؤخران تنبيهاتك',
+    problems_few: '{{count}} أمور قد تؤخر تنبيهاتك',
+    problems_many: '{{count}} أمرًا قد يؤخر تنبيهاتك',
+    problems_other: '{{count}} أمر قد يؤخر تنبيهاتك',
+  },
+  needsAttention: 'يحتاج إلى انتباه',
+  working: 'يعمل',
+  allowed: 'مسموح',
+  notRestricted: 'لا يسري على هذا التطبيق',
+  checks: {
+    pause: { title: 'جميع التذكيرات متوقفة', failing: 'لن يصلك أي تنبيه', action: 'استئناف' },
+    notifications: { title: 'الإشعارات', failing: 'لن يظهر أي تنبيه', action: 'سماح' },
+    scheduling: { title: 'الجدولة', failing: 'لم تُقبل بعض التنبيهات', action: 'إعادة' },
+    exactTiming: { title: 'التوقيت الدقيق', failing: 'قد تتأخر التنبيهات ساعة', action: 'سماح' },
+    fullScreen: { title: 'تنبيهات ملء الشاشة', failing: 'تصل كإشعارات عادية', action: 'سماح' },
+    timeSensitive: {
+      title: 'التنبيهات العاجلة',
+      failing: 'قد يحجبها وضع التركيز',
+      action: 'سماح',
+    },
+    battery: {
+      title: 'قيود البطارية',
+      failing: 'قد تؤخر التنبيهات. اختر «عدم التحسين» لهذا التطبيق.',
+      action: 'إصلاح',
+    },
+    hibernation: {
+      title: 'الإيقاف عند عدم الاستخدام',
+      failing: 'يوقف التنبيهات إن لم تفتح التطبيق أشهرًا. عطّل هذا الخيار.',
+      action: 'إصلاح',
+    },
+  },
+  schedule: {
+    title: 'الجدول',
+    nextAlert: 'التنبيه التالي',
+    none: 'لا توجد تنبيهات مجدولة',
+    until: 'مجدولة حتى',
+    complete: 'كل التنبيهات القادمة مجدولة',
+    extension: {
+      android: 'يمتد الجدول تلقائيًا كلما وصل تنبيه.',
+      ios: 'يحتفظ iPhone بعدد محدود من التنبيهات. فتح التطبيق يمدّد الجدول، وسيصلك إشعار قبل انتهائه.',
+    },
+  },
+  test: {
+    send: 'إرسال تذكير تجريبي',
+    sent_zero: 'سيصلك الآن. جرّب قفل هاتفك.',
+    sent_one: 'سيصلك بعد ثانية. جرّب قفل هاتفك.',
+    sent_two: 'سيصلك بعد ثانيتين. جرّب قفل هاتفك.',
+    sent_few: 'سيصلك بعد {{count}} ثوانٍ. جرّب قفل هاتفك.',
+    sent_many: 'سيصلك بعد {{count}} ثانية. جرّب قفل هاتفك.',
+    sent_other: 'سيصلك بعد {{count}} ثانية. جرّب قفل هاتفك.',
+  },
+};

@@ -1,5 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, useObservableValue } from '../../../ui';
@@ -32,10 +33,21 @@ function DeliveryProblemBanner() {
     const action = { label: t('common:retry'), onPress: scheduling.reconcile };
     return <Banner title={t('failed.title')} message={t('failed.message')} action={action} />;
   }
+  if (!status.canScheduleExactly) {
+    const action = { label: t('common:allow'), onPress: scheduling.openExactAlarmSettings };
+    return (
+      <Banner
+        icon={ClockAlert}
+        title={t('inexact.title')}
+        message={t('inexact.message')}
+        action={action}
+      />
+    );
+  }
   return null;
 }
 
-/** Shows whatever currently keeps notifications from arriving. */
+/** Shows whatever currently keeps notifications from arriving, or from arriving on time. */
 export function DeliveryBanners() {
   const { t } = useTranslation('scheduling');
   const { paused } = usePreferences();

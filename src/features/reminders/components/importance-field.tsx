@@ -2,11 +2,38 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 
-import { Section, SegmentedControl } from '../../../ui';
+import {
+  Banner,
+  Footnote,
+  Section,
+  SegmentedControl,
+  useObservableValue,
+  useUiPorts,
+} from '../../../ui';
+import { useSchedulingService } from '../../scheduling';
 
 interface ImportanceFieldProps {
   isImportant: boolean;
   onChange: (isImportant: boolean) => void;
+}
+
+/** Says how an important reminder arrives, where that is not a full-screen alert. */
+function ImportantAlertNote() {
+  const { t } = useTranslation(['scheduling', 'common']);
+  const isIos = useUiPorts().platform === 'ios';
+  const { deliveryStatus, openImportantAlertSettings } = useSchedulingService();
+
+  if (useObservableValue(deliveryStatus)?.canShowImportantAlerts === false) {
+    const warning = isIos ? 'timeSensitiveOff' : 'fullScreenOff';
+    return (
+      <Banner
+        title={t(`${warning}.title`)}
+        message={t(`${warning}.message`)}
+        action={{ label: t('common:allow'), onPress: openImportantAlertSettings }}
+      />
+    );
+  }
+  return isIos ? <Footnote>{t('timeSensitiveHint')}</Footnote> : null;
 }
 
 export function ImportanceField({ isImportant, onChange }: ImportanceFieldProps) {
@@ -22,6 +49,7 @@ export function ImportanceField({ isImportant, onChange }: ImportanceFieldProps)
         value={isImportant}
         onChange={onChange}
       />
+      {isImportant && <ImportantAlertNote />}
     </Section>
   );
 }

@@ -1,0 +1,1 @@
+export { DeliveryDiagnosticsScreen as default } from '../features/diagnostics/screens/delivery-diagnostics-screen';

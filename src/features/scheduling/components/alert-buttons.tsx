@@ -1,0 +1,60 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { NotificationRequest } from '../../../lib/notifications/request';
+import { Banner, Column, Icon, RADIUS, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import { usePreferences } from '../../preferences';
+import { useSchedulingService } from '../hooks/use-scheduling-service';
+
+export function AlertButtons({ request }: { request: NotificationRequest }) {
+  const { t } = useTranslation(['scheduling', 'common']);
+  const { colors } = useTheme();
+  const { snoozeMin } = usePreferences();
+  const { respondToNotification } = useSchedulingService();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function sendResponse(response: 'done' | 'snooze'): void {
+    respondToNotification(request, response).catch(() => setHasFailed(true));
+  }
+
+  return (
+    <Column gap={SPACING.md} style={styles.buttons}>
+      {hasFailed && <Banner title={t('common:saveFailed')} />}
+      <Touchable
+        haptic="success"
+        onPress={() => sendResponse('done')}
+        style={[styles.button, styles.doneButton, { backgroundColor: colors.onGradient }]}
+      >
+        <Icon icon={Check} size={26} strokeWidth={2.4} color="gradientEnd" />
+        <Text variant="title" color="gradientEnd" style={styles.label}>
+          {t('doneAction')}
+        </Text>
+      </Touchable>
+      <Touchable onPress={() => sendResponse('snooze')} style={styles.button}>
+        <Icon icon={AlarmClock} size={22} strokeWidth={2.2} color="onGradient" />
+        <Text variant="headline" color="onGradient" style={styles.label}>
+          {t('snoozeAction', { count: snoozeMin })}
+        </Text>
+      </Touchable>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { paddingHorizontal: SPACING.xxl, paddingTop: SPACING.md },
+  button: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.xxl,
+    borderRadius: RADIUS.full,
+    backgroundColor: '#FFFFFF24',
+  },
+  doneButton: { minHeight: 76 },
+  label: { flexShrink: 1 },
+});

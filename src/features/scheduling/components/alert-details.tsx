@@ -1,0 +1,71 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { getDatePart, getLocalDateTime, getTimePart, getWeekday } from '../../../lib/calendar';
+import type { NotificationRequest } from '../../../lib/notifications/request';
+import {
+  BellMark,
+  Column,
+  Row,
+  SPACING,
+  Text,
+  useCurrentTime,
+  useFormatter,
+  useTheme,
+} from '../../../ui';
+
+const PEARL_COLOR = '#F6CF82';
+const COMPACT_WINDOW_HEIGHT = 700;
+
+/** Shows the due time, not the current one, so that a late or snoozed alert is recognizable. */
+export function AlertDetails({ request }: { request: NotificationRequest }) {
+  const { colors } = useTheme();
+  const { formatDate, getTimeParts, getWeekdayName } = useFormatter();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const dueDateTime = getLocalDateTime(request.dueAtMs, useCurrentTime().timeZone);
+  const dueDate = getDatePart(dueDateTime);
+  const { digits, dayPeriod } = getTimeParts(getTimePart(dueDateTime));
+  const { title, body } = request.content;
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+    >
+      <Column align="center" gap={SPACING.xs}>
+        <BellMark
+          size={isCompact ? 44 : 58}
+          bellColor={colors.onGradient}
+          checkColor={colors.gradientStart}
+          pearlColor={PEARL_COLOR}
+        />
+        <Row align="baseline" gap={6} style={styles.time}>
+          <Text variant="clock" color="onGradient" maxFontSizeMultiplier={1}>
+            {digits}
+          </Text>
+          {dayPeriod !== null && (
+            <Text variant="title" weight="500" color="onGradientSecondary">
+              {dayPeriod}
+            </Text>
+          )}
+        </Row>
+        <Text color="onGradientSecondary" align="center">
+          {`${getWeekdayName(getWeekday(dueDate))} ${formatDate(dueDate, { hasLongMonth: true })}`}
+        </Text>
+      </Column>
+      <Column gap={SPACING.sm}>
+        <Text role="heading" variant="largeTitle" color="onGradient" align="center">
+          {title}
+        </Text>
+        <Text color="onGradientSecondary" align="center">
+          {body}
+        </Text>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 48, paddingTop: 112, paddingBottom: SPACING.lg, paddingHorizontal: 36 },
+  compactContent: { gap: SPACING.xxl, paddingTop: 64 },
+  time: { marginTop: SPACING.md },
+});

@@ -1,0 +1,133 @@
+import type { Scene, SceneContext } from './scene';
+
+type AccessName =
+  | 'notificationPermission'
+  | 'importantAlertAccess'
+  | 'exactAlarmAccess'
+  | 'batteryExemption'
+  | 'hibernationExemption';
+
+const HEALTH_PATH = '/reminder-health';
+
+function denyAccess({ page }: SceneContext, accessNames: AccessName[]) {
+  return page.evaluate((names) => {
+    const { ports, services } = window.preview;
+    names.forEach((name) => (ports[name].status = 'denied'));
+    return services.scheduling.reconcile();
+  }, accessNames);
+}
+
+/** Saves a full-screen reminder for 20:00, delivers it and opens the Alert screen. */
+async function openAlert({ page, selectText }: SceneContext, text: { title; notes }) {
+  await page.evaluate(async (fields) => {
+    const { ports, services } = window.preview;
+    ports.notificationPermission.status = 'granted';
+    services.reminders.saveTask(null, {
+      ...fields,
+      categoryId: 'general',
+      important: true,
+      tone: 'default',
+      vibrate: true,
+      alerts: [{ id: null, rule: { mode: 'time', repeat: 'once', startAt: '2027-01-10T20:00' } }],
+    });
+    await services.scheduling.reconcile();
+    ports.clock.setNowMs(ports.notificationScheduler.getNextFireMs());
+    ports.alertWindow.isOpen.setValue(true);
+  }, text);
+  await page.getByRole('button', { name: selectText('Snooze', 'غفوة') }).waitFor();
+}
+
+function openMedicineAlert(context: SceneContext) {
+  return openAlert(context, {
+    title: context.selectText('Mum’s medicine', 'دواء الوالدة'),
+    notes: context.selectText('One white tablet, after food.', 'حبة بيضاء واحدة بعد الأكل.'),
+  });
+}
+
+async function openImportantTask(context: SceneContext) {
+  const { page, selectText } = context;
+  await page.getByRole('button', { name: selectText('Mum’s medicine', 'دواء الوالدة') }).click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'full-screen-alert', path: '/', scenario: 'empty', prepare: openMedicineAlert },
+  {
+    name: 'full-screen-alert-long-text',
+    path: '/',
+    scenario: 'empty',
+    prepare: (context) =>
+      openAlert(context, {
+        title: context.selectText(
+          'Take Grandfather to his cardiology appointment at Hamad General Hospital',
+          'اصطحاب الجد إلى موعده في عيادة القلب بمستشفى حمد العام',
+        ),
+        notes: context
+          .selectText(
+            'Bring the health card and the latest test results. ',
+            'أحضر البطاقة الصحية ونتائج آخر تحليل. ',
+          )
+          .repeat(8),
+      }),
+  },
+  {
+    name: 'full-screen-alert-save-failed',
+    path: '/',
+    scenario: 'empty',
+    prepare: async (context) => {
+      await openMedicineAlert(context);
+      const { page, selectText } = context;
+      await page.evaluate(() => (window.preview.ports.keyValueStore.maxWriteCount = 0));
+      await page.getByRole('button', { name: selectText('Snooze', 'غفوة') }).click();
+      await page.getByRole('alert').waitFor();
+      await page.evaluate(() => (window.preview.ports.keyValueStore.maxWriteCount = Infinity));
+    },
+  },
+  {
+    name: 'task-editor-full-screen-denied',
+    path: '/',
+    prepare: async (context) => {
+      await denyAccess(context, ['importantAlertAccess']);
+      await openImportantTask(context);
+    },
+  },
+  { name: 'task-editor-time-sensitive', path: '/', platform: 'ios', prepare: openImportantTask },
+  {
+    name: 'reminders-inexact-alarms',
+    path: '/',
+    prepare: (context) => denyAccess(context, ['exactAlarmAccess']),
+  },
+  {
+    name: 'settings-reminder-health',
+    path: '/settings',
+    prepare: (context) => denyAccess(context, ['importantAlertAccess', 'batteryExemption']),
+  },
+  {
+    name: 'reminder-health',
+    path: HEALTH_PATH,
+    prepare: (context) => denyAccess(context, ['importantAlertAccess', 'batteryExemption']),
+  },
+  {
+    name: 'reminder-health-test-sent',
+    path: HEALTH_PATH,
+    prepare: ({ page, selectText }) =>
+      page
+        .getByRole('button', { name: selectText('Send a test reminder', 'إرسال تذكير تجريبي') })
+        .click(),
+  },
+  {
+    name: 'reminder-health-all-denied',
+    path: HEALTH_PATH,
+    prepare: async (context) => {
+      await context.page.evaluate(() => window.preview.services.scheduling.pauseAll());
+      await denyAccess(context, [
+        'notificationPermission',
+        'importantAlertAccess',
+        'exactAlarmAccess',
+        'batteryExemption',
+        'hibernationExemption',
+      ]);
+    },
+  },
+  { name: 'reminder-health-ios', path: HEALTH_PATH, platform: 'ios' },
+  { name: 'reminder-health-first-run', path: HEALTH_PATH, platform: 'ios', scenario: 'empty' },
+];
