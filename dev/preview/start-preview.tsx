@@ -5,7 +5,7 @@ import { registerRootComponents } from '../../src/bootstrap/register-app';
 import { createFakePorts, type FakePorts } from '../fakes/create-fake-ports';
 import { createFakeViewPorts } from '../fakes/create-fake-view-ports';
 import { loadSampleData } from '../sample-data/load-sample-data';
-import { DocumentDirection } from './document-direction';
+import { createPreviewWrapper } from './create-preview-wrapper';
 import { loadFonts } from './load-fonts';
 import { localStorageKeyValueStore } from './local-storage-key-value-store';
 import { findControlsElement } from './phone-frame';
@@ -51,7 +51,7 @@ export async function startPreview(): Promise<void> {
     }, CLOCK_TICK_MS);
   }
 
-  registerRootComponents(appPorts, services, DocumentDirection);
+  registerRootComponents(appPorts, services, createPreviewWrapper(ports));
   window.preview = { ports, services };
   const controlsElement = findControlsElement();
   if (controlsElement !== null) {

@@ -13,7 +13,7 @@ import { createPrayerService } from '../features/prayer';
 import { createPreferencesService } from '../features/preferences';
 import { createRemindersService } from '../features/reminders';
 import { createSchedulingService } from '../features/scheduling';
-import { createTonesService } from '../features/tones';
+import { createTonesService, resolveToneId } from '../features/tones';
 import { createUnitsService } from '../features/units';
 import { createVehiclesService } from '../features/vehicles';
 import { createWaterService } from '../features/water';
@@ -76,6 +76,7 @@ export function createServices(ports: ServicePorts) {
     sources: [reminders, features.vehicles, features.water, features.habits].map(
       ({ notificationSource }) => notificationSource,
     ),
+    getToneName: (tone) => localizer.i18n.t(`tones:names.${resolveToneId(tone)}`),
     afterReconcile: features.widget.updateWidget,
   });
   return { database, preferences, localizer, scheduling, prayer, reminders, ...features };

@@ -1,7 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
+import { AppRegistry } from 'react-native';
 
+import { AlertScreen } from '../features/scheduling/screens/alert-screen';
+import { ALERT_COMPONENT_NAME } from '../ports/alert-window';
 import type { AppPorts } from '../ports/app-ports';
 import { AppProviders } from './app-providers';
 import { createServices, type Services } from './create-services';
@@ -21,6 +24,15 @@ export function registerRootComponents(
       </AppProviders>
     );
   });
+  // Android's lock-screen activity renders the alert alone, without the router.
+  function AlertRoot() {
+    return (
+      <AppProviders ports={ports} services={services}>
+        <AlertScreen />
+      </AppProviders>
+    );
+  }
+  AppRegistry.registerComponent(ALERT_COMPONENT_NAME, () => AlertRoot);
 }
 
 /** Builds the services at once, because a background event runs without any component. */

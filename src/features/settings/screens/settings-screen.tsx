@@ -12,6 +12,7 @@ import {
 } from '../../../ui';
 import { AppearanceSection } from '../components/appearance-section';
 import { DataSection } from '../components/data-section';
+import { DiagnosticsRow } from '../components/diagnostics-row';
 import { QuarantineBanner } from '../components/quarantine-banner';
 import { ReminderSettingsSection } from '../components/reminder-settings-section';
 
@@ -23,6 +24,7 @@ export function SettingsScreen() {
     <Screen hasTabBar {...useCollapsingHeader(title)}>
       <LargeHeader title={title} />
       <QuarantineBanner />
+      <DiagnosticsRow />
       <ReminderSettingsSection />
       <AppearanceSection />
       <DataSection />
