@@ -1,6 +1,7 @@
 import type { ViewPorts } from '../../ports/view-ports';
+import { ExpoCameraView } from '../codes/expo-camera-view';
 import { AndroidTimePicker } from './android-time-picker';
 
 export function createAndroidViewPorts(): ViewPorts {
-  return { TimePicker: AndroidTimePicker };
+  return { CameraView: ExpoCameraView, TimePicker: AndroidTimePicker };
 }

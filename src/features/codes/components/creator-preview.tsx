@@ -1,0 +1,72 @@
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, FieldError, Icon, RADIUS, SPACING, Text, useTheme } from '../../../ui';
+import { getPayloadTitle } from '../domain/describe-payload';
+import { parsePayload } from '../domain/parse-payload';
+import { createQrCode } from '../domain/qr-code';
+import { useIsolate } from '../hooks/use-isolate';
+import { QrPreview } from './qr-preview';
+
+const PREVIEW_SIZE = 224;
+
+/** Says what a scanner will make of `content`. */
+function Caption({ content }: { content: string | null }) {
+  const { t } = useTranslation('codes');
+  const isolate = useIsolate();
+
+  function getCaption(): string {
+    if (content === null) {
+      return t('creator.placeholder');
+    }
+    const payload = parsePayload(content);
+    if (payload.kind === 'text' || payload.kind === 'otp' || payload.kind === 'product') {
+      return t('creator.captions.text');
+    }
+    return t(`creator.captions.${payload.kind}`, { title: isolate(getPayloadTitle(payload)) });
+  }
+
+  return (
+    <Text variant="footnote" color="textSecondary" align="center" numberOfLines={1}>
+      {getCaption()}
+    </Text>
+  );
+}
+
+/** Memoized, so that with a deferred `content` a keystroke does not wait for the encoder. */
+export const CreatorPreview = memo(function CreatorPreview(props: { content: string | null }) {
+  const { t } = useTranslation('codes');
+  const backgroundColor = useTheme().colors.surfaceMuted;
+  const qrCode = props.content === null ? null : createQrCode(props.content);
+  const isTooLong = props.content !== null && qrCode === null;
+  return (
+    <Column gap={SPACING.sm} style={styles.preview}>
+      {qrCode === null ? (
+        <View style={[styles.placeholder, { backgroundColor }]}>
+          <Icon icon={QrCodeIcon} size={72} color="borderStrong" strokeWidth={1.2} />
+        </View>
+      ) : (
+        <QrPreview qrCode={qrCode} size={PREVIEW_SIZE} label={t('qrCode')} />
+      )}
+      {isTooLong ? (
+        <FieldError message={t('creator.tooLong')} />
+      ) : (
+        <Caption content={props.content} />
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  preview: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+  placeholder: {
+    width: PREVIEW_SIZE,
+    height: PREVIEW_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.group,
+  },
+});
