@@ -4,6 +4,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, getLocalDateTime } from '../../
 import type { PermissionStatus } from '../../src/ports/permission-manager';
 import type { FakePorts } from '../fakes/create-fake-ports';
 import { isFakePermissionManager } from '../fakes/fake-permission-manager';
+import { CodeControls } from './code-controls';
 import { NotificationTray } from './notification-tray';
 import { SCENARIOS } from './preview-options';
 
@@ -71,6 +72,7 @@ export function PreviewControls({ ports }: { ports: FakePorts }) {
       </fieldset>
       <NotificationTray ports={ports} />
       <PermissionControls ports={ports} />
+      <CodeControls ports={ports} />
       <fieldset>
         <legend>Device</legend>
         <label>
