@@ -26,7 +26,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
   },
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { CFBundleLocalizations: ['en', 'ar'] },
+  },
+  locales: { en: './assets/locales/en.json', ar: './assets/locales/ar.json' },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-build-properties', { android: { minSdkVersion: 30 } }],

@@ -1,7 +1,8 @@
 import type { WidgetPorts } from '../../src/ports/widget-ports';
 import type { FakeCorePorts } from './create-fake-core-ports';
+import { createFakeWidgetUpdater } from './fake-widget-updater';
 
-export function createFakeWidgetPorts(_corePorts: FakeCorePorts) {
-  const ports = {};
+export function createFakeWidgetPorts(corePorts: FakeCorePorts) {
+  const ports = { widgetUpdater: createFakeWidgetUpdater(corePorts) };
   return ports satisfies WidgetPorts;
 }

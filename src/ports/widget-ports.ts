@@ -1,1 +1,5 @@
-export type WidgetPorts = object;
+import type { WidgetUpdater } from './widget-updater';
+
+export interface WidgetPorts {
+  widgetUpdater: WidgetUpdater;
+}

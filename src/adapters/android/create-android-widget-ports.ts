@@ -1,5 +1,6 @@
 import type { WidgetPorts } from '../../ports/widget-ports';
+import { androidWidgetUpdater } from './widget/android-widget-updater';
 
 export function createAndroidWidgetPorts(): WidgetPorts {
-  return {};
+  return { widgetUpdater: androidWidgetUpdater };
 }

@@ -1,5 +1,6 @@
 import type { WidgetPorts } from '../../ports/widget-ports';
+import { createIosWidgetUpdater } from './widget/ios-widget-updater';
 
 export function createIosWidgetPorts(): WidgetPorts {
-  return {};
+  return { widgetUpdater: createIosWidgetUpdater() };
 }

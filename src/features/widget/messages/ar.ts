@@ -1,4 +1,10 @@
 import type { ArabicCatalog } from '../../../i18n';
 import type { en } from './en';
 
-export const ar: ArabicCatalog<typeof en> = {};
+export const ar: ArabicCatalog<typeof en> = {
+  title: 'القادمة',
+  addReminder: 'إضافة تذكير',
+  empty: { headline: 'لا تذكيرات قادمة', description: 'اضغط + لإضافة تذكير.' },
+  paused: { headline: 'كل التذكيرات متوقفة مؤقتًا', description: 'افتح التطبيق لاستئنافها.' },
+  outdated: { headline: 'لديك تذكيرات أخرى', description: 'افتح التطبيق لتحديث القائمة.' },
+};

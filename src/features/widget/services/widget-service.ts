@@ -1,9 +1,72 @@
+import type { Localizer } from '../../../i18n';
+import type { Clock } from '../../../ports/clock';
+import type { WidgetPorts } from '../../../ports/widget-ports';
+import type { WidgetContent, WidgetEntry, WidgetNoticeKind } from '../../../ports/widget-updater';
 import type { StorageDefinition } from '../../../storage';
+import type { PreferencesService } from '../../preferences';
+import { planTimeline } from '../domain/plan-timeline';
+import { createListFormatter } from './list-formatter';
+import { iterateUpcomingReminders, type ReminderServices } from './upcoming-reminders';
+
+const NEW_TASK_ROUTE = '/reminder/new';
 
 export const widgetStorage: StorageDefinition[] = [];
 
+interface WidgetDependencies extends ReminderServices, WidgetPorts {
+  clock: Clock;
+  localizer: Localizer;
+  preferences: PreferencesService;
+}
+
 export type WidgetService = ReturnType<typeof createWidgetService>;
 
-export function createWidgetService(_dependencies: object) {
-  return { updateWidget: async () => {} };
+export function createWidgetService(dependencies: WidgetDependencies) {
+  const { clock, localizer, preferences, reminders, widgetUpdater } = dependencies;
+  const t = localizer.i18n.getFixedT(null, 'widget');
+
+  function createNotice(kind: WidgetNoticeKind): WidgetContent {
+    return { kind, headline: t(`${kind}.headline`), description: t(`${kind}.description`) };
+  }
+
+  function listEntries(): WidgetEntry[] {
+    const context = { nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
+    if (preferences.getValue().paused) {
+      return [{ startsAtMs: context.nowMs, content: createNotice('paused') }];
+    }
+    const steps = planTimeline(iterateUpcomingReminders(dependencies, context), {
+      ...context,
+      maxStepCount: widgetUpdater.maxEntryCount,
+    });
+    const formatList = createListFormatter(localizer.getFormatter(), context.timeZone);
+    return steps.map((step, index) => {
+      const { startsAtMs } = step;
+      if (step.reminders.length === 0) {
+        return { startsAtMs, content: createNotice('empty') };
+      }
+      // The last entry stays on screen, where a list would soon show past times as upcoming.
+      const isLast = index === steps.length - 1;
+      return { startsAtMs, content: isLast ? createNotice('outdated') : formatList(step) };
+    });
+  }
+
+  async function updateWidget(): Promise<void> {
+    const { language, theme } = preferences.getValue();
+    const entries = listEntries();
+    try {
+      widgetUpdater.setTimeline({
+        title: t('title'),
+        addButton: { label: t('addReminder'), route: NEW_TASK_ROUTE },
+        isRtl: language === 'ar',
+        theme,
+        entries,
+      });
+    } catch {
+      // Reconciliation awaits this call and must not fail with it. The next one tries again.
+    }
+  }
+
+  // A category's color is the only shown value whose change starts no reconciliation.
+  reminders.categories.subscribe(() => void updateWidget());
+
+  return { updateWidget };
 }
