@@ -18,6 +18,7 @@ export function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePick
       negativeButton: { label: t('cancel') },
       onValueChange: (_event, date) => onConfirm(fromPickerDate(date)),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
 

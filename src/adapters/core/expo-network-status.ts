@@ -3,19 +3,32 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { createMutableValue } from '../../lib/events';
 import type { NetworkStatusProvider } from '../../ports/network-status-provider';
 
-/** Reads as online until the OS reports otherwise, and watches the OS only while subscribed. */
+/** Watches the OS only while subscribed, and reads as online unless the OS reports otherwise. */
 export function createExpoNetworkStatus(): NetworkStatusProvider {
   const isOnline = createMutableValue(true);
-  const applyState = ({ isConnected }: NetworkState) => isOnline.setValue(isConnected !== false);
+  let subscriberCount = 0;
+  let nativeSubscription: { remove(): void } | undefined;
+
+  function applyState({ isConnected }: NetworkState): void {
+    isOnline.setValue(subscriberCount === 0 || isConnected !== false);
+  }
+
   return {
     getValue: isOnline.getValue,
     subscribe(listener) {
       const unsubscribe = isOnline.subscribe(listener);
-      const subscription = addNetworkStateListener(applyState);
-      void getNetworkStateAsync().then(applyState);
+      subscriberCount += 1;
+      if (subscriberCount === 1) {
+        nativeSubscription = addNetworkStateListener(applyState);
+        getNetworkStateAsync().then(applyState, () => applyState({}));
+      }
       return () => {
-        subscription.remove();
         unsubscribe();
+        subscriberCount -= 1;
+        if (subscriberCount === 0) {
+          nativeSubscription?.remove();
+          isOnline.setValue(true);
+        }
       };
     },
   };
