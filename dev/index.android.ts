@@ -1,4 +1,6 @@
 import { createAndroidPorts } from '../src/adapters/android/create-android-ports';
 import { registerApp } from '../src/bootstrap/register-app';
+import { createFakeRatePorts } from './fakes/create-fake-rate-ports';
 
-registerApp(createAndroidPorts());
+const ports = createAndroidPorts();
+registerApp({ ...ports, ...createFakeRatePorts(ports) });

@@ -1,7 +1,15 @@
 import { ar } from './messages/ar';
 import { en } from './messages/en';
 
+export { formatCurrencyAmount, getCurrency } from './domain/currencies';
+export { convertCurrency } from './domain/rates';
 export * from './hooks/use-currency-service';
-export { createCurrencyService, currencyStorage } from './services/currency-service';
+export * from './hooks/use-remote-cache';
+export {
+  createCurrencyService,
+  currencyStorage,
+  type CurrencyService,
+} from './services/currency-service';
+export { createRemoteCache } from './services/remote-cache';
 
 export const currencyMessages = { en, ar };

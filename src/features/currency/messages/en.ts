@@ -1,1 +1,25 @@
-export const en = {} as const;
+export const en = {
+  title: 'Currency',
+  qar: 'QAR',
+  refresh: 'Update rates',
+  updating: 'Updating rates…',
+  ratesAsOf: 'Rates as of {{time}}',
+  stale: 'Out of date',
+  failed: { title: 'Couldn’t update rates', message: 'Check your connection.' },
+  neverFetched: {
+    title: 'Connect once to download rates',
+    message: 'After that, the converter works offline.',
+  },
+  noRate: 'There’s no rate for {{code}} right now',
+  search: 'Search by name or code',
+  groups: { gulf: 'Gulf', common: 'Common', other: 'Other currencies' },
+  favorites: 'Favorite currencies',
+  editFavorites: 'Edit favorites',
+  disclaimer: 'Daily market rates. Banks and exchange houses add their own margin.',
+  tile: {
+    label: 'Currency',
+    perUnit: 'per {{name}}',
+    unusedValue: 'Convert',
+    unusedDetail: 'Open to get rates',
+  },
+} as const;

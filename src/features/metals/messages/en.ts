@@ -1,1 +1,31 @@
-export const en = {} as const;
+export const en = {
+  title: 'Gold prices',
+  refresh: 'Update prices',
+  updating: 'Updating prices…',
+  updated: 'Updated {{time}}',
+  stale: 'Out of date',
+  failed: { title: 'Couldn’t update prices', message: 'Check your connection.' },
+  unavailable: {
+    title: 'Price unavailable offline',
+    message: 'Connect once, and the last price stays on this phone.',
+  },
+  perGramInQatar: '{{karat}}K per gram in Qatar',
+  perGramOnDate: '{{karat}}K per gram on {{date}}',
+  karat: '{{karat}}K',
+  karats: 'Karat',
+  change_one: '{{change}} in {{count}} day',
+  change_other: '{{change}} in {{count}} days',
+  chartSummary: 'Gold price since {{date}}: lowest {{low}}, highest {{high}} riyals per gram',
+  silver: 'Silver per gram',
+  nisabToday: 'Nisab at this price',
+  nisab: { gold: 'Gold nisab', silver: 'Silver nisab' },
+  nisabWeight: { gold: '{{grams}} grams of 24K', silver: '{{grams}} grams' },
+  disclaimer: 'World market prices, without workmanship.',
+  calculateZakat: 'Calculate your zakat',
+  tile: {
+    label: 'Gold',
+    unit: 'QAR/g',
+    unusedValue: 'Today’s price',
+    unusedDetail: 'Open to get it',
+  },
+} as const;

@@ -1,0 +1,2 @@
+export * from './currency-codes.ts';
+export * from './responses.ts';

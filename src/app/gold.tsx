@@ -1,0 +1,1 @@
+export { GoldScreen as default } from '../features/metals/screens/gold-screen';

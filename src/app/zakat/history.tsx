@@ -1,0 +1,1 @@
+export { ZakatHistoryScreen as default } from '../../features/zakat/screens/zakat-history-screen';

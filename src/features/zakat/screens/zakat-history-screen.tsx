@@ -1,0 +1,113 @@
+import History from 'lucide-react-native/icons/history';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLocalDate } from '../../../lib/calendar';
+import {
+  BottomSheet,
+  Button,
+  EmptyState,
+  GroupedList,
+  ListRow,
+  NavigationHeader,
+  Screen,
+  SheetRows,
+  Text,
+  useCurrentTime,
+  useFormatter,
+  useGoBack,
+  useRecords,
+  useShowToast,
+  useTrySave,
+} from '../../../ui';
+import { useTotalsRows } from '../components/totals-rows';
+import type { ZakatEntry } from '../domain/records';
+import { useZakatLabels } from '../hooks/use-zakat-labels';
+import { useZakatService } from '../hooks/use-zakat-service';
+
+function useEntryDates(entry: ZakatEntry) {
+  const formatter = useFormatter();
+  const date = getLocalDate(Date.parse(entry.date), useCurrentTime().timeZone);
+  return {
+    hijri: formatter.formatHijriDate(date, { hasYear: true }),
+    gregorian: formatter.formatDate(date, { hasLongMonth: true, hasYear: true }),
+  };
+}
+
+function EntryRow({ entry, onPress }: { entry: ZakatEntry; onPress: () => void }) {
+  const { t } = useTranslation('zakat');
+  const { formatQar } = useZakatLabels();
+  const dates = useEntryDates(entry);
+  const isDue = entry.dueQar > 0;
+  return (
+    <ListRow
+      title={dates.hijri}
+      subtitle={dates.gregorian}
+      trailing={
+        <Text weight={isDue ? '600' : '400'} tint={isDue ? 'zakat' : 'neutral'}>
+          {isDue ? formatQar(entry.dueQar) : t('belowNisab')}
+        </Text>
+      }
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+function EntrySheet({ entry, onClose }: { entry: ZakatEntry; onClose: () => void }) {
+  const { t } = useTranslation(['zakat', 'common']);
+  const zakat = useZakatService();
+  const showToast = useShowToast();
+  const trySave = useTrySave();
+  const dates = useEntryDates(entry);
+  const totalsRows = useTotalsRows(entry);
+
+  function deleteEntry(): void {
+    onClose();
+    trySave(() =>
+      showToast({ message: t('history.deleted'), onUndo: zakat.deleteEntry(entry.id) }),
+    );
+  }
+
+  return (
+    <BottomSheet title={dates.hijri} onClose={onClose}>
+      <SheetRows>{totalsRows}</SheetRows>
+      <Button tint="danger" icon={Trash2} label={t('common:delete')} onPress={deleteEntry} />
+    </BottomSheet>
+  );
+}
+
+export function ZakatHistoryScreen() {
+  const { t } = useTranslation('zakat');
+  const goBack = useGoBack();
+  const [openEntry, setOpenEntry] = useState<ZakatEntry | null>(null);
+  const entries = [...useRecords(useZakatService().entries)].sort(
+    (first, second) => Date.parse(second.date) - Date.parse(first.date),
+  );
+  const header = <NavigationHeader title={t('history.title')} />;
+
+  if (entries.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={History}
+          tint="zakat"
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+          action={{ label: t('history.emptyAction'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable={false} header={header}>
+      <GroupedList
+        sections={[{ id: 'entries', items: entries }]}
+        getItemKey={({ id }) => id}
+        renderItem={(entry) => <EntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
+      />
+      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+    </Screen>
+  );
+}

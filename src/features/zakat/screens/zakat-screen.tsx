@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+
+import {
+  IconButton,
+  NavigationHeader,
+  Screen,
+  SegmentedControl,
+  useCurrentTime,
+  useFormatter,
+} from '../../../ui';
+import { FreshnessLine } from '../../../ui/feedback/freshness-line';
+import { useRemoteCache } from '../../currency';
+import { useMetalsService } from '../../metals';
+import { AssetFields } from '../components/asset-fields';
+import { BreakdownSection } from '../components/breakdown-section';
+import { HawlRow } from '../components/hawl-row';
+import { ManualPriceFields } from '../components/manual-price-fields';
+import { ResultCard } from '../components/result-card';
+import { getAssetPrices } from '../domain/asset-prices';
+import { calculateZakat } from '../domain/calculate-zakat';
+import { NISAB_METALS } from '../domain/worksheet';
+import { useWorksheet } from '../hooks/use-worksheet';
+
+export function ZakatScreen() {
+  const { t } = useTranslation(['zakat', 'metals']);
+  const router = useRouter();
+  const formatter = useFormatter();
+  const { today } = useCurrentTime();
+  const { priceCache } = useMetalsService();
+  const { value: metalPrice, isRefreshing, isStale } = useRemoteCache(priceCache);
+  const editor = useWorksheet();
+  const { worksheet, updateWorksheet } = editor;
+  const prices = getAssetPrices({
+    metalPrice,
+    manualPriceTexts: worksheet.manualPriceTexts,
+  });
+  const result = calculateZakat(worksheet, prices);
+
+  const historyButton = (
+    <IconButton
+      icon={History}
+      label={t('history.title')}
+      onPress={() => router.push('/zakat/history')}
+    />
+  );
+  return (
+    <Screen header={<NavigationHeader title={t('title')} actions={historyButton} />}>
+      <ResultCard result={result} />
+      {metalPrice !== null && isStale && (
+        <FreshnessLine
+          isStale
+          staleLabel={t('metals:stale')}
+          text={t('pricesAsOf', {
+            time: formatter.formatRelativeInstant(Date.parse(metalPrice.publishedAt), today),
+          })}
+        />
+      )}
+      <SegmentedControl
+        label={t('nisabMetal')}
+        options={NISAB_METALS.map((value) => ({ value, label: t(`metals:nisab.${value}`) }))}
+        value={worksheet.nisabMetal}
+        onChange={(nisabMetal) => updateWorksheet((current) => ({ ...current, nisabMetal }))}
+      />
+      {metalPrice === null && (
+        <ManualPriceFields
+          {...editor}
+          isDownloading={isRefreshing}
+          onDownload={priceCache.refresh}
+        />
+      )}
+      <AssetFields {...editor} prices={prices} />
+      <HawlRow />
+      {result.status === 'complete' && result.assetsQar > 0 && (
+        <BreakdownSection assessment={result} />
+      )}
+    </Screen>
+  );
+}

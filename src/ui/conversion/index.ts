@@ -1,0 +1,3 @@
+export * from './conversion-panel';
+export * from './numeric-keypad';
+export * from './use-keypad-entry';

@@ -1,0 +1,98 @@
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, TextInput } from 'react-native';
+
+import { formatDecimal, parseDecimal } from '../../lib/numbers';
+import { RowLayout } from '../lists/row-layout';
+import { Column, Row } from '../primitives/layout';
+import { Text } from '../primitives/text';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { FieldError } from './field-error';
+import { useInputProps } from './use-input-props';
+
+const MAX_FRACTION_DIGITS = 6;
+
+interface AmountFieldProps {
+  label: string;
+  subtitle?: string;
+  unit: string;
+  text: string;
+  maxLength: number;
+  onChangeText: (text: string) => void;
+  /** Shown while the field is not focused. */
+  error: string | null;
+  /** A control between the label and the input. */
+  accessory?: ReactNode;
+}
+
+/** A `ListGroup` row with a number input. Leaving it shows the number as it was understood. */
+export function AmountField({ label, subtitle, unit, text, error, ...props }: AmountFieldProps) {
+  const { colors, isRtl } = useTheme();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const inputProps = useInputProps({ weight: '500' });
+  const [isFocused, setIsFocused] = useState(false);
+  const visibleError = isFocused ? null : error;
+  const idleBorderColor = visibleError === null ? colors.background : colors.danger;
+  const borderColor = isFocused ? colors.accentText : idleBorderColor;
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    const amount = parseDecimal(text);
+    if (error === null && amount !== null) {
+      props.onChangeText(formatDecimal(amount, { maxFractionDigits: MAX_FRACTION_DIGITS }));
+    }
+  }
+
+  return (
+    <RowLayout minHeight={52}>
+      <Column isFlexible gap={SPACING.xs} style={styles.content}>
+        <Row gap={SPACING.xs}>
+          <Column isFlexible>
+            <Text aria-hidden>{label}</Text>
+            {subtitle !== undefined && (
+              <Text variant="footnote" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {props.accessory}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => inputRef.current?.focus()}
+            style={styles.touchTarget}
+          >
+            <Row gap={6} style={[styles.box, { backgroundColor: colors.background, borderColor }]}>
+              <TextInput
+                {...inputProps}
+                ref={inputRef}
+                aria-label={label}
+                accessibilityHint={unit}
+                inputMode="decimal"
+                enterKeyHint="done"
+                placeholder="0"
+                maxLength={props.maxLength}
+                value={text}
+                onChangeText={props.onChangeText}
+                onFocus={() => setIsFocused(true)}
+                onBlur={handleBlur}
+                style={[inputProps.style, styles.input, { textAlign: isRtl ? 'left' : 'right' }]}
+              />
+              <Text variant="footnote" color="textSecondary" aria-hidden>
+                {unit}
+              </Text>
+            </Row>
+          </Pressable>
+        </Row>
+        {visibleError !== null && <FieldError message={visibleError} />}
+      </Column>
+    </RowLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.xs },
+  touchTarget: { width: 136, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  box: { paddingHorizontal: 10, borderWidth: 2, borderRadius: RADIUS.inlineField },
+  input: { flex: 1, minHeight: 32 },
+});

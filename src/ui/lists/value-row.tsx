@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+
+import { isolateLeftToRight } from '../../lib/text';
+import { Column } from '../primitives/layout';
+import { Text } from '../primitives/text';
+import { Touchable } from '../primitives/touchable';
+import { SPACING } from '../theme/metrics';
+import type { TintName } from '../theme/tints';
+import { RowLayout } from './row-layout';
+
+interface ValueRowProps {
+  title: string;
+  subtitle?: string;
+  /** A short label before the title, such as a currency code. */
+  code?: string;
+  amountText: string;
+  unit?: string;
+  /** Colours `code` when there is one, and otherwise the amount. */
+  tint?: TintName;
+  onPress?: () => void;
+}
+
+/** A `ListGroup` row whose subject is its amount. */
+export function ValueRow({
+  title,
+  subtitle,
+  code,
+  amountText,
+  unit,
+  tint,
+  onPress,
+}: ValueRowProps) {
+  const numberText = amountText.startsWith('-') ? isolateLeftToRight(amountText) : amountText;
+  const leading = code !== undefined && (
+    <Text variant="footnote" weight="600" tint={tint} style={styles.code}>
+      {code}
+    </Text>
+  );
+  const row = (
+    <RowLayout leading={leading} minHeight={subtitle === undefined ? 48 : 60}>
+      <Column isFlexible style={styles.labels}>
+        <Text>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <Text weight="500" align="end" tint={leading ? undefined : tint} style={styles.amount}>
+        {unit === undefined ? numberText : `${numberText} ${unit}`}
+      </Text>
+    </RowLayout>
+  );
+  return onPress === undefined ? (
+    row
+  ) : (
+    <Touchable feedback="dim" haptic="selection" onPress={onPress}>
+      {row}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minWidth: 36 },
+  labels: { paddingVertical: SPACING.sm },
+  amount: { maxWidth: '65%' },
+});
