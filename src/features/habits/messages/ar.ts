@@ -15,7 +15,6 @@ export const ar: ArabicCatalog<typeof en> = {
     doneYesterday: 'أنجزت {{done}} من {{due}} أمس',
     restDay: 'يوم راحة',
     checkIn: 'تسجيل الإنجاز: {{name}}',
-    edit: 'تعديل العادة: {{name}}',
     streak_zero: '{{count}} يوم متتالٍ',
     streak_one: 'يوم واحد',
     streak_two: 'يومان متتاليان',

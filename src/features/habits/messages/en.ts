@@ -12,7 +12,6 @@ export const en = {
     doneYesterday: '{{done}} of {{due}} done yesterday',
     restDay: 'Rest day',
     checkIn: 'Check in: {{name}}',
-    edit: 'Edit habit: {{name}}',
     streak_one: '{{count}} day in a row',
     streak_other: '{{count}} days in a row',
     noStreak: 'No streak yet',

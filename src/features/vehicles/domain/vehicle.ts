@@ -49,3 +49,9 @@ export const EMPTY_VEHICLE_DETAILS: VehicleDetails = {
 export function getVehicleRoute(vehicleId: string): string {
   return `${VEHICLES_ROUTE}/${encodeURIComponent(vehicleId)}`;
 }
+
+/** Without `recordId`, the route adds a new service record. */
+export function getServiceEditorRoute(vehicleId: string, recordId?: string): string {
+  const query = recordId === undefined ? '' : `?recordId=${encodeURIComponent(recordId)}`;
+  return `${getVehicleRoute(vehicleId)}/service${query}`;
+}

@@ -88,7 +88,7 @@ export const ar: ArabicCatalog<typeof en> = {
     onDate: 'في {{date}}',
     atDistanceOrDate: 'عند {{distance}} أو في {{date}}',
     due: 'حان الموعد',
-    dueToday: 'موعدها اليوم',
+    today: 'اليوم',
     distanceLeft: 'بقي {{distance}}',
     distanceOver: 'تأخرت {{distance}}',
     daysLeft_zero: 'بقي {{count}} يوم',

@@ -75,7 +75,7 @@ export const en = {
     onDate: 'On {{date}}',
     atDistanceOrDate: 'At {{distance}} or on {{date}}',
     due: 'Due',
-    dueToday: 'Due today',
+    today: 'today',
     distanceLeft: '{{distance}} left',
     distanceOver: '{{distance}} over',
     daysLeft_one: '{{count}} day left',

@@ -2,12 +2,17 @@ import type { TFunction } from 'i18next';
 
 import { formatDecimal } from '../../../lib/numbers';
 import type { ServiceRecord } from '../domain/service-record';
+import { ODOMETER_KM_RANGE } from '../domain/vehicle';
 import type { VehicleWarning } from '../domain/vehicle-status';
 
 type VehiclesT = TFunction<'vehicles'>;
 
 export function formatDistance(distanceKm: number, t: VehiclesT): string {
   return t('distance', { amount: formatDecimal(distanceKm) });
+}
+
+export function describeInvalidDistance(t: VehiclesT): string {
+  return t('odometer.invalid', { max: formatDecimal(ODOMETER_KM_RANGE.max) });
 }
 
 export function formatCost(cost: number, t: VehiclesT): string {

@@ -69,6 +69,12 @@ export function createMaintenanceService({
     listLatestServiceRecords: (vehicle: Vehicle): ServiceRecord[] =>
       vehicle.latestServiceIds.flatMap((id) => serviceRecords.getRecord(id) ?? []),
 
+    /** Returns what the odometer would be without the service record `recordId`. */
+    getOdometerWithout(vehicle: Vehicle, recordId: string | null): number {
+      const otherRecords = listServiceRecords(vehicle.id).filter(({ id }) => id !== recordId);
+      return calculateOdometerKm(vehicle.odometerReadings, otherRecords);
+    },
+
     /** Throws a `RangeError` when `odometerKm` is below the vehicle's. */
     updateOdometer(vehicleId: string, odometerKm: number): void {
       const vehicle = getVehicle(vehicleId);

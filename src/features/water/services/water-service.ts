@@ -72,7 +72,7 @@ export function createWaterService(dependencies: WaterDependencies) {
   const notificationSource: NotificationSource = {
     ...combineSubscribables(settings, logs),
     listSchedules,
-    completeOccurrence(_occurrenceKey, completedAtMs?: number) {
+    completeOccurrence(_occurrenceKey, completedAtMs) {
       logService.logWater(getDoneAmountMl(), completedAtMs);
     },
   };

@@ -1,0 +1,1 @@
+export { WaterSettingsScreen as default } from '../../features/water/screens/water-settings-screen';

@@ -1,0 +1,81 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+
+import { formatDecimal } from '../../../lib/numbers';
+import {
+  Card,
+  Column,
+  FieldError,
+  IconButton,
+  Row,
+  Text,
+  useInputProps,
+  useUiPorts,
+} from '../../../ui';
+import { GOAL_ML_RANGE } from '../domain/water';
+import { stepGoalText, type WaterForm } from '../domain/water-form';
+
+/** Fits "6,000" at the default text size. */
+const INPUT_WIDTH = 124;
+
+export function GoalField({ control }: { control: Control<WaterForm> }) {
+  const { t } = useTranslation(['water', 'common']);
+  const { haptics } = useUiPorts();
+  const { fontScale } = useWindowDimensions();
+  const { field, fieldState } = useController({ control, name: 'goalText' });
+  const inputProps = useInputProps({ variant: 'display', align: 'center' });
+  const label = t('settings.goal');
+  const range = { min: formatDecimal(GOAL_ML_RANGE.min), max: formatDecimal(GOAL_ML_RANGE.max) };
+
+  function stepGoal(direction: 'up' | 'down') {
+    haptics.playEffect('selection');
+    field.onChange(stepGoalText(field.value, direction));
+  }
+
+  return (
+    <Card>
+      <Row gap={0}>
+        <IconButton
+          tint="water"
+          icon={Minus}
+          label={t('common:decrease', { label })}
+          onPress={() => stepGoal('down')}
+        />
+        <Column isFlexible>
+          <Text variant="subhead" color="textSecondary" align="center">
+            {label}
+          </Text>
+          <Row justify="center" align="baseline" gap={2}>
+            <TextInput
+              {...inputProps}
+              aria-label={label}
+              inputMode="numeric"
+              selectTextOnFocus
+              value={field.value}
+              onChangeText={field.onChange}
+              style={[inputProps.style, styles.input, { width: INPUT_WIDTH * fontScale }]}
+            />
+            <Text variant="headline" weight="500" color="textSecondary">
+              {t('unit')}
+            </Text>
+          </Row>
+          <Text variant="footnote" color="textSecondary" align="center">
+            {t('settings.goalRange', range)}
+          </Text>
+        </Column>
+        <IconButton
+          tint="water"
+          icon={Plus}
+          label={t('common:increase', { label })}
+          onPress={() => stepGoal('up')}
+        />
+      </Row>
+      {fieldState.error && <FieldError message={t('common:integerRange', range)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ input: { flexShrink: 1 } });

@@ -1,0 +1,19 @@
+import type { LocalDate } from '../../lib/calendar';
+import type { TintName } from '../theme/tints';
+
+export interface CalendarDay {
+  date: LocalDate;
+  /** `streak` is done and part of the current streak; `rest` was not scheduled. */
+  state: 'streak' | 'done' | 'missed' | 'pending' | 'rest';
+}
+
+export interface CalendarChartProps {
+  /** Consecutive days, oldest first, ending with today. */
+  days: readonly CalendarDay[];
+  tint: TintName;
+  /** Replaces the picture for screen readers. */
+  summary: string;
+}
+
+/** The opacity of a done day before the current streak. */
+export const EARLIER_DAY_OPACITY = 0.6;

@@ -1,0 +1,169 @@
+import type { Scene, SceneContext } from './scene';
+
+const LONG_NAME = {
+  en: 'Read ten pages of a good book before going to sleep, without the phone',
+  ar: 'قراءة عشر صفحات من كتاب نافع قبل النوم بعيدًا عن الهاتف وكل الشاشات',
+};
+
+function pressButton({ page, selectText }: SceneContext, english: string, arabic: string) {
+  return page
+    .getByRole('button', { name: selectText(english, arabic) })
+    .last()
+    .click();
+}
+
+const pressSave = (context: SceneContext) => pressButton(context, 'Save', 'حفظ');
+const openVehicle = (context: SceneContext) => pressButton(context, 'Land Cruiser', 'لاند كروزر');
+
+async function openOdometerSheet(context: SceneContext) {
+  await openVehicle(context);
+  await pressButton(context, 'Update odometer', 'تحديث العداد');
+}
+
+async function submitOdometer(context: SceneContext, text: string) {
+  await openOdometerSheet(context);
+  await context.page.getByRole('textbox').fill(text);
+  await pressSave(context);
+}
+
+async function openNewService(context: SceneContext) {
+  await openVehicle(context);
+  await pressButton(context, 'Add service', 'إضافة صيانة');
+}
+
+function makeVehicleOverdue({ page, selectText }: SceneContext) {
+  const name = selectText(LONG_NAME.en, LONG_NAME.ar).slice(0, 40);
+  return page.evaluate(
+    (fullName) => {
+      const { vehicles } = window.preview.services;
+      const { id } = vehicles.listStatuses('2027-01-10')[0].vehicle;
+      vehicles.updateOdometer(id, 1_260_400);
+      vehicles.updateVehicle(id, {
+        name: fullName,
+        inspectionExpiry: '2026-12-30',
+        registrationExpiry: '2027-01-10',
+      });
+    },
+    `${selectText('Land Cruiser', 'لاند كروزر')} ${name}`,
+  );
+}
+
+const vehicleScenes: Scene[] = [
+  { name: 'vehicles-list', path: '/vehicles' },
+  { name: 'vehicles-empty', path: '/vehicles', scenario: 'empty' },
+  { name: 'vehicles-overdue', path: '/vehicles', prepare: makeVehicleOverdue },
+  { name: 'vehicle-detail', path: '/vehicles', prepare: openVehicle },
+  {
+    name: 'vehicle-detail-overdue',
+    path: '/vehicles',
+    prepare: (context) => makeVehicleOverdue(context).then(() => openVehicle(context)),
+  },
+  {
+    name: 'vehicle-detail-empty',
+    path: '/vehicles',
+    prepare: (context) => pressButton(context, 'Family Patrol', 'باترول العائلة'),
+  },
+  { name: 'vehicle-detail-large', path: '/vehicles', scenario: 'large', prepare: openVehicle },
+  { name: 'vehicle-deleted', path: '/vehicles/unknown' },
+  {
+    name: 'vehicle-odometer-invalid',
+    path: '/vehicles',
+    prepare: (context) => submitOdometer(context, '40000'),
+  },
+  {
+    name: 'vehicle-odometer-jump',
+    path: '/vehicles',
+    prepare: (context) => submitOdometer(context, '546000'),
+  },
+  {
+    name: 'vehicle-renewal',
+    path: '/vehicles',
+    prepare: async (context) => {
+      await openVehicle(context);
+      await pressButton(context, 'Registration', 'الاستمارة');
+    },
+  },
+  {
+    name: 'vehicle-editor',
+    path: '/vehicles',
+    prepare: async (context) => {
+      await openVehicle(context);
+      await pressButton(context, 'Edit car', 'تعديل السيارة');
+    },
+  },
+  { name: 'vehicle-editor-invalid', path: '/vehicles/new', prepare: pressSave },
+  { name: 'vehicle-service-new', path: '/vehicles', prepare: openNewService },
+  {
+    name: 'vehicle-service-invalid',
+    path: '/vehicles',
+    prepare: async (context) => {
+      await openNewService(context);
+      await context.page.getByRole('textbox').first().fill('40,000');
+      await context.page.getByRole('textbox').last().fill('5000');
+      await pressSave(context);
+    },
+  },
+];
+
+const waterScenes: Scene[] = [
+  { name: 'water', path: '/water' },
+  { name: 'water-empty', path: '/water', scenario: 'empty' },
+  { name: 'water-large', path: '/water', scenario: 'large' },
+  {
+    name: 'water-goal-met',
+    path: '/water',
+    prepare: async (context) => {
+      await pressButton(context, 'Add 500 ml', 'إضافة 500 مل');
+      await pressButton(context, 'Add 500 ml', 'إضافة 500 مل');
+    },
+  },
+  {
+    name: 'water-amount-invalid',
+    path: '/water',
+    prepare: async (context) => {
+      await pressButton(context, 'Other amount', 'كمية أخرى');
+      await context.page.getByRole('textbox').fill('2500');
+      await context.page.getByRole('textbox').press('Enter');
+    },
+  },
+  { name: 'water-settings', path: '/water/settings' },
+  {
+    name: 'water-settings-ios-invalid',
+    path: '/water/settings',
+    platform: 'ios',
+    prepare: async (context) => {
+      await context.page.getByRole('textbox').fill('200');
+      await pressSave(context);
+    },
+  },
+];
+
+const habitScenes: Scene[] = [
+  { name: 'habits-list', path: '/habits' },
+  { name: 'habits-empty', path: '/habits', scenario: 'empty' },
+  { name: 'habits-large', path: '/habits', scenario: 'large' },
+  {
+    name: 'habits-paused-long-name',
+    path: '/habits',
+    prepare: ({ page, selectText }) =>
+      page.evaluate(
+        (name) => {
+          const { habits, scheduling } = window.preview.services;
+          const { id } = habits.listHabits()[0];
+          habits.saveHabit(id, { ...habits.getHabitDraft(id), name, days: [1, 3] });
+          window.preview.ports.notificationPermission.status = 'denied';
+          scheduling.pauseAll();
+        },
+        selectText(LONG_NAME.en, LONG_NAME.ar),
+      ),
+  },
+  {
+    name: 'habit-editor',
+    path: '/habits',
+    prepare: (context) => pressButton(context, 'Walk on the Corniche', 'المشي على الكورنيش'),
+  },
+  { name: 'habit-editor-invalid', path: '/habits/new', prepare: pressSave },
+  { name: 'habit-deleted', path: '/habits/unknown' },
+];
+
+export const scenes: Scene[] = [...vehicleScenes, ...waterScenes, ...habitScenes];
