@@ -4,3 +4,4 @@ export * from './directories.ts';
 export * from './file-types.ts';
 export * from './names.ts';
 export * from './paths.ts';
+export * from './reports.ts';

@@ -1,0 +1,98 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getParentPath } from '../../../lib/files';
+import { isolateLeftToRight } from '../../../lib/text';
+import type { FileEntry } from '../../../ports/file-system';
+import {
+  Badge,
+  RowLayout,
+  SelectionMark,
+  Separator,
+  SPACING,
+  Text,
+  Touchable,
+  useFormatter,
+  useShowToast,
+  type TintName,
+} from '../../../ui';
+import { FileLabels } from '../../../ui/files/file-labels';
+import { FileThumbnail } from '../../../ui/files/file-thumbnail';
+import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
+import { useFilesService } from '../../files';
+
+const PRIMARY_VOLUME_PATTERN = /^\/storage\/emulated\/\d+\/?/;
+
+/** The caption above the files of one duplicate group. */
+export function CopiesCaption({ copies }: { copies: FileEntry[] }) {
+  const { t } = useTranslation('cleaner');
+  return (
+    <>
+      <Separator />
+      <Text variant="caption" color="textSecondary" style={styles.caption}>
+        {t('copyCount', { count: copies.length })}
+      </Text>
+    </>
+  );
+}
+
+interface FileRowProps {
+  file: FileEntry;
+  tint: TintName;
+  isSelected: boolean;
+  isDuplicate: boolean;
+  onToggle: () => void;
+}
+
+export function FileRow({ file, tint, isSelected, isDuplicate, onToggle }: FileRowProps) {
+  const { t } = useTranslation(['cleaner', 'files']);
+  const { formatByteSize } = useFormatter();
+  const files = useFilesService();
+  const showToast = useShowToast();
+  const describeError = useDescribeFileError();
+  const location = getParentPath(file.path).replace(PRIMARY_VOLUME_PATTERN, '/');
+
+  async function openFile() {
+    try {
+      if (!(await files.openFile(file.path))) {
+        const message = t('files:errors.noApp', { name: isolateLeftToRight(file.name) });
+        showToast({ icon: CircleAlert, message });
+      }
+    } catch (error) {
+      showToast({ icon: CircleAlert, message: describeError(error, file.name) });
+    }
+  }
+
+  const leading = (
+    <>
+      <SelectionMark shape="checkbox" isSelected={isSelected} />
+      <FileThumbnail entry={file} tint={tint} getThumbnailUri={files.getThumbnailUri} />
+    </>
+  );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      feedback="dim"
+      haptic="selection"
+      onPress={onToggle}
+      onLongPress={openFile}
+    >
+      <RowLayout leading={leading} minHeight={60}>
+        <FileLabels name={file.name} detail={isolateLeftToRight(location)} />
+        {isDuplicate && !isSelected ? (
+          <Badge tint="success" label={t('retainedCopy')} />
+        ) : (
+          <Text variant="footnote" color="textSecondary">
+            {formatByteSize(file.sizeBytes)}
+          </Text>
+        )}
+      </RowLayout>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

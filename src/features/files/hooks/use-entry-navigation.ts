@@ -1,0 +1,77 @@
+import { useNavigation, useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { isolateLeftToRight } from '../../../lib/text';
+import type { FileEntry } from '../../../ports/file-system';
+import { useShowToast } from '../../../ui';
+import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
+import { isArchiveName } from '../../archives';
+import { removeNestedEntries } from '../domain/locations';
+import { useFilesService } from './use-files-service';
+
+/** expo-router decodes a parameter once more than it encodes it, which would alter `a%20b.zip`. */
+const escapeParameter = encodeURIComponent;
+
+/** The actions that lead to another screen or app. */
+export function useEntryNavigation() {
+  const { t } = useTranslation('files');
+  const files = useFilesService();
+  const router = useRouter();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const describeError = useDescribeFileError();
+  const showProblem = (message: string) => showToast({ icon: CircleAlert, message });
+
+  /** Returns to the directory's screen if it is in the stack, and otherwise pushes one. */
+  function openDirectory(directoryPath: string) {
+    const path = escapeParameter(directoryPath);
+    const routes = navigation.getState()?.routes ?? [];
+    const routeIndex = routes.findIndex(
+      ({ name, params }) => name === 'files/browse' && (params as { path?: string })?.path === path,
+    );
+    if (routeIndex === -1) {
+      router.push({ pathname: '/files/browse', params: { path } });
+    } else if (routeIndex < routes.length - 1) {
+      router.dismiss(routes.length - 1 - routeIndex);
+    }
+  }
+
+  async function openEntry({ kind, name, path }: FileEntry) {
+    const nameOptions = { name: isolateLeftToRight(name) };
+    try {
+      if (kind === 'directory') {
+        openDirectory(path);
+      } else if (kind === 'link') {
+        showProblem(t('errors.link', nameOptions));
+      } else if (isArchiveName(name)) {
+        router.push({ pathname: '/archives/view', params: { path: escapeParameter(path) } });
+      } else if (!(await files.openFile(path))) {
+        showProblem(t('errors.noApp', nameOptions));
+      }
+    } catch (error) {
+      showProblem(describeError(error, name));
+    }
+  }
+
+  async function shareEntries(entries: FileEntry[]) {
+    if (entries.some(({ kind }) => kind !== 'file')) {
+      return showProblem(t('errors.shareDirectory'));
+    }
+    try {
+      await files.shareFiles(entries.map(({ path }) => path));
+    } catch (error) {
+      showProblem(describeError(error));
+    }
+  }
+
+  function compressEntries(entries: FileEntry[], directory: string) {
+    const paths = JSON.stringify(removeNestedEntries(entries).map(({ path }) => path));
+    router.push({
+      pathname: '/archives/create',
+      params: { paths: escapeParameter(paths), directory: escapeParameter(directory) },
+    });
+  }
+
+  return { openDirectory, openEntry, shareEntries, compressEntries };
+}
