@@ -1,5 +1,6 @@
 import type { ArchivePorts } from '../../ports/archive-ports';
+import { createNativeStreamCodecs } from './archives/native-stream-codecs';
 
 export function createAndroidArchivePorts(): ArchivePorts {
-  return {};
+  return { loadStreamCodecs: createNativeStreamCodecs };
 }
