@@ -1,0 +1,1 @@
+export { ArchivesScreen as default } from '../../features/archives/screens/archives-screen';
