@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/lib/calendar';
-import type { NotificationRequest } from '../../src/lib/notifications/request';
+import { getSnoozeId, type NotificationRequest } from '../../src/lib/notifications/request';
 import type { NotificationEvent, StoredResponse } from '../../src/ports/notification-scheduler';
 import type { FakeCorePorts } from './create-fake-core-ports';
 import {
@@ -70,11 +70,22 @@ export function createFakeNotificationScheduler(
     const id = idGenerator.createId();
     const respondedAtMs = clock.getNowMs();
     storedResponses.set(id, { id, type, request, respondedAtMs });
+    const snoozeId = getSnoozeId(request.id);
     if (type === 'snooze' && request.actions !== null) {
       const instantMs = respondedAtMs + request.actions.snoozeMin * MS_PER_MINUTE;
-      const snoozeId = request.id.endsWith('#snooze') ? request.id : `${request.id}#snooze`;
       center.setAlarm({ ...request, id: snoozeId, trigger: { kind: 'instant', instantMs } });
+    } else {
+      alarms.delete(snoozeId);
     }
+  }
+
+  function respondToRequest(request: NotificationRequest, type: 'done' | 'snooze' | 'open') {
+    displayed.delete(request.id);
+    if (isAndroid || type === 'open') {
+      return sendEvent({ type, request });
+    }
+    storeResponse(request, type);
+    return sendEvent({ type: 'systemChange' });
   }
 
   function clearAlarms(): void {
@@ -107,7 +118,7 @@ export function createFakeNotificationScheduler(
     getNextFireMs: () => center.findSoonestAlarm()?.fireAtMs ?? null,
     getRecoveryAlarmMs: () => recoveryAlarmMs,
     areAlarmsExact: () => center.listAlarms().every(({ isExact }) => isExact),
-    sendEvent,
+    respondToRequest,
     /** Resolves once the app has handled the latest event. */
     waitUntilIdle: () => latestRun,
 
@@ -116,12 +127,7 @@ export function createFakeNotificationScheduler(
       if (request === undefined) {
         throw new Error(`id must name a displayed notification, received "${id}"`);
       }
-      displayed.delete(id);
-      if (isAndroid || type === 'open') {
-        return sendEvent({ type, request });
-      }
-      storeResponse(request, type);
-      return sendEvent({ type: 'systemChange' });
+      return respondToRequest(request, type);
     },
 
     stopProcess(): void {

@@ -7,7 +7,7 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 
-import { getReminderAlarmsModule } from '../../../modules/reminder-delivery';
+import { reminderAlarmsModule } from '../../../modules/reminder-delivery';
 import type { DeliveryPorts } from '../../ports/delivery-ports';
 import type { PermissionStatus } from '../../ports/permission-manager';
 import { createNotifyKitScheduler } from './delivery/notify-kit-scheduler';
@@ -27,7 +27,6 @@ async function getAccessStatus(name: 'alarm' | 'fullScreenIntent'): Promise<Perm
 }
 
 export function createAndroidDeliveryPorts(): DeliveryPorts {
-  const nativeModule = getReminderAlarmsModule();
   return {
     notificationScheduler: createNotifyKitScheduler(),
     notificationPermission: {
@@ -52,10 +51,10 @@ export function createAndroidDeliveryPorts(): DeliveryPorts {
     },
     hibernationExemption: {
       getStatus: async () =>
-        (await nativeModule.isExemptFromHibernation()) ? 'granted' : 'denied',
+        (await reminderAlarmsModule.isExemptFromHibernation()) ? 'granted' : 'denied',
       // The switch is on the app's own page.
       openSettings: () => Linking.openSettings(),
     },
-    alertWindow: { closeWindow: () => nativeModule.closeAlertActivity() },
+    alertWindow: { closeWindow: () => reminderAlarmsModule.closeAlertActivity() },
   };
 }

@@ -1,7 +1,7 @@
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { getReminderResponsesModule } from '../../../modules/reminder-delivery';
+import { reminderResponsesModule } from '../../../modules/reminder-responses';
 import type { DeliveryPorts } from '../../ports/delivery-ports';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
 import { createExpoNotificationScheduler } from './delivery/expo-notification-scheduler';
@@ -16,7 +16,7 @@ export function createIosDeliveryPorts(): DeliveryPorts {
     }),
     importantAlertAccess: {
       getStatus: async () =>
-        (await getReminderResponsesModule().isTimeSensitiveAllowed()) ? 'granted' : 'denied',
+        (await reminderResponsesModule.isTimeSensitiveAllowed()) ? 'granted' : 'denied',
       openSettings: () => Linking.openSettings(),
     },
     exactAlarmAccess: null,

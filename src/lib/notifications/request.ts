@@ -32,6 +32,8 @@ export interface NotificationRequest {
   id: string;
   /** `<schedule id>@<FireTime.localDue>`. A repeating request names its first occurrence. */
   occurrenceKey: string;
+  /** The revision of the schedule when the request was planned. */
+  revision: string;
   /** When the occurrence was due, which precedes the trigger of a snooze. */
   dueAtMs: number;
   trigger: NotificationTrigger;
@@ -42,6 +44,11 @@ export interface NotificationRequest {
   channelName: string;
   /** Null for a notification without Done and Snooze. */
   actions: NotificationActions | null;
+}
+
+/** Returns the id of the request that repeats the request `id`, which may itself be a snooze. */
+export function getSnoozeId(id: string): string {
+  return id.endsWith('#snooze') ? id : `${id}#snooze`;
 }
 
 /** The time zone may have changed since the delivery, which moves the match by up to this much. */

@@ -1,9 +1,6 @@
 import notifee, { AlarmType, TriggerType, type Notification } from 'react-native-notify-kit';
 
-import {
-  getReminderAlarmsModule,
-  type ChannelOptions,
-} from '../../../../modules/reminder-delivery';
+import { reminderAlarmsModule, type ChannelOptions } from '../../../../modules/reminder-delivery';
 import type { NotificationRequest } from '../../../lib/notifications/request';
 import type { NotificationScheduler } from '../../../ports/notification-scheduler';
 import { parseNotificationData } from '../../core/notification-data';
@@ -18,13 +15,12 @@ function parseRequests(entries: { notification: Notification }[]): NotificationR
 }
 
 export function createNotifyKitScheduler(): NotificationScheduler {
-  const nativeModule = getReminderAlarmsModule();
   const channelNamesById = new Map<string, string>();
 
   // notify-kit's own createChannel cannot give a channel the alarm usage.
   async function createChannel(options: ChannelOptions): Promise<void> {
     if (channelNamesById.get(options.id) !== options.name) {
-      await nativeModule.createChannel(options);
+      await reminderAlarmsModule.createChannel(options);
       channelNamesById.set(options.id, options.name);
     }
   }
@@ -62,7 +58,7 @@ export function createNotifyKitScheduler(): NotificationScheduler {
 
     setEventHandler(handleEvent) {
       subscribeToEvents(handleEvent);
-      void nativeModule.scheduleRecoveryAlarm();
+      void reminderAlarmsModule.scheduleRecoveryAlarm();
     },
   };
 }

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { getReminderResponsesModule } from '../../../../modules/reminder-delivery';
+import { reminderResponsesModule } from '../../../../modules/reminder-responses';
 import type { NotificationActions } from '../../../lib/notifications/request';
 import type {
   NotificationEvent,
@@ -43,7 +43,6 @@ function subscribeToEvents(handleEvent: (event: NotificationEvent) => Promise<vo
 }
 
 export function createExpoNotificationScheduler(): NotificationScheduler {
-  const nativeModule = getReminderResponsesModule();
   let registeredLabels: string | null = null;
 
   /** Every notification shares the category, so its labels also change on those already shown. */
@@ -90,7 +89,7 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
     },
 
     async listStoredResponses() {
-      const responses = await nativeModule.listResponses();
+      const responses = await reminderResponsesModule.listResponses();
       return responses
         .sort((first, second) => first.respondedAtMs - second.respondedAtMs)
         .flatMap(({ id, action, data, deliveredAtMs, respondedAtMs }) => {
@@ -99,7 +98,7 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
         });
     },
 
-    deleteStoredResponse: (id) => nativeModule.deleteResponse(id),
+    deleteStoredResponse: (id) => reminderResponsesModule.deleteResponse(id),
     setEventHandler: subscribeToEvents,
   };
 }

@@ -7,6 +7,7 @@ import { getTimeZone } from 'react-native-localize';
 
 import { getTimePart, parseDateFields, toMinuteOfDay, type LocalTime } from '../../../lib/calendar';
 import {
+  getSnoozeId,
   resolveDeliveredRequest,
   type NotificationRequest,
   type NotificationTrigger,
@@ -89,6 +90,6 @@ export function parseRequest(
   if (typeof snoozeUntilMs !== 'number') {
     return request;
   }
-  const id = request.id.endsWith('#snooze') ? request.id : `${request.id}#snooze`;
+  const id = getSnoozeId(request.id);
   return { ...request, id, trigger: { kind: 'instant', instantMs: snoozeUntilMs } };
 }

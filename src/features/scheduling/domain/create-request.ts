@@ -1,9 +1,10 @@
 import { getLocalDateTime, getTimePart, type LocalTime } from '../../../lib/calendar/index.ts';
-import type {
-  NotificationActions,
-  NotificationContent,
-  NotificationRequest,
-  NotificationTrigger,
+import {
+  getSnoozeId,
+  type NotificationActions,
+  type NotificationContent,
+  type NotificationRequest,
+  type NotificationTrigger,
 } from '../../../lib/notifications/request.ts';
 import { findNextFireTime } from '../../../lib/recurrence/index.ts';
 import type { Candidate } from './candidate-queue.ts';
@@ -24,6 +25,8 @@ export interface NotificationTexts {
 
 export interface RequestContext extends PlanningContext {
   texts: NotificationTexts;
+  /** Pending requests by id whose text is known to be current, which saves translating it again. */
+  reusableRequests: ReadonlyMap<string, NotificationRequest>;
 }
 
 function getRequestId(candidate: Candidate, occurrenceKey: string): string {
@@ -31,7 +34,7 @@ function getRequestId(candidate: Candidate, occurrenceKey: string): string {
     case 'repeating':
       return `${candidate.schedule.id}#repeat${candidate.pattern.weekday ?? ''}`;
     case 'snooze':
-      return `${occurrenceKey}#snooze`;
+      return getSnoozeId(occurrenceKey);
     default:
       return occurrenceKey;
   }
@@ -49,16 +52,22 @@ function getTrigger(candidate: Candidate): NotificationTrigger {
 
 export function createRequest(
   candidate: Candidate,
-  { texts, timeZone }: RequestContext,
+  { reusableRequests, texts, timeZone }: RequestContext,
 ): NotificationRequest {
   const { schedule, fireTime } = candidate;
   const occurrenceKey = createOccurrenceKey(schedule.id, fireTime.localDue);
+  const id = getRequestId(candidate, occurrenceKey);
+  const reusableRequest = reusableRequests.get(id);
+  if (reusableRequest?.trigger.instantMs === candidate.fireAtMs) {
+    return reusableRequest;
+  }
   const content = schedule.getContent(fireTime);
   const dueDateTime =
     schedule.rule === null ? getLocalDateTime(fireTime.instantMs, timeZone) : fireTime.localDue;
   return {
-    id: getRequestId(candidate, occurrenceKey),
+    id,
     occurrenceKey,
+    revision: schedule.revision,
     dueAtMs: fireTime.instantMs,
     trigger: getTrigger(candidate),
     content,
@@ -80,6 +89,7 @@ export function createNoticeRequest(
   return {
     id: NOTICE_ID,
     occurrenceKey: createOccurrenceKey(NOTICE_ID, dateTime),
+    revision: '',
     dueAtMs: instantMs,
     trigger: { kind: 'instant', instantMs },
     content: texts.noticeContent,

@@ -64,11 +64,15 @@ export function isOpen(occurrence: Occurrence): boolean {
 /**
  * Tells whether a future fire time still needs its notification. A row whose `dueAt` has passed
  * means that it fired before westward travel; one whose `dueAt` lies ahead, that the clock was set
- * back.
+ * back, after which a snoozed one fires only as its snooze.
  */
 export function isAwaitingDelivery(occurrence: Occurrence | undefined, nowMs: number): boolean {
   if (occurrence === undefined) {
     return true;
   }
-  return occurrence.state !== 'done' && Date.parse(occurrence.dueAt) > nowMs;
+  return (
+    occurrence.state !== 'done' &&
+    !isSnoozePending(occurrence, nowMs) &&
+    Date.parse(occurrence.dueAt) > nowMs
+  );
 }

@@ -20,6 +20,7 @@ function isObsolete(request: NotificationRequest, context: ReviewContext): boole
   const occurrence = context.getOccurrence(request.occurrenceKey);
   return (
     schedule === undefined ||
+    schedule.revision !== request.revision ||
     request.dueAtMs < (context.getActiveSinceMs(scheduleId) ?? Infinity) ||
     occurrence?.state === 'done' ||
     request.trigger.instantMs < (getSnoozeUntilMs(occurrence) ?? -Infinity) ||

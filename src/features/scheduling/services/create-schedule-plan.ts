@@ -27,11 +27,12 @@ export function createSchedulePlan(input: SchedulePlanInput): SchedulePlan {
   for (const { occurrenceKey: key, dueAtMs } of listEarlyDeliveries(displayed, context)) {
     tracker.openOccurrence(createOccurrence({ key, dueAtMs }, 'fired'));
   }
-  const dismissed = listDismissedRequests(displayed, limits.maxDisplayedCount, context);
   if (input.isPaused) {
-    return { requests: [], dismissed, nextFireMs: null, firstUnscheduledMs: null };
+    // A displayed notification could still loop its tone, or be snoozed natively into the pause.
+    return { requests: [], dismissed: displayed, nextFireMs: null, firstUnscheduledMs: null };
   }
 
+  const dismissed = listDismissedRequests(displayed, limits.maxDisplayedCount, context);
   const lateRequests = listLateRequests(pending, displayed, context);
   const plan = planNotifications({ ...context, lateRequestCount: lateRequests.length });
   // Westward travel can make a late request upcoming again, in which case the planned one wins.

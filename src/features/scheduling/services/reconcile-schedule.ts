@@ -43,7 +43,10 @@ export async function reconcileSchedule(
   const pendingById = new Map(pending.map((request) => [request.id, request]));
   function isUnchanged(request: NotificationRequest): boolean {
     const pendingRequest = pendingById.get(request.id);
-    return !!pendingRequest && serializeRequest(pendingRequest) === serializeRequest(request);
+    return (
+      pendingRequest === request ||
+      (!!pendingRequest && serializeRequest(pendingRequest) === serializeRequest(request))
+    );
   }
 
   // Cancelling comes first, because iOS drops whatever exceeds its limit.

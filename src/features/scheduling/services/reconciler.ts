@@ -40,6 +40,8 @@ export function createReconciler(dependencies: ReconcilerDependencies) {
   let hasSchedules = false;
   /** Null until this process has set every alarm, because a force-stop clears them unnoticed. */
   let areAlarmsExact: boolean | null = null;
+  /** False while only deliveries have happened since the pending requests were last rebuilt. */
+  let mayTextBeStale = true;
 
   /** No failed step may keep a later one from scheduling, so a failure only sets the status. */
   async function attemptStep<Result>(runStep: () => Promise<Result>): Promise<Result | null> {
@@ -77,10 +79,14 @@ export function createReconciler(dependencies: ReconcilerDependencies) {
       hasFailed = true;
     }
     const texts = dependencies.createTexts();
-    return createSchedulePlan({ ...snapshot, ...state, tracker, limits, texts });
+    const reusableRequests = new Map(
+      mayTextBeStale ? [] : state.pending.map((request) => [request.id, request]),
+    );
+    mayTextBeStale = false;
+    return createSchedulePlan({ ...snapshot, ...state, tracker, limits, texts, reusableRequests });
   }
 
-  const reconcile = serializeRuns(async () => {
+  const runReconciliation = serializeRuns(async () => {
     hasFailed = false;
     const canScheduleExactly = await isGranted(dependencies.exactAlarmAccess);
     await attemptStep(applyStoredResponses);
@@ -88,7 +94,9 @@ export function createReconciler(dependencies: ReconcilerDependencies) {
     const plan = await attemptStep(() =>
       reconcileSchedule(scheduler, { createPlan, isReplacingAll }),
     );
-    if (plan !== null) {
+    if (plan === null) {
+      mayTextBeStale = true;
+    } else {
       areAlarmsExact = canScheduleExactly;
     }
 
@@ -106,5 +114,13 @@ export function createReconciler(dependencies: ReconcilerDependencies) {
     await attemptStep(dependencies.afterReconcile);
   });
 
-  return { deliveryStatus, reconcile };
+  return {
+    deliveryStatus,
+    reconcile(): Promise<void> {
+      mayTextBeStale = true;
+      return runReconciliation();
+    },
+    /** Like `reconcile`, for when only time has passed: it keeps the text of pending requests. */
+    reconcileAfterDelivery: runReconciliation,
+  };
 }

@@ -46,7 +46,7 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
   const testReminder = createTestReminder(dependencies);
   const listSources = () => [...options.sources, testReminder.notificationSource];
   const actions = createOccurrenceActions({ ...dependencies, tracker, listSources });
-  const { deliveryStatus, reconcile } = createReconciler({
+  const { deliveryStatus, reconcile, reconcileAfterDelivery } = createReconciler({
     ...dependencies,
     actions,
     tracker,
@@ -96,7 +96,7 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     if (event.type === 'open') {
       requestedRoute.setValue(event.request.content.route);
     }
-    return reconcile();
+    return event.type === 'delivered' ? reconcileAfterDelivery() : reconcile();
   }
 
   return {
