@@ -164,8 +164,11 @@ function checkNewDeliveries(model: Model, { scheduler }: SimulatedPhone) {
       isRepeated: false,
       time: task.time,
     });
-    model.firedKeys.add(key);
-    model.snoozeUntilByKey.delete(key);
+    if (isRequestedSnooze) {
+      model.snoozeUntilByKey.delete(key);
+    } else {
+      model.firedKeys.add(key);
+    }
   }
   model.checkedDeliveryCount = scheduler.deliveries.length;
 }
