@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'fast-check',
   'fast-png',
+  'iconv-lite/dist',
   'iobuffer',
   'lucide-react-native',
   'modern-tar',
