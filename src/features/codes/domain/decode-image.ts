@@ -16,6 +16,7 @@ import {
 import { yieldToEventLoop } from '../../../lib/async/index.ts';
 import type { CodeFormat, ScannedCode } from '../../../lib/codes/index.ts';
 import { invertImage, rotateImage, type GrayImage } from './gray-image.ts';
+import { UpcEReader } from './upc-e-reader.ts';
 
 const FORMATS = new Map<BarcodeFormat, CodeFormat>([
   [BarcodeFormat.QR_CODE, 'qr'],
@@ -25,6 +26,7 @@ const FORMATS = new Map<BarcodeFormat, CodeFormat>([
   [BarcodeFormat.EAN_13, 'ean13'],
   [BarcodeFormat.EAN_8, 'ean8'],
   [BarcodeFormat.UPC_A, 'upc_a'],
+  [BarcodeFormat.UPC_E, 'upc_e'],
   [BarcodeFormat.CODE_39, 'code39'],
   [BarcodeFormat.CODE_93, 'code93'],
   [BarcodeFormat.CODE_128, 'code128'],
@@ -74,6 +76,7 @@ async function runReaders({ width, height, pixels }: GrayImage): Promise<Scanned
     new AztecCodeReader(),
     new PDF417Reader(),
     new MultiFormatOneDReader(HINTS),
+    new UpcEReader(),
   ];
   for (const reader of readers) {
     await yieldToEventLoop();
