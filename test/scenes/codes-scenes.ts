@@ -58,6 +58,7 @@ async function swipeRow({ page, selectText }: SceneContext, distance: number) {
   await page.mouse.down();
   await page.mouse.move(x + Number(selectText('-1', '1')) * distance, y, { steps: 8 });
   await page.mouse.up();
+  await page.getByRole('button', { name: selectText('Delete', 'حذف'), exact: true }).waitFor();
 }
 
 export const scenes: Scene[] = [

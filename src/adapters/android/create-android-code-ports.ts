@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { CODE_FORMATS, type CodeFormat, type ScannedCode } from '../../lib/codes';
 import type { CodePorts } from '../../ports/code-ports';
 import { createSharedCodePorts } from '../codes/create-shared-code-ports';
+import { expoPhotoLibrary } from '../codes/expo-photo-library';
 import { findFirstCode } from '../codes/native-detection';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
 
@@ -42,6 +43,7 @@ export function createAndroidCodePorts(): CodePorts {
     ...createSharedCodePorts({ joinableSecurityTypes: ['none', 'wpa', 'wpa3'] }),
     imageScanner: { scanImage },
     linkOpener: { openUri: (uri) => Linking.openURL(uri) },
+    photoLibrary: expoPhotoLibrary,
     photoSavePermission: createExpoPermissionManager({
       getPermission: getGrantedPermission,
       requestPermission: getGrantedPermission,

@@ -6,9 +6,11 @@ import type { WifiNetwork } from '../../lib/codes';
 import type { CodePorts } from '../../ports/code-ports';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
 import { expoContactEditor } from './expo-contact-editor';
-import { expoPhotoLibrary } from './expo-photo-library';
 
-type SharedCodePorts = Omit<CodePorts, 'imageScanner' | 'linkOpener' | 'photoSavePermission'>;
+type SharedCodePorts = Pick<
+  CodePorts,
+  'cameraPermission' | 'contactEditor' | 'textSharer' | 'wifiConnector'
+>;
 
 /** The code ports that are the same on both platforms. */
 export function createSharedCodePorts(options: {
@@ -20,7 +22,6 @@ export function createSharedCodePorts(options: {
       requestPermission: Camera.requestCameraPermissionsAsync,
     }),
     contactEditor: expoContactEditor,
-    photoLibrary: expoPhotoLibrary,
     textSharer: { shareText: async (text) => void (await Share.share({ message: text })) },
     wifiConnector: {
       canJoinNetwork: ({ security }) => options.joinableSecurityTypes.includes(security),

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -21,6 +21,9 @@ interface SwipeToDeleteRowProps {
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
   onDelete: () => void;
+  onPress: () => void;
+  /** A second control, which positions itself over the row. */
+  accessory?: ReactNode;
   testID?: string;
   children: ReactNode;
 }
@@ -34,6 +37,7 @@ export function SwipeToDeleteRow(props: SwipeToDeleteRowProps) {
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
   const [dragDistance, setDragDistance] = useState<number | null>(null);
+  const isSwipeGestureRef = useRef(false);
   const transitionStyle = useTransitionStyle('transform', dragDistance === null ? undefined : 0);
   const startSign = isRtl ? 1 : -1;
   const restingDistance = isOpen ? ACTION_WIDTH : 0;
@@ -46,11 +50,24 @@ export function SwipeToDeleteRow(props: SwipeToDeleteRowProps) {
     onDelete();
   }
 
+  /** With a mouse, the release that ends a swipe also arrives as a press. */
+  function pressRow() {
+    if (isSwipeGestureRef.current) {
+      isSwipeGestureRef.current = false;
+    } else if (isOpen) {
+      onOpenChange(false);
+    } else {
+      props.onPress();
+    }
+  }
+
   const swipeGesture = usePanGesture({
     testID: props.testID,
     runOnJS: true,
     activeOffsetX: [-GESTURE_SLOP, GESTURE_SLOP],
     failOffsetY: [-GESTURE_SLOP, GESTURE_SLOP],
+    onBegin: () => void (isSwipeGestureRef.current = false),
+    onActivate: () => void (isSwipeGestureRef.current = true),
     onUpdate: (event) => setDragDistance(toDistance(event.translationX)),
     onDeactivate: (event) => {
       const finalDistance = event.canceled ? restingDistance : toDistance(event.translationX);
@@ -82,7 +99,10 @@ export function SwipeToDeleteRow(props: SwipeToDeleteRowProps) {
             { backgroundColor: colors.surface, transform: [{ translateX: distance * startSign }] },
           ]}
         >
-          {props.children}
+          <Touchable feedback="dim" onPress={pressRow}>
+            {props.children}
+          </Touchable>
+          {props.accessory}
         </Animated.View>
       </GestureDetector>
     </View>

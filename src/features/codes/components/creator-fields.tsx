@@ -45,7 +45,7 @@ function FormField({ form, name, isOptional, ...fieldProps }: FormFieldProps) {
       label={isOptional ? t('creator.optional', { label }) : label}
       value={form.values[name]}
       error={error && t(`creator.errors.${error}`)}
-      onChangeText={(text) => form.updateValues(getTextChanges(name, text))}
+      onChangeText={(text) => form.updateValues(getTextChanges(form.values, name, text))}
       onBlur={() => form.markBlurred(name)}
     />
   );

@@ -1,12 +1,11 @@
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, FieldError, Icon, RADIUS, SPACING, Text, useTheme } from '../../../ui';
+import { Column, Icon, RADIUS, SPACING, Text, useTheme } from '../../../ui';
 import { getPayloadTitle } from '../domain/describe-payload';
 import { parsePayload } from '../domain/parse-payload';
-import { createQrCode } from '../domain/qr-code';
+import type { QrCode } from '../domain/qr-code';
 import { useIsolate } from '../hooks/use-isolate';
 import { QrPreview } from './qr-preview';
 
@@ -35,12 +34,16 @@ function Caption({ content }: { content: string | null }) {
   );
 }
 
-/** Memoized, so that with a deferred `content` a keystroke does not wait for the encoder. */
-export const CreatorPreview = memo(function CreatorPreview(props: { content: string | null }) {
+/** Shows a placeholder while `qrCode`, which encodes `content`, is null. */
+export function CreatorPreview({
+  content,
+  qrCode,
+}: {
+  content: string | null;
+  qrCode: QrCode | null;
+}) {
   const { t } = useTranslation('codes');
   const backgroundColor = useTheme().colors.surfaceMuted;
-  const qrCode = props.content === null ? null : createQrCode(props.content);
-  const isTooLong = props.content !== null && qrCode === null;
   return (
     <Column gap={SPACING.sm} style={styles.preview}>
       {qrCode === null ? (
@@ -50,14 +53,10 @@ export const CreatorPreview = memo(function CreatorPreview(props: { content: str
       ) : (
         <QrPreview qrCode={qrCode} size={PREVIEW_SIZE} label={t('qrCode')} />
       )}
-      {isTooLong ? (
-        <FieldError message={t('creator.tooLong')} />
-      ) : (
-        <Caption content={props.content} />
-      )}
+      <Caption content={qrCode === null ? null : content} />
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   preview: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { parseDateFields } from '../../../lib/calendar';
 import { EmptyState, GroupedList, useCurrentTime, useFormatter } from '../../../ui';
-import { SwipeToDeleteRow } from '../../../ui/lists/swipe-to-delete-row';
 import type { CodeRecord } from '../domain/code-record';
 import { filterRecords, groupRecords, type HistoryFilter } from '../domain/history-list';
-import { useDeleteRecord } from '../hooks/use-delete-record';
 import { HistoryRow } from './history-row';
 
 interface HistoryListProps extends HistoryFilter {
@@ -22,7 +20,6 @@ export const HistoryList = memo(function HistoryList(props: HistoryListProps) {
   const { t } = useTranslation(['codes', 'common']);
   const formatter = useFormatter();
   const { today } = useCurrentTime();
-  const deleteRecord = useDeleteRecord();
   const [swipedRecordId, setSwipedRecordId] = useState<string | null>(null);
   const groups = useMemo(
     () => groupRecords(filterRecords(records, { isFavoritesOnly, query }), today),
@@ -68,14 +65,13 @@ export const HistoryList = memo(function HistoryList(props: HistoryListProps) {
       }))}
       getItemKey={({ id }) => id}
       renderItem={(record) => (
-        <SwipeToDeleteRow
-          testID={`swipe-${record.id}`}
-          isOpen={record.id === swipedRecordId}
-          onOpenChange={(isOpen) => setSwipedRecordId(isOpen ? record.id : null)}
-          onDelete={() => deleteRecord(record)}
-        >
-          <HistoryRow record={record} today={today} onOpen={onOpen} />
-        </SwipeToDeleteRow>
+        <HistoryRow
+          record={record}
+          today={today}
+          isSwipedOpen={record.id === swipedRecordId}
+          onSwipe={setSwipedRecordId}
+          onOpen={onOpen}
+        />
       )}
     />
   );

@@ -16,27 +16,54 @@ import {
   useFormatter,
   useTrySave,
 } from '../../../ui';
+import { SwipeToDeleteRow } from '../../../ui/lists/swipe-to-delete-row';
 import type { CodeRecord } from '../domain/code-record';
 import { getPayloadTitle } from '../domain/describe-payload';
 import { parsePayload } from '../domain/parse-payload';
 import { useCodesService } from '../hooks/use-codes-service';
+import { useDeleteRecord } from '../hooks/use-delete-record';
 import { useIsolate } from '../hooks/use-isolate';
 import { KIND_ICONS } from './kind-icons';
 
 const MAX_TITLE_LENGTH = 100;
 
+function FavoriteButton({ record, title }: { record: CodeRecord; title: string }) {
+  const { t } = useTranslation('codes');
+  const { history } = useCodesService();
+  const trySave = useTrySave();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t('history.favoriteLabel', { title })}
+      aria-checked={record.favorite}
+      haptic="selection"
+      onPress={() => trySave(() => history.setFavorite(record, !record.favorite))}
+      style={styles.favoriteButton}
+    >
+      <Icon
+        icon={Star}
+        color="borderStrong"
+        tint={record.favorite ? 'codes' : undefined}
+        isFilled={record.favorite}
+      />
+    </Touchable>
+  );
+}
+
 interface HistoryRowProps {
   record: CodeRecord;
   today: LocalDate;
+  isSwipedOpen: boolean;
+  /** Receives null when the row closes. */
+  onSwipe: (recordId: string | null) => void;
   onOpen: (record: CodeRecord) => void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ record, today, onOpen }: HistoryRowProps) {
+export const HistoryRow = memo(function HistoryRow({ record, today, ...props }: HistoryRowProps) {
   const { t } = useTranslation('codes');
-  const { history } = useCodesService();
   const formatter = useFormatter();
   const isolate = useIsolate();
-  const trySave = useTrySave();
+  const deleteRecord = useDeleteRecord();
   const payload = parsePayload(record.content, record.format);
   const kindName = t(`kinds.${payload.kind}`);
   const { text, isLeftToRight } = getPayloadTitle(payload);
@@ -49,38 +76,28 @@ export const HistoryRow = memo(function HistoryRow({ record, today, onOpen }: Hi
       : formatter.formatDate(record.date);
 
   return (
-    <>
-      <Touchable feedback="dim" onPress={() => onOpen(record)}>
-        <RowLayout
-          minHeight={64}
-          leading={<IconTile icon={KIND_ICONS[payload.kind]} tint="codes" size={40} />}
-        >
-          <Column isFlexible style={styles.labels}>
-            <Text weight="500" numberOfLines={1}>
-              {isolate({ text: title, isLeftToRight })}
-            </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-              {formatter.joinDetails(origin, timeText)}
-            </Text>
-          </Column>
-        </RowLayout>
-      </Touchable>
-      <Touchable
-        role="checkbox"
-        aria-label={t('history.favoriteLabel', { title })}
-        aria-checked={record.favorite}
-        haptic="selection"
-        onPress={() => trySave(() => history.setFavorite(record, !record.favorite))}
-        style={styles.favoriteButton}
+    <SwipeToDeleteRow
+      testID={`swipe-${record.id}`}
+      isOpen={props.isSwipedOpen}
+      onOpenChange={(isOpen) => props.onSwipe(isOpen ? record.id : null)}
+      onDelete={() => deleteRecord(record)}
+      onPress={() => props.onOpen(record)}
+      accessory={<FavoriteButton record={record} title={title} />}
+    >
+      <RowLayout
+        minHeight={64}
+        leading={<IconTile icon={KIND_ICONS[payload.kind]} tint="codes" size={40} />}
       >
-        <Icon
-          icon={Star}
-          color="borderStrong"
-          tint={record.favorite ? 'codes' : undefined}
-          isFilled={record.favorite}
-        />
-      </Touchable>
-    </>
+        <Column isFlexible style={styles.labels}>
+          <Text weight="500" numberOfLines={1}>
+            {isolate({ text: title, isLeftToRight })}
+          </Text>
+          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+            {formatter.joinDetails(origin, timeText)}
+          </Text>
+        </Column>
+      </RowLayout>
+    </SwipeToDeleteRow>
   );
 });
 

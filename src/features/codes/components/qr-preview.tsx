@@ -8,6 +8,8 @@ import { QUIET_ZONE_SIZE, toSvgPathData, type QrCode } from '../domain/qr-code';
 // Many scanners cannot read a light code on a dark ground, so these do not follow the theme.
 const DARK_MODULE_COLOR = '#251A1C';
 const LIGHT_MODULE_COLOR = '#FFFFFF';
+/** Keeps the rounded corners out of the quiet zone of a dense code. */
+const FRAME_PADDING = 6;
 
 export function QrPreview({
   qrCode,
@@ -23,7 +25,7 @@ export function QrPreview({
   const viewBox = [-QUIET_ZONE_SIZE, -QUIET_ZONE_SIZE, moduleCount, moduleCount].join(' ');
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
-      <Svg width={size} height={size} viewBox={viewBox}>
+      <Svg width={size - 2 * FRAME_PADDING} height={size - 2 * FRAME_PADDING} viewBox={viewBox}>
         <Path d={pathData} fill={DARK_MODULE_COLOR} />
       </Svg>
     </View>
@@ -31,5 +33,10 @@ export function QrPreview({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: RADIUS.group, backgroundColor: LIGHT_MODULE_COLOR },
+  frame: {
+    alignSelf: 'center',
+    padding: FRAME_PADDING,
+    borderRadius: RADIUS.group,
+    backgroundColor: LIGHT_MODULE_COLOR,
+  },
 });

@@ -18,6 +18,7 @@ import type { CodeRecord } from '../domain/code-record';
 import { parsePayload } from '../domain/parse-payload';
 import type { Payload } from '../domain/payload';
 import type { Notice } from '../hooks/notice';
+import { useIsolate } from '../hooks/use-isolate';
 import { usePrimaryAction } from '../hooks/use-primary-action';
 import { KIND_ICONS } from './kind-icons';
 import { NoticeBanner } from './notice-banner';
@@ -74,6 +75,7 @@ export function ResultSheet({ code, record, detail, onClose, ...props }: ResultS
   const warning = getWarning(payload, { hasAction: primaryAction !== null });
   const kindName = t(`kinds.${payload.kind}`);
   const formatName = code.format === 'qr' ? t('qrCode') : FORMAT_NAMES[code.format];
+  const isolate = useIsolate();
 
   return (
     <BottomSheet accessibilityLabel={kindName} onClose={onClose}>
@@ -84,7 +86,10 @@ export function ResultSheet({ code, record, detail, onClose, ...props }: ResultS
             {kindName}
           </Text>
           <Text variant="footnote" color="textSecondary">
-            {joinDetails(formatName, detail)}
+            {joinDetails(
+              isolate({ text: formatName, isLeftToRight: code.format !== 'qr' }),
+              detail,
+            )}
           </Text>
         </Column>
         <IconButton variant="neutral" icon={X} label={t('common:done')} onPress={onClose} />

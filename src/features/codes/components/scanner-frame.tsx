@@ -1,4 +1,4 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -28,9 +28,7 @@ export function ScannerFrame(props: { isCameraOn: boolean; isContracted: boolean
           />
         </Svg>
       </View>
-      {!props.isCameraOn && (
-        <Icon icon={CameraOff} size={52} color="borderStrong" strokeWidth={1.5} />
-      )}
+      {!props.isCameraOn && <Icon icon={QrCode} size={52} color="borderStrong" strokeWidth={1.5} />}
     </Animated.View>
   );
 }

@@ -47,14 +47,20 @@ describe('buildFormContent', () => {
 
 describe('getTextChanges', () => {
   it('fills both coordinates from a pasted pair', () => {
-    expect(getTextChanges('latitude', '25.2854, -51.531')).toEqual({
+    expect(getTextChanges(EMPTY_CODE_FORM, 'latitude', '25.2854, -51.531')).toEqual({
       latitude: '25.2854',
       longitude: '-51.531',
     });
   });
 
+  it('leaves a pair in one field while it is being typed', () => {
+    const form = { ...EMPTY_CODE_FORM, latitude: '25.28, 51.' };
+
+    expect(getTextChanges(form, 'latitude', '25.28, 51.5')).toEqual({ latitude: '25.28, 51.5' });
+  });
+
   it('drops half of an emoji and keeps a whole one', () => {
-    expect(getTextChanges('emailBody', '🌙\ud83c')).toEqual({ emailBody: '🌙' });
+    expect(getTextChanges(EMPTY_CODE_FORM, 'emailBody', '🌙\ud83c')).toEqual({ emailBody: '🌙' });
   });
 });
 

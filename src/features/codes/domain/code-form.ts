@@ -190,8 +190,14 @@ export function buildFormContent(kind: FormKind, form: CodeForm): FormResult {
  * Returns the changes for typing `text` into `fieldName`. Half of an emoji, which cannot be
  * encoded, is dropped, and a pair pasted from a map, `25.2854, 51.531`, fills both coordinates.
  */
-export function getTextChanges(fieldName: TextFieldName, text: string): Partial<CodeForm> {
-  if (fieldName === 'latitude' || fieldName === 'longitude') {
+export function getTextChanges(
+  form: CodeForm,
+  fieldName: TextFieldName,
+  text: string,
+): Partial<CodeForm> {
+  // Splitting a pair while it is being typed would append the remaining digits to the latitude.
+  const isPasted = !form[fieldName].startsWith(text.slice(0, -1));
+  if (isPasted && (fieldName === 'latitude' || fieldName === 'longitude')) {
     const pair = /^\s*\(?(-?\d+\.\d+)\s*[,،]\s*(-?\d+\.\d+)\)?\s*$/.exec(normalizeDigits(text));
     if (pair !== null) {
       return { latitude: pair[1], longitude: pair[2] };

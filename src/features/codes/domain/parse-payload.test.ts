@@ -151,7 +151,7 @@ describe('parsePayload', () => {
     'reminders-toolbox://reminder/new',
     'https://example.com and more',
     'WIFI:T:WPA;P:secret12;;',
-    'Tel: ask at the desk',
+    'Tel: 5555 0142 after 4 pm',
     'geo:91,0',
     'BEGIN:VCARD\nEND:VCARD',
     '  indented\n',

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   Card,
   Chip,
   ChipGroup,
+  FieldError,
   IconButton,
   NavigationHeader,
   Row,
@@ -34,7 +35,13 @@ export function CreatorScreen() {
   const { t } = useTranslation(['codes', 'common']);
   const showToast = useShowToast();
   const form = useCodeForm();
+  // Deferred, so that a keystroke does not wait for the encoder.
   const previewContent = useDeferredValue(form.content);
+  const previewCode = useMemo(
+    () => (previewContent === null ? null : createQrCode(previewContent)),
+    [previewContent],
+  );
+  const isTooLong = previewContent !== null && previewCode === null;
   const record = useCreatedRecord(form.content);
   const exportPng = usePngExport();
   const [failure, setFailure] = useState<Notice | null>(null);
@@ -44,13 +51,11 @@ export function CreatorScreen() {
   });
 
   async function exportCode(target: 'photos' | 'share') {
-    if (form.content === null) {
-      form.markSubmitted();
-      return;
-    }
-    const qrCode = createQrCode(form.content);
+    const qrCode = form.content === null ? null : createQrCode(form.content);
     if (qrCode === null) {
-      showToast({ icon: CircleAlert, message: t('creator.tooLong') });
+      // The inline message can be scrolled out of view.
+      showToast({ icon: CircleAlert, message: t('creator.checkFields') });
+      form.markSubmitted();
       return;
     }
     const outcome = await exportPng(qrCode, target);
@@ -119,9 +124,10 @@ export function CreatorScreen() {
           />
         ))}
       </ChipGroup>
-      <CreatorPreview content={previewContent} />
+      <CreatorPreview content={previewContent} qrCode={previewCode} />
       <Card key={form.kind}>
         <CreatorFields form={form} />
+        {isTooLong && <FieldError message={t('creator.tooLong')} />}
       </Card>
       {discardDialog}
     </Screen>

@@ -63,7 +63,11 @@ export function ScannerScreen() {
           <View style={styles.frameArea}>
             <ScannerFrame isCameraOn={!isCameraOff} isContracted={state.name === 'result'} />
           </View>
-          <Column gap={SPACING.md} justify="flex-end" style={styles.statusArea}>
+          <Column
+            gap={SPACING.md}
+            justify={isCameraOn ? 'flex-start' : 'flex-end'}
+            style={styles.statusArea}
+          >
             <ScanStatus state={state} isCameraOn={isCameraOn} />
             {isCameraOff && (
               <>

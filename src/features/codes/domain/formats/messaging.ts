@@ -5,7 +5,7 @@ import { formatQuery, splitUri } from './uri-parts.ts';
 
 const EMAIL_ADDRESS =
   /^[^\s@<>()[\]\\,;:"]+@([^\s@<>()[\]\\,;:"/?#&.]+\.)+[^\s@<>()[\]\\,;:"/?#&.]{2,}$/;
-const DIALABLE_NUMBER = /^[+\d*#(][\d\s*#().,;=a-z-]*$/i;
+const DIALABLE_NUMBER = /^[+\d*#(][\d\s*#().,+-]*(;[\w=+.;-]*)?$/;
 
 export function isEmailAddress(text: string): boolean {
   return EMAIL_ADDRESS.test(text);
