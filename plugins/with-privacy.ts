@@ -24,6 +24,9 @@ const UNUSED_PERMISSIONS = [
   // expo-audio, for recording and for routing audio to the earpiece.
   'android.permission.RECORD_AUDIO',
   'android.permission.MODIFY_AUDIO_SETTINGS',
+  // react-native-notify-kit and WorkManager, for foreground services and overriding Do Not Disturb.
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
   // The Play Install Referrer library, which expo-application depends on.
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];

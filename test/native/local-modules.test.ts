@@ -3,36 +3,41 @@ import { globSync, readFileSync } from 'node:fs';
 import { Language, Parser } from 'web-tree-sitter';
 
 import { listLinkedPackages } from './autolinking';
-import { listLocalModules, listNativeMembers, readDeclaration, type Member } from './local-modules';
+import { listDeclaredInterfaces, listLocalModules, listNativeInterfaces } from './local-modules';
 
 const localModules = listLocalModules();
 
-function formatMembers(members: Member[]): string[] {
-  return members.map(({ name, kind }) => `${name}: ${kind}`).sort();
-}
-
 describe.each(localModules)('module $name on $platform', (localModule) => {
   it('defines each class that its config registers', () => {
-    const { classNames, source } = localModule;
+    const source = localModule.sources.join('\n');
 
-    expect(classNames.filter((name) => !new RegExp(`class ${name}\\b`).test(source))).toEqual([]);
+    for (const className of localModule.classNames) {
+      expect(source.match(new RegExp(`class ${className}\\b`, 'g'))).toEqual([
+        `class ${className}`,
+      ]);
+    }
+    expect(localModule.classNames).not.toHaveLength(0);
+  });
+
+  it('has the members that index.ts declares, and returns promises where it says so', () => {
+    const declaredInterfaces = listDeclaredInterfaces(localModule);
+
+    for (const nativeInterface of listNativeInterfaces(localModule)) {
+      const { nativeName } = nativeInterface;
+      expect(declaredInterfaces.find((declared) => declared.nativeName === nativeName)).toEqual(
+        nativeInterface,
+      );
+    }
   });
 });
 
-describe.each(localModules.filter(readDeclaration))(
-  'index.ts of $name on $platform',
-  (localModule) => {
-    const { nativeName, members } = readDeclaration(localModule);
+it('defines natively exactly the module names that TypeScript requires', () => {
+  const listNames = (interfaces) => new Set(interfaces.map(({ nativeName }) => nativeName));
 
-    it('requires the name that the native module registers', () => {
-      expect(localModule.source).toContain(`Name("${nativeName}")`);
-    });
-
-    it('declares exactly the native members, and promises only for asynchronous ones', () => {
-      expect(formatMembers(members)).toEqual(formatMembers(listNativeMembers(localModule.source)));
-    });
-  },
-);
+  expect(listNames(localModules.flatMap(listNativeInterfaces))).toEqual(
+    listNames(localModules.flatMap(listDeclaredInterfaces)),
+  );
+});
 
 describe.each([
   { platform: 'android', linked: 'react-native-notify-kit', excluded: 'expo-notifications' },

@@ -13,19 +13,19 @@ export interface LocalModule {
   platform: NativePlatform;
   /** The class names that expo-module.config.json registers for `platform`, without a package. */
   classNames: string[];
-  /** The Kotlin or Swift source of `platform`, concatenated. */
-  source: string;
+  /** The content of each Kotlin or Swift file of `platform`. */
+  sources: string[];
 }
 
-/** A member of the module object. Only an `AsyncFunction` returns a promise. */
-export interface Member {
-  name: string;
-  kind: 'asyncFunction' | 'function' | 'value';
+export interface ModuleInterface {
+  nativeName: string;
+  /** Sorted, each as `<name>: <kind>`. Only the kind `asyncFunction` returns a promise. */
+  members: string[];
 }
 
 const MODULES_DIRECTORY = path.join(PROJECT_ROOT, 'modules');
 const SOURCE_PATTERNS = { android: 'android/src/main/**/*.kt', apple: 'ios/**/*.swift' };
-const MEMBER_KINDS: Record<string, Member['kind']> = {
+const MEMBER_KINDS = {
   AsyncFunction: 'asyncFunction',
   Function: 'function',
   Constant: 'value',
@@ -45,47 +45,44 @@ export function listLocalModules(): LocalModule[] {
         const classNames = [...modules, ...appDelegateSubscribers].map((id) =>
           id.split('.').at(-1),
         );
-        const source = globSync(SOURCE_PATTERNS[platform], { cwd: directory })
-          .map((filePath) => readFileSync(path.join(directory, filePath), 'utf8'))
-          .join('\n');
-        return { name, directory, platform, classNames, source };
+        const sources = globSync(SOURCE_PATTERNS[platform], { cwd: directory }).map((filePath) =>
+          readFileSync(path.join(directory, filePath), 'utf8'),
+        );
+        return { name, directory, platform, classNames, sources };
       });
     });
 }
 
-/** Returns the members that the Kotlin or Swift `source` defines with the Expo Modules DSL. */
-export function listNativeMembers(source: string): Member[] {
-  const pattern = /\b(AsyncFunction|Function|Constant|Property)(?:<.*?>)?\(\s*"(\w+)"/g;
-  return [...source.matchAll(pattern)].map(([, keyword, name]) => ({
-    name,
-    kind: MEMBER_KINDS[keyword],
-  }));
+/** Returns the modules that `sources` define with the Expo Modules DSL, one per file. */
+export function listNativeInterfaces({ sources }: LocalModule): ModuleInterface[] {
+  const memberPattern = /\b(AsyncFunction|Function|Constant|Property)(?:<.*?>)?\(\s*"(\w+)"/g;
+  return sources.flatMap((source) => {
+    const nativeName = /^\s*Name\("(\w+)"\)/m.exec(source)?.[1];
+    const members = [...source.matchAll(memberPattern)].map(
+      ([, keyword, name]) => `${name}: ${MEMBER_KINDS[keyword]}`,
+    );
+    return nativeName === undefined ? [] : [{ nativeName, members: members.sort() }];
+  });
 }
 
-function toMember(element: ts.MethodDeclaration | ts.PropertyDeclaration): Member {
-  const name = element.name.getText();
+function formatMember(element: ts.ClassElement): string {
   if (!ts.isMethodDeclaration(element)) {
-    return { name, kind: 'value' };
+    return `${element.name.getText()}: value`;
   }
-  return {
-    name,
-    kind: element.type?.getText().startsWith('Promise<') ? 'asyncFunction' : 'function',
-  };
+  const isAsync = element.type?.getText().startsWith('Promise<');
+  return `${element.name.getText()}: ${isAsync ? 'asyncFunction' : 'function'}`;
 }
 
-/** Reads the declaration in index.ts. Returns null for a module without a JavaScript interface. */
-export function readDeclaration({ directory }: LocalModule) {
+/** Returns the modules that index.ts requires, with the members of their declared classes. */
+export function listDeclaredInterfaces({ directory }: LocalModule): ModuleInterface[] {
   const filePath = path.join(directory, 'index.ts');
-  if (!existsSync(filePath)) {
-    return null;
-  }
-  const text = readFileSync(filePath, 'utf8');
-  const members = ts
+  const text = existsSync(filePath) ? readFileSync(filePath, 'utf8') : '';
+  const classDeclarations = ts
     .createSourceFile(filePath, text, ts.ScriptTarget.Latest, true)
-    .statements.filter(ts.isClassDeclaration)
-    .filter((declaration) => declaration.heritageClauses?.[0].getText().includes('NativeModule'))
-    .flatMap((declaration) => [...declaration.members])
-    .filter((element) => ts.isMethodDeclaration(element) || ts.isPropertyDeclaration(element))
-    .map(toMember);
-  return { nativeName: /requireNativeModule<\w+>\('(\w+)'\)/.exec(text)?.[1], members };
+    .statements.filter(ts.isClassDeclaration);
+  const calls = text.matchAll(/require(?:Optional)?NativeModule<(\w+)>\('(\w+)'\)/g);
+  return [...calls].map(([, className, nativeName]) => {
+    const { members } = classDeclarations.find(({ name }) => name.text === className);
+    return { nativeName, members: members.map(formatMember).sort() };
+  });
 }

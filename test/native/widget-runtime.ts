@@ -3,8 +3,6 @@ import vm from 'node:vm';
 
 import { build, stop } from 'esbuild';
 
-import type { WidgetContent, WidgetTimeline } from '../../src/ports/widget-updater';
-
 export const WIDGETS_PACKAGE_DIRECTORY = path.resolve(__dirname, '../../node_modules/expo-widgets');
 
 /** The substitutions of expo-widgets' own Metro config. */
@@ -69,26 +67,4 @@ export function listNodes(node: WidgetNode): WidgetNode[] {
 
 export function findModifier(node: WidgetNode, type: string) {
   return node.props.modifiers?.find((modifier) => modifier.$type === type);
-}
-
-export function buildListContent(titles: string[]): WidgetContent {
-  const rows = titles.map((title, index) => ({
-    key: `row-${index}`,
-    title,
-    timeText: `${index + 1}:00 PM`,
-    tint: 'water' as const,
-    route: `/reminder/task-${index}`,
-  }));
-  return { kind: 'list', dateText: 'Sun 10 January', rows };
-}
-
-export function buildTimeline(fields: Partial<WidgetTimeline> = {}): WidgetTimeline {
-  return {
-    title: 'Upcoming',
-    addButton: { label: 'Add reminder', route: '/reminder/new' },
-    isRtl: false,
-    theme: 'system',
-    entries: [{ startsAtMs: 0, content: buildListContent(['Medicine', 'Swimming']) }],
-    ...fields,
-  };
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { buildListContent, buildTimeline } from '../../../../test/builders/widget';
 import {
   buildNativeLocales,
   installExpoModules,
@@ -7,8 +8,6 @@ import {
 } from '../../../../test/native/install-native-modules';
 import {
   WIDGETS_PACKAGE_DIRECTORY,
-  buildListContent,
-  buildTimeline,
   createWidgetRuntime,
   findModifier,
   listNodes,
