@@ -1,0 +1,4 @@
+import { runProcess } from '../src/run-process';
+import { FAKE_PROVIDERS } from './fake-providers';
+
+void runProcess(FAKE_PROVIDERS);
