@@ -14,6 +14,7 @@ import { remindersMessages } from '../features/reminders';
 import { schedulingMessages } from '../features/scheduling';
 import { settingsMessages } from '../features/settings';
 import { tonesMessages } from '../features/tones';
+import { toolsMessages } from '../features/tools';
 import { unitsMessages } from '../features/units';
 import { vehiclesMessages } from '../features/vehicles';
 import { waterMessages } from '../features/water';
@@ -44,6 +45,7 @@ export const MESSAGES_BY_NAMESPACE = {
   deviceInfo: deviceInfoMessages,
   backup: backupMessages,
   settings: settingsMessages,
+  tools: toolsMessages,
 };
 
 type Catalogs = typeof MESSAGES_BY_NAMESPACE;

@@ -57,7 +57,7 @@ export function useCollapsingHeader(title: string) {
 }
 
 const styles = StyleSheet.create({
-  largeHeader: { paddingStart: SPACING.xs, paddingTop: SPACING.xs },
+  largeHeader: { paddingStart: SPACING.xs, paddingTop: SPACING.sm },
   collapsedHeader: {
     position: 'absolute',
     start: 0,

@@ -43,7 +43,7 @@ export const ar: ArabicCatalog<typeof en> = {
     habits: 'العادات',
     vehicles: 'السيارات',
     waterLogs: 'سجلات الماء',
-    codes: 'الرموز',
+    codeRecords: 'الرموز',
     zakatEntries: 'حسابات الزكاة',
   },
   problems: {

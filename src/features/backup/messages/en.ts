@@ -39,7 +39,7 @@ export const en = {
     habits: 'Habits',
     vehicles: 'Cars',
     waterLogs: 'Water entries',
-    codes: 'Codes',
+    codeRecords: 'Codes',
     zakatEntries: 'Zakat calculations',
   },
   problems: {

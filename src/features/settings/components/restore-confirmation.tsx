@@ -20,7 +20,7 @@ const SUMMARIZED_COLLECTIONS = [
   'habits',
   'vehicles',
   'waterLogs',
-  'codes',
+  'codeRecords',
   'zakatEntries',
 ] as const;
 

@@ -1,9 +1,8 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, Row } from '../../../ui';
+import { Column, Row, SPACING } from '../../../ui';
 
-const TILE_GAP = 10;
 const MAX_MULTI_COLUMN_FONT_SCALE = 1.4;
 
 /** Lays tiles out in rows of equal height, in one column when the system text is large. */
@@ -15,9 +14,9 @@ export function TileGrid(props: { columnCount: number; children: ReactNode }) {
     tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
   return (
-    <Column gap={TILE_GAP}>
+    <Column gap={SPACING.sm}>
       {rows.map((rowTiles, rowIndex) => (
-        <Row key={rowIndex} gap={TILE_GAP} align="stretch">
+        <Row key={rowIndex} gap={SPACING.sm} align="stretch">
           {rowTiles.map((tile) => (
             <Column key={tile.key} isFlexible>
               {tile}

@@ -1,0 +1,1 @@
+export const en = { money: 'Money', everyday: 'Everyday', codes: 'Codes', phone: 'Phone' } as const;
