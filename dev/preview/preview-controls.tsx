@@ -7,6 +7,7 @@ import { isFakePermissionManager } from '../fakes/fake-permission-manager';
 import { CodeControls } from './code-controls';
 import { NotificationTray } from './notification-tray';
 import { SCENARIOS } from './preview-options';
+import { WidgetPanel } from './widget-panel';
 
 const CLOCK_STEPS = {
   '+1 min': MS_PER_MINUTE,
@@ -71,6 +72,7 @@ export function PreviewControls({ ports }: { ports: FakePorts }) {
         ))}
       </fieldset>
       <NotificationTray ports={ports} />
+      <WidgetPanel ports={ports} />
       <PermissionControls ports={ports} />
       <CodeControls ports={ports} />
       <fieldset>

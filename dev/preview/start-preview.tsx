@@ -5,6 +5,7 @@ import { registerRootComponents } from '../../src/bootstrap/register-app';
 import { createFakePorts, type FakePorts } from '../fakes/create-fake-ports';
 import { createFakeViewPorts } from '../fakes/create-fake-view-ports';
 import { loadSampleData } from '../sample-data/load-sample-data';
+import { connectBrowserAudio } from './browser-audio';
 import { createPreviewWrapper } from './create-preview-wrapper';
 import { loadFonts } from './load-fonts';
 import { localStorageKeyValueStore } from './local-storage-key-value-store';
@@ -51,6 +52,7 @@ export async function startPreview(): Promise<void> {
     }, CLOCK_TICK_MS);
   }
 
+  connectBrowserAudio(ports.tonePlayer);
   registerRootComponents(appPorts, services, createPreviewWrapper(ports));
   window.preview = { ports, services };
   const controlsElement = findControlsElement();

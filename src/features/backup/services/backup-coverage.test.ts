@@ -7,7 +7,15 @@ import { createBackupText, restoreBackupFile } from '../../../../test/builders/b
 import { createTestApp } from '../../../../test/builders/create-test-app';
 import { STORAGE_DEFINITIONS } from '../../../bootstrap/storage-definitions';
 
-const DEVICE_ONLY_NAMES = ['lastBackup', 'metalPrice', 'pause', 'rateCache', 'scheduleStates'];
+const DEVICE_ONLY_NAMES = [
+  'fileListingOptions',
+  'lastBackup',
+  'metalPrice',
+  'pause',
+  'rateCache',
+  'scheduleStates',
+  'testReminder',
+];
 const FREE_TEXT_FIELDS = ['title', 'name', 'notes', 'plate', 'content'];
 
 function listDeclaredNames() {
@@ -21,6 +29,8 @@ function listDeclaredNames() {
 async function createSampleDataset() {
   const app = createTestApp();
   app.services.preferences.updatePreferences({ theme: 'dark' });
+  const { selection } = app.services.currency;
+  selection.setValue(selection.getValue());
   await loadSampleData({ ...app, size: 'sample' });
   await app.services.scheduling.reconcile();
   return app.services.database.exportDataset();
