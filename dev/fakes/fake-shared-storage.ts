@@ -13,7 +13,7 @@ export interface FakeSharedStorage extends SharedStorage {
 }
 
 /** Resolves to null for each item that `transform` rejects, as a native batch does. */
-export function mapOrNull<Item, Value>(items: Item[], transform: (item: Item) => Promise<Value>) {
+function mapOrNull<Item, Value>(items: Item[], transform: (item: Item) => Promise<Value>) {
   return Promise.all(items.map((item) => transform(item).catch(() => null)));
 }
 

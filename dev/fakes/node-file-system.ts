@@ -21,7 +21,7 @@ const ERROR_CODE_BY_ERRNO: Record<string, FileErrorCode> = {
   EXDEV: 'crossVolume',
 };
 
-export async function translateErrors<Result>(path: string, operation: Promise<Result>) {
+async function translateErrors<Result>(path: string, operation: Promise<Result>) {
   try {
     return await operation;
   } catch (cause) {

@@ -1,7 +1,5 @@
 import { FileSystemError, type FileErrorCode } from '../../src/ports/file-system';
 
-export type WriteFaultInjector = ReturnType<typeof createWriteFaultInjector>;
-
 /** Counts the mutating calls of a file system (create, write, close, rename, delete) and fails one. */
 export function createWriteFaultInjector() {
   let writeCount = 0;

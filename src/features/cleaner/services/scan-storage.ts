@@ -12,6 +12,11 @@ import {
 import type { ScanResult } from '../domain/scan-result';
 import { findDuplicates } from './find-duplicates';
 
+export type ScannedStorage = Pick<
+  SharedStorage,
+  'listVolumes' | 'listDirectories' | 'getFileIds' | 'hashRanges'
+>;
+
 export interface ScanProgress {
   phase: 'listing' | 'comparing';
   fileCount: number;
@@ -40,7 +45,7 @@ function sortBySurplusSize(groups: FileEntry[][]): FileEntry[][] {
 
 /** Reads every volume and changes nothing. Rejects with `signal.reason` when aborted. */
 export async function scanStorage(
-  sharedStorage: SharedStorage,
+  sharedStorage: ScannedStorage,
   { nowMs, signal, onProgress }: ScanOptions & { nowMs: number },
 ): Promise<ScanResult> {
   const volumes = await sharedStorage.listVolumes();

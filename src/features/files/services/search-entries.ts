@@ -17,7 +17,7 @@ export interface SearchOptions {
 
 /** Returns the entries below `directoryPath` whose names contain every word of `query`. */
 export async function searchEntries(
-  sharedStorage: SharedStorage,
+  sharedStorage: Pick<SharedStorage, 'listDirectories'>,
   { directoryPath, query, showsHiddenEntries, signal, onProgress }: SearchOptions,
 ): Promise<FileEntry[]> {
   const isMatch = createSearchMatcher(query);

@@ -12,7 +12,7 @@ interface WalkOptions {
 
 /** Walks breadth first without following links. Rejects with `signal.reason` when aborted. */
 export async function walkTree(
-  sharedStorage: SharedStorage,
+  sharedStorage: Pick<SharedStorage, 'listDirectories'>,
   rootPaths: readonly string[],
   { signal, visitEntries }: WalkOptions,
 ): Promise<{ unreadableDirectoryCount: number }> {

@@ -1,0 +1,227 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { putFiles, readFiles, ROOT } from '../../../../../test/builders/files';
+import {
+  advanceTimers,
+  createPlatformApp,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../../test/render-app';
+
+async function openRoute(route: string, textByPath: Record<string, string>) {
+  const app = createPlatformApp();
+  app.ports.allFilesPermission.status = 'granted';
+  putFiles(app, textByPath);
+  await renderApp(app, route);
+  return app;
+}
+
+const openRoot = (textByPath: Record<string, string>) =>
+  openRoute(`/files/browse?path=${ROOT}`, textByPath);
+const selectRow = async (name: RegExp) =>
+  fireEvent(await screen.findByRole('button', { name }), 'longPress');
+const pressSystemBack = () => act(() => router.back());
+
+describe('the file manager', () => {
+  it('explains all-files access before it opens system settings', async () => {
+    const app = createPlatformApp();
+    await renderApp(app, '/files');
+    await screen.findByText('Allow access to your files');
+    expect(app.ports.allFilesPermission.dialogCount).toBe(0);
+
+    await pressButton('Open settings');
+
+    expect(await screen.findByText('37 GB free of 128 GB')).toBeVisible();
+  });
+
+  it('opens a directory whose name looks percent-encoded', async () => {
+    await openRoot({ 'My%20Docs #1/right.txt': '', 'My Docs #1/wrong.txt': '' });
+
+    await pressButton(/My%20Docs/);
+
+    expect(await screen.findByText(/right\.txt/)).toBeVisible();
+  });
+
+  it('returns to an ancestor through its breadcrumb without growing the history', async () => {
+    await openRoute('/files', { 'Alpha/Beta/b.txt': '' });
+    await pressButton(/Internal storage/);
+    await pressButton(/Alpha/);
+    await pressButton(/Beta/);
+    await screen.findByText(/b\.txt/);
+
+    await pressButton('Internal storage');
+    await pressSystemBack();
+
+    expect(await screen.findByText('Free up space')).toBeVisible();
+  });
+
+  it('ends the selection on Back, and stays in the directory', async () => {
+    await openRoot({ 'a.txt': 'a' });
+    await selectRow(/a\.txt/);
+    await screen.findByText('1 selected');
+
+    await pressSystemBack();
+
+    expect(await screen.findByRole('button', { name: /a\.txt/ })).toBeVisible();
+  });
+
+  it.each(['/data/cache', `${ROOT}/../../../data`])(
+    'does not list %s, which is outside shared storage',
+    async (path) => {
+      await openRoute(`/files/browse?path=${path}`, {});
+
+      expect(await screen.findByText('Couldn’t open this folder')).toBeVisible();
+    },
+  );
+
+  it('finds a file in a subdirectory', async () => {
+    await openRoot({ 'A/B/passport.pdf': '' });
+
+    await enterText('Search in Internal storage', 'PASS');
+    await advanceTimers(300);
+
+    expect(await screen.findByRole('button', { name: /passport\.pdf.*A\/B/ })).toBeVisible();
+  });
+
+  it('says when no app can open a file', async () => {
+    const app = await openRoot({ 'a.xyz': '' });
+    app.ports.sharedStorage.canOpenFiles = false;
+
+    await pressButton(/a\.xyz/);
+
+    expect(await screen.findByText(/No app on this phone can open “.a\.xyz.”/)).toBeVisible();
+  });
+
+  it('shares the selected files', async () => {
+    const app = await openRoot({ 'a.txt': 'a' });
+    await selectRow(/a\.txt/);
+
+    await pressButton('Share');
+
+    expect(app.ports.fileSharer.shares).toEqual([{ paths: [`${ROOT}/a.txt`] }]);
+  });
+
+  it('lists a new directory under its trimmed name', async () => {
+    const app = await openRoot({});
+    await pressButton('New folder');
+    await enterText('Name', ' Receipts ');
+
+    await pressButton('Create');
+
+    expect(await screen.findByRole('button', { name: /Receipts/ })).toBeVisible();
+    expect(app.ports.fileSystem.hasPath(`${ROOT}/Receipts`)).toBe(true);
+  });
+
+  it('explains a rename to a name that is taken', async () => {
+    await openRoot({ 'a.txt': 'a', 'b.txt': 'b' });
+    await selectRow(/a\.txt/);
+    await pressButton('Rename');
+    await enterText('Name', 'B.txt');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/“.B\.txt.” is already there/)).toBeVisible();
+  });
+
+  it('applies one conflict answer to all files of a move', async () => {
+    const app = await openRoot({
+      'A/a.txt': 'new',
+      'A/b.txt': 'new',
+      'a.txt': 'old',
+      'b.txt': 'old',
+    });
+    await pressButton(/^.A. /);
+    await screen.findByLabelText('Search in A');
+    await pressButton('Select');
+    await pressButton('Select all');
+    await pressButton('Move');
+    await fireEvent.press(
+      (await screen.findAllByRole('button', { name: 'Internal storage' })).at(-1),
+    );
+    await pressButton('Move here');
+
+    await pressControl('checkbox', 'Apply to all');
+    await pressButton('Overwrite');
+
+    expect(await screen.findByText('2 items moved')).toBeVisible();
+    expect(readFiles(app)).toEqual({ 'a.txt': 'new', 'b.txt': 'new' });
+  });
+
+  it('names the file that did not fit', async () => {
+    const app = await openRoot({ 'a.txt': 'text' });
+    app.ports.fileSystem.setFreeBytes(ROOT, 1);
+    await selectRow(/a\.txt/);
+    await pressButton('Copy');
+
+    await pressButton('Copy here');
+
+    expect(await screen.findByText(/enough space for “.a\.txt.”/)).toBeVisible();
+  });
+
+  it('deletes a directory only after a confirmation that counts its files', async () => {
+    const app = await openRoot({ 'Old/a.txt': 'aa', 'Old/B/b.txt': 'bbb' });
+    await selectRow(/Old/);
+    await pressButton('Delete');
+    await screen.findByText(/2 files \(5 B\) will be deleted/);
+    expect(app.ports.fileSystem.getWriteCount()).toBe(0);
+
+    await pressButton('Delete permanently');
+
+    await screen.findByText('Deleted');
+    expect(readFiles(app)).toEqual({});
+  });
+
+  it('renders only the first rows of 20,000 entries', async () => {
+    await openRoot(
+      Object.fromEntries(Array.from({ length: 20_000 }, (_, index) => [`${index}.txt`, ''])),
+    );
+
+    expect((await screen.findAllByText(/\d\.txt/)).length).toBeLessThan(50);
+  });
+});
+
+describe('the cleaner', () => {
+  async function scanFiles() {
+    const app = await openRoute('/cleaner', {
+      'DCIM/kept.jpg': 'photo',
+      'copy.jpg': 'photo',
+      'a.tmp': 'x',
+    });
+    await pressButton('Scan storage');
+    await screen.findByText('Selected for deletion');
+    return app;
+  }
+
+  it('deletes the selection only after a confirmation', async () => {
+    const app = await scanFiles();
+    await pressButton('Delete 2 files');
+    expect(app.ports.fileSystem.getWriteCount()).toBe(0);
+
+    await pressButton('Delete permanently');
+
+    expect(await screen.findByText('6 B freed')).toBeVisible();
+    expect(readFiles(app)).toEqual({ 'DCIM/kept.jpg': 'photo' });
+  });
+
+  it('refuses to select the last copy', async () => {
+    await scanFiles();
+
+    await pressControl('checkbox', /kept\.jpg/);
+
+    expect(screen.getByRole('checkbox', { name: /kept\.jpg/ })).not.toBeChecked();
+    expect(screen.getByText(/One copy must stay/)).toBeVisible();
+  });
+
+  it('lists what it could not delete', async () => {
+    const app = await scanFiles();
+    app.ports.fileSystem.denyAccess(`${ROOT}/a.tmp`);
+    await pressButton('Delete 2 files');
+
+    await pressButton('Delete permanently');
+
+    expect(await screen.findByText(/isn’t allowed to use “.a\.tmp.”/)).toBeVisible();
+  });
+});
