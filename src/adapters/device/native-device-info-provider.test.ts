@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
 
+import { installExpoModules } from '../../../test/native/install-native-modules';
+
 const ANDROID_DETAILS = {
   coreCount: 9,
   displayWidthPx: 1080,
@@ -20,7 +22,7 @@ const ANDROID_DETAILS = {
   sensors: [{ name: 'EX456 Accelerometer', vendor: 'Example Sensors' }],
 };
 
-const mockNativeModules = {
+const nativeModules = {
   DeviceDetails: {
     readDetails: jest.fn(),
     startSensors: jest.fn(),
@@ -42,14 +44,9 @@ const mockNativeModules = {
     totalMemory: 8e9,
   },
 };
-const { DeviceDetails: nativeDetails, ExpoBattery: nativeBattery } = mockNativeModules;
+const { DeviceDetails: nativeDetails, ExpoBattery: nativeBattery } = nativeModules;
 
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  const requireNativeModule = (name) => mockNativeModules[name] ?? expo.requireNativeModule(name);
-  return { ...expo, requireNativeModule };
-});
-
+installExpoModules(nativeModules);
 const { Paths } = require('expo-file-system');
 const { nativeDeviceInfoProvider: provider } = require('./native-device-info-provider');
 

@@ -1,3 +1,5 @@
+import { installExpoModules } from '../../../../test/native/install-native-modules';
+
 const NATIVE_PACKAGE = {
   packageName: 'com.example.mybank',
   label: 'My Bank',
@@ -13,19 +15,14 @@ const NATIVE_PACKAGE = {
   requestedPermissionsFlags: [],
 };
 
-const mockNativeModules = {
+const nativeModules = {
   InstalledApps: { listPackages: jest.fn(), getPackage: jest.fn(), renderIcon: jest.fn() },
   ExpoIntentLauncher: { startActivity: jest.fn() },
   DeviceDetails: {},
 };
-const { InstalledApps: nativeApps, ExpoIntentLauncher: nativeLauncher } = mockNativeModules;
+const { InstalledApps: nativeApps, ExpoIntentLauncher: nativeLauncher } = nativeModules;
 
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  const requireNativeModule = (name) => mockNativeModules[name] ?? expo.requireNativeModule(name);
-  return { ...expo, requireNativeModule };
-});
-
+installExpoModules(nativeModules);
 const { createAndroidDevicePorts } = require('../create-android-device-ports');
 
 const createPackageManager = () => createAndroidDevicePorts().packageManager;

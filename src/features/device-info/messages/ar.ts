@@ -80,7 +80,7 @@ export const ar: ArabicCatalog<typeof en> = {
     cold: 'باردة جدًا',
   },
   units: {
-    hertz: '{{amount}} هرتز',
+    hertz: '{{amount}}\u00a0هرتز',
     celsius: '{{amount}} °م',
     volts: '{{amount}} فولت',
     accelerometer: '{{amount}} م/ث²',

@@ -69,7 +69,7 @@ export const en = {
     cold: 'Too cold',
   },
   units: {
-    hertz: '{{amount}} Hz',
+    hertz: '{{amount}}\u00a0Hz',
     celsius: '{{amount}} °C',
     volts: '{{amount}} V',
     accelerometer: '{{amount}} m/s²',

@@ -20,7 +20,7 @@ describe('describeDevice', () => {
     [{ processor: 'EX-8300', coreCount: 9 }, 'Hardware\nProcessor: EX-8300 · 9 cores'],
     [
       { display: { widthPx: 1080, heightPx: 2400, maxRefreshRateHz: 120.00001 } },
-      'Hardware\nDisplay: 1080 × 2400 · 120 Hz',
+      'Hardware\nDisplay: 1080 × 2400 · 120\u00a0Hz',
     ],
     [{ osVersion: '16', apiLevel: 36 }, 'System\nAndroid: 16 (API 36)'],
     [{ securityPatchDate: '2026-12-05' }, 'System\nSecurity update: 5 Dec 2026'],

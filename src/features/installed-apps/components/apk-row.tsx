@@ -47,7 +47,7 @@ function ApkSummary({ app, extraction }: { app: ListedApp; extraction?: Extracti
               })}
         </Text>
       )}
-      <Text variant="footnote" color="textSecondary">
+      <Text variant="footnote" color="textSecondary" style={styles.size}>
         {t('common:detailSeparator') + size}
       </Text>
     </Row>
@@ -75,8 +75,9 @@ export function ApkRow({ app, onPress }: { app: ListedApp; onPress: () => void }
 }
 
 const styles = StyleSheet.create({
-  labels: { flex: 1, minWidth: 0 },
+  labels: { flex: 1, minWidth: 0, marginEnd: -SPACING.sm },
+  size: { flexShrink: 0 },
   status: { flexShrink: 1 },
-  action: { maxWidth: '40%', paddingEnd: SPACING.lg },
+  action: { paddingEnd: SPACING.lg },
   separator: { position: 'absolute', top: 0, start: 0, end: 0 },
 });

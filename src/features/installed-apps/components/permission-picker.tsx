@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 6,
     paddingStart: 10,
+    paddingEnd: 2,
     paddingVertical: 10,
     borderWidth: 2,
     borderRadius: RADIUS.group,

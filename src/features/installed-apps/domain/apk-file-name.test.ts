@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildInstalledApp } from '../../../../test/builders/installed-apps';
 import { findNameProblem } from '../../../lib/files';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { getBaseName } from '../../../lib/files';
 import type { InstalledApp } from '../../../lib/packages/installed-app';
 import { isolateLeftToRight } from '../../../lib/text';
 import { useShowToast } from '../../../ui';
+import { OUTPUT_DIRECTORY_LABEL } from '../services/export-apk';
 import { useInstalledAppsService } from './use-installed-apps-service';
 
-/** Returns a function that extracts an app and then names the new file in a toast. */
+/** Returns a function that extracts an app and then confirms it in a toast. */
 export function useExtractApp(): (app: InstalledApp) => Promise<void> {
   const { t } = useTranslation('installedApps');
   const installedApps = useInstalledAppsService();
@@ -14,8 +14,8 @@ export function useExtractApp(): (app: InstalledApp) => Promise<void> {
   return async (app) => {
     const path = await installedApps.extractApp(app);
     if (path !== null) {
-      const fileName = isolateLeftToRight(getBaseName(path));
-      showToast({ message: t('extractor.saved', { fileName }) });
+      const directory = isolateLeftToRight(OUTPUT_DIRECTORY_LABEL);
+      showToast({ message: t('extractor.saved', { name: app.name, directory }) });
     }
   };
 }

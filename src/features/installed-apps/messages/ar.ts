@@ -10,6 +10,7 @@ export const ar: ArabicCatalog<typeof en> = {
     tileLabel: 'استخراج APK',
     search: 'ابحث في التطبيقات',
     searchHint: 'جرّب جزءًا من اسم التطبيق أو اسم الحزمة.',
+    otherOriginHint: 'توجد نتائج في القائمة الأخرى.',
     appType: 'نوع التطبيقات',
     sortBy: 'الترتيب حسب',
     sortOrders: { name: 'الاسم', size: 'الأكبر حجمًا', updated: 'آخر تحديث' },
@@ -24,7 +25,7 @@ export const ar: ArabicCatalog<typeof en> = {
     shareApp: 'مشاركة {{name}}',
     progress: 'جارٍ الاستخراج {{percent}}',
     extracted: 'تم الاستخراج',
-    saved: 'حُفظ باسم {{fileName}}',
+    saved: 'حُفظ تطبيق {{name}} في {{directory}}',
     outputNote: 'تُحفظ الملفات في {{directory}}',
   },
   details: {

@@ -7,6 +7,7 @@ export const en = {
     tileLabel: 'APK extractor',
     search: 'Search apps',
     searchHint: 'Try part of the app’s name or its package name.',
+    otherOriginHint: 'The other list has a match.',
     appType: 'App type',
     sortBy: 'Sort by',
     sortOrders: { name: 'Name', size: 'Largest first', updated: 'Recently updated' },
@@ -21,7 +22,7 @@ export const en = {
     shareApp: 'Share {{name}}',
     progress: 'Extracting {{percent}}',
     extracted: 'Extracted',
-    saved: 'Saved as {{fileName}}',
+    saved: '{{name}} saved in {{directory}}',
     outputNote: 'Files are saved in {{directory}}',
   },
   details: {

@@ -33,7 +33,7 @@ import {
   type SortOrder,
 } from '../domain/app-list';
 import { useAppList } from '../hooks/use-app-list';
-import { OUTPUT_DIRECTORY_NAME } from '../services/export-apk';
+import { OUTPUT_DIRECTORY_LABEL } from '../services/export-apk';
 
 const ORIGINS = ['user', 'system'] as const;
 type Origin = (typeof ORIGINS)[number];
@@ -48,12 +48,14 @@ interface NoAppsProps {
 function NoApps({ query, alternativeOrigin, onSelectOrigin }: NoAppsProps) {
   const { t } = useTranslation(['installedApps', 'common']);
   const isSearching = query.trim() !== '';
+  const searchHint = alternativeOrigin === undefined ? 'searchHint' : 'otherOriginHint';
+  const hint = isSearching ? searchHint : 'noAppsHint';
   return (
     <EmptyState
       tint="installedApps"
       icon={isSearching ? SearchX : Package}
       title={isSearching ? t('common:noSearchResults', { query }) : t('extractor.noApps')}
-      message={t(isSearching ? 'extractor.searchHint' : 'extractor.noAppsHint')}
+      message={t(`extractor.${hint}`)}
       action={
         alternativeOrigin && {
           label: t(`extractor.showOrigin.${alternativeOrigin}`),
@@ -109,7 +111,7 @@ export function ApkExtractorScreen() {
       {apps !== null && (
         <GroupedList
           // A new list starts at its top.
-          key={`${origin}:${sortOrder}`}
+          key={`${origin}:${sortOrder}:${query === ''}`}
           sections={[{ id: origin, items: matches[origin] }]}
           getItemKey={(app) => app.packageName}
           renderItem={(app) => (
@@ -133,7 +135,7 @@ export function ApkExtractorScreen() {
               <Column style={styles.footer}>
                 <Footnote>
                   {t('extractor.outputNote', {
-                    directory: isolateLeftToRight(`Download/${OUTPUT_DIRECTORY_NAME}`),
+                    directory: isolateLeftToRight(OUTPUT_DIRECTORY_LABEL),
                   })}
                 </Footnote>
               </Column>

@@ -2,18 +2,22 @@ import {
   copyFileContents,
   createDirectories,
   findAvailablePath,
+  getBaseName,
   joinPath,
 } from '../../../lib/files';
 import type { InstalledApp } from '../../../lib/packages/installed-app';
 import { FileSystemError, type FileSystem } from '../../../ports/file-system';
 import type { IdGenerator } from '../../../ports/id-generator';
 import type { PackageManager } from '../../../ports/package-manager';
+import type { ArchivesService } from '../../archives';
 import { getApkFileName, hasSplitApks } from '../domain/apk-file-name';
 import { getTotalSizeBytes } from '../domain/app-list';
 
-export const OUTPUT_DIRECTORY_NAME = 'APK';
+const OUTPUT_DIRECTORY_NAME = 'APK';
+export const OUTPUT_DIRECTORY_LABEL = `Download/${OUTPUT_DIRECTORY_NAME}`;
 
 export interface ExportDependencies {
+  archives: Pick<ArchivesService, 'createZip'>;
   fileSystem: FileSystem;
   idGenerator: IdGenerator;
   packageManager: PackageManager;
@@ -32,23 +36,46 @@ export type ExportResult =
   | { status: 'cancelled' }
   | { status: 'failed'; reason: ExportFailure };
 
+/** Returns the path of the new file. */
 async function writeApkFile(
-  { fileSystem, idGenerator }: ExportDependencies,
+  { archives, fileSystem, idGenerator }: ExportDependencies,
   app: InstalledApp,
-  outputPath: string,
+  outputDirectory: string,
   { signal, onProgress }: ExportOptions,
-): Promise<void> {
-  const totalBytes = getTotalSizeBytes(app);
+): Promise<string> {
+  const fileName = getApkFileName(app);
   const [baseApk] = app.apkFiles;
-  if (baseApk === undefined || hasSplitApks(app)) {
-    throw new Error(`apkFiles must hold one file, received ${app.apkFiles.length}`);
+  if (baseApk !== undefined && !hasSplitApks(app)) {
+    const path = await findAvailablePath(fileSystem, outputDirectory, fileName);
+    await copyFileContents(fileSystem, baseApk.path, path, {
+      uniqueId: idGenerator.createId(),
+      overwrite: false,
+      signal,
+      onProgress: (copiedBytes) => onProgress(copiedBytes / baseApk.sizeBytes),
+    });
+    return path;
   }
-  await copyFileContents(fileSystem, baseApk.path, outputPath, {
-    uniqueId: idGenerator.createId(),
-    overwrite: false,
+  const bundle = await archives.createZip({
+    // Installers look for base.apk, and a preinstalled app's base has another name.
+    sources: app.apkFiles.map(({ path }, index) => ({
+      path,
+      name: index === 0 ? 'base.apk' : getBaseName(path),
+    })),
+    outputDirectory,
+    fileName,
+    compression: 'stored',
     signal,
-    onProgress: (copiedBytes) => onProgress(copiedBytes / totalBytes),
+    onProgress: ({ completedBytes, totalBytes }) => onProgress(completedBytes / totalBytes),
   });
+  return bundle.path;
+}
+
+/** A ZIP would silently omit a link, and Android reports a length of 0 for a protected file. */
+async function areApksReadable(fileSystem: FileSystem, { apkFiles }: InstalledApp) {
+  const entries = await Promise.all(apkFiles.map(({ path }) => fileSystem.getEntry(path)));
+  return (
+    entries.length > 0 && entries.every((entry) => entry?.kind === 'file' && entry.sizeBytes > 0)
+  );
 }
 
 async function exportInstalledApp(
@@ -57,8 +84,7 @@ async function exportInstalledApp(
   options: ExportOptions,
 ): Promise<ExportResult> {
   const { fileSystem, packageManager } = dependencies;
-  // Android reports a length of 0 for a file that this app may not read.
-  if (app.apkFiles.length === 0 || app.apkFiles.some(({ sizeBytes }) => sizeBytes === 0)) {
+  if (!(await areApksReadable(fileSystem, app))) {
     return { status: 'failed', reason: 'unreadable' };
   }
   const outputDirectory = joinPath(packageManager.getDownloadDirectory(), OUTPUT_DIRECTORY_NAME);
@@ -66,8 +92,7 @@ async function exportInstalledApp(
   if ((await fileSystem.getFreeBytes(outputDirectory)) < getTotalSizeBytes(app)) {
     return { status: 'failed', reason: 'diskFull' };
   }
-  const path = await findAvailablePath(fileSystem, outputDirectory, getApkFileName(app));
-  await writeApkFile(dependencies, app, path, options);
+  const path = await writeApkFile(dependencies, app, outputDirectory, options);
   if (options.signal.aborted) {
     await fileSystem.deleteEntry(path);
     return { status: 'cancelled' };
@@ -75,14 +100,12 @@ async function exportInstalledApp(
   return { status: 'exported', path, updatedAtMs: app.updatedAtMs };
 }
 
+/** An error other than a `FileSystemError` means that an APK changed while it was read. */
 function getFailureReason(error: unknown, app: InstalledApp): ExportFailure {
-  if (!(error instanceof FileSystemError)) {
-    return 'writeFailed';
+  if (!(error instanceof FileSystemError) || app.apkFiles.some(({ path }) => path === error.path)) {
+    return 'unreadable';
   }
-  if (error.code === 'diskFull') {
-    return 'diskFull';
-  }
-  return app.apkFiles.some(({ path }) => path === error.path) ? 'unreadable' : 'writeFailed';
+  return error.code === 'diskFull' ? 'diskFull' : 'writeFailed';
 }
 
 /**
