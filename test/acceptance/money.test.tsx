@@ -5,10 +5,10 @@ import { createPlatformApp, enterText, pressButton, pressControl, renderApp } fr
 
 const DIRECTION_ISOLATES = /[\u2066\u2069]/g;
 
-/** Ignores the direction isolates around signed numbers and percentages. */
+/** Ignores the direction isolates around signed numbers, and the kind of space. */
 function findText(text: string | RegExp) {
   return screen.findByText(text, {
-    normalizer: (content) => content.replace(DIRECTION_ISOLATES, ''),
+    normalizer: (content) => content.replace(DIRECTION_ISOLATES, '').replace(/\s/g, ' '),
   });
 }
 

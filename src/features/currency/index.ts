@@ -4,6 +4,7 @@ import { en } from './messages/en';
 export { formatCurrencyAmount, getCurrency } from './domain/currencies';
 export { convertCurrency } from './domain/rates';
 export * from './hooks/use-currency-service';
+export * from './hooks/use-format-as-of-time';
 export * from './hooks/use-remote-cache';
 export {
   createCurrencyService,

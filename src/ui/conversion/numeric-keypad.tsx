@@ -6,10 +6,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Digit, KeypadKey } from '../../lib/numbers/keypad-entry';
 import { Icon } from '../primitives/icon';
-import { Column, Row } from '../primitives/layout';
+import { Column, Row, Separator } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 
 const DIGIT_ROWS: Digit[][] = [
@@ -26,7 +26,7 @@ interface NumericKeypadProps {
   hasSignKey?: boolean;
 }
 
-/** Keeps its left-to-right order in Arabic, as a phone's dial pad does. */
+/** The `footer` of a `Screen`. Keeps its left-to-right order in Arabic, as a phone's dial pad does. */
 export function NumericKeypad({ onPressKey, hasSignKey }: NumericKeypadProps) {
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
@@ -62,6 +62,7 @@ export function NumericKeypad({ onPressKey, hasSignKey }: NumericKeypadProps) {
 
   return (
     <Column gap={KEY_GAP}>
+      <Separator style={styles.edge} />
       {DIGIT_ROWS.map((digits) => (
         <Row key={digits[0]} gap={KEY_GAP} style={rowStyle}>
           {digits.map(renderDigitKey)}
@@ -89,6 +90,7 @@ export function NumericKeypad({ onPressKey, hasSignKey }: NumericKeypadProps) {
 }
 
 const styles = StyleSheet.create({
+  edge: { position: 'absolute', top: -SPACING.sm, start: -SPACING.lg, end: -SPACING.lg },
   reversedRow: { flexDirection: 'row-reverse' },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
 });

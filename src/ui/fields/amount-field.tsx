@@ -1,5 +1,5 @@
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, TextInput } from 'react-native';
+import { Pressable, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { formatDecimal, parseDecimal } from '../../lib/numbers';
 import { RowLayout } from '../lists/row-layout';
@@ -11,6 +11,9 @@ import { FieldError } from './field-error';
 import { useInputProps } from './use-input-props';
 
 const MAX_FRACTION_DIGITS = 6;
+const MIN_INPUT_WIDTH = 78;
+const DIGIT_WIDTH = 9.6;
+const UNIT_AND_PADDING_WIDTH = 58;
 
 interface AmountFieldProps {
   label: string;
@@ -27,10 +30,13 @@ interface AmountFieldProps {
 
 /** A `ListGroup` row with a number input. Leaving it shows the number as it was understood. */
 export function AmountField({ label, subtitle, unit, text, error, ...props }: AmountFieldProps) {
-  const { colors, isRtl } = useTheme();
+  const { colors } = useTheme();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const inputProps = useInputProps({ weight: '500' });
+  const inputProps = useInputProps({ weight: '500', align: 'end' });
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const inputWidth = Math.max(MIN_INPUT_WIDTH, text.length * DIGIT_WIDTH);
+  const width = (inputWidth + UNIT_AND_PADDING_WIDTH) * fontScale;
   const visibleError = isFocused ? null : error;
   const idleBorderColor = visibleError === null ? colors.background : colors.danger;
   const borderColor = isFocused ? colors.accentText : idleBorderColor;
@@ -60,7 +66,7 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
             accessible={false}
             tabIndex={-1}
             onPress={() => inputRef.current?.focus()}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, { width }]}
           >
             <Row gap={6} style={[styles.box, { backgroundColor: colors.background, borderColor }]}>
               <TextInput
@@ -76,7 +82,7 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
                 onChangeText={props.onChangeText}
                 onFocus={() => setIsFocused(true)}
                 onBlur={handleBlur}
-                style={[inputProps.style, styles.input, { textAlign: isRtl ? 'left' : 'right' }]}
+                style={[inputProps.style, styles.input]}
               />
               <Text variant="footnote" color="textSecondary" aria-hidden>
                 {unit}
@@ -92,7 +98,7 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
 
 const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.xs },
-  touchTarget: { width: 136, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  touchTarget: { maxWidth: '65%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   box: { paddingHorizontal: 10, borderWidth: 2, borderRadius: RADIUS.inlineField },
   input: { flex: 1, minHeight: 32 },
 });

@@ -8,6 +8,8 @@ import { SPACING } from '../theme/metrics';
 import type { TintName } from '../theme/tints';
 import { RowLayout } from './row-layout';
 
+export const VALUE_ROW_CODE_WIDTH = 36;
+
 interface ValueRowProps {
   title: string;
   subtitle?: string;
@@ -61,7 +63,7 @@ export function ValueRow({
 }
 
 const styles = StyleSheet.create({
-  code: { minWidth: 36 },
+  code: { minWidth: VALUE_ROW_CODE_WIDTH },
   labels: { paddingVertical: SPACING.sm },
   amount: { maxWidth: '65%' },
 });

@@ -39,7 +39,7 @@ export function FocalAmount({ text, unit, unitColor, hasCaret, ...appearance }: 
         numberOfLines={1}
         style={{ fontSize: Math.min(TEXT_VARIANTS.display.size, fittingSize) }}
       >
-        {text.startsWith('-') ? isolateLeftToRight(text) : text}
+        {/^-|\.$/.test(text) ? isolateLeftToRight(text) : text}
       </Text>
       {!isRtl && caret}
       {unit !== undefined && (

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
+  Column,
   Footnote,
+  Icon,
   ListGroup,
   ListRow,
   useFormatter,
@@ -12,7 +14,7 @@ import {
   useTrySave,
 } from '../../../ui';
 import { ConversionPanel, NO_RESULT_TEXT } from '../../../ui/conversion';
-import { ValueRow } from '../../../ui/lists/value-row';
+import { VALUE_ROW_CODE_WIDTH, ValueRow } from '../../../ui/lists/value-row';
 import { SearchSheet } from '../../../ui/overlays/search-sheet';
 import { formatCurrencyAmount, getCurrency } from '../domain/currencies';
 import { convertCurrency, type Rates } from '../domain/rates';
@@ -76,7 +78,11 @@ export function CurrencyConverter({ rates, entry, amount, status }: CurrencyConv
           />
         ))}
         <ListRow
-          icon={Star}
+          leading={
+            <Column style={{ minWidth: VALUE_ROW_CODE_WIDTH }}>
+              <Icon icon={Star} tint="accent" />
+            </Column>
+          }
           tint="accent"
           title={t('editFavorites')}
           onPress={() => setOpenPicker('favorites')}

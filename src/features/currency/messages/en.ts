@@ -15,7 +15,7 @@ export const en = {
   groups: { gulf: 'Gulf', common: 'Common', other: 'Other currencies' },
   favorites: 'Favorite currencies',
   editFavorites: 'Edit favorites',
-  disclaimer: 'Daily market rates. Banks and exchange houses add their own margin.',
+  disclaimer: 'Market rates, before a bank’s margin or fees.',
   tile: {
     label: 'Currency',
     perUnit: 'per {{name}}',

@@ -12,20 +12,18 @@ import {
   Screen,
   Skeleton,
   SkeletonRows,
-  useCurrentTime,
-  useFormatter,
 } from '../../../ui';
 import { NumericKeypad, useKeypadEntry } from '../../../ui/conversion';
 import { FreshnessLine } from '../../../ui/feedback/freshness-line';
 import { CurrencyConverter } from '../components/currency-converter';
 import { getAsOfMs } from '../domain/cache-age';
 import { useCurrencyService } from '../hooks/use-currency-service';
+import { useFormatAsOfTime } from '../hooks/use-format-as-of-time';
 import { useRemoteCache } from '../hooks/use-remote-cache';
 
 export function CurrencyScreen() {
   const { t } = useTranslation(['currency', 'common']);
-  const formatter = useFormatter();
-  const { today } = useCurrentTime();
+  const formatAsOfTime = useFormatAsOfTime();
   const { rateCache } = useCurrencyService();
   const { value: cache, hasFailed, isRefreshing, isStale } = useRemoteCache(rateCache);
   const { entry, amount, pressKey } = useKeypadEntry();
@@ -51,7 +49,7 @@ export function CurrencyScreen() {
     );
   }
 
-  const time = formatter.formatRelativeInstant(getAsOfMs(cache), today, { hasWeekday: true });
+  const time = formatAsOfTime(getAsOfMs(cache));
   const refreshButton = (
     <IconButton
       icon={RefreshCw}

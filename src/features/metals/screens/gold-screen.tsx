@@ -14,11 +14,9 @@ import {
   Screen,
   Skeleton,
   SkeletonRows,
-  useCurrentTime,
-  useFormatter,
 } from '../../../ui';
 import { FreshnessLine } from '../../../ui/feedback/freshness-line';
-import { useRemoteCache } from '../../currency';
+import { useFormatAsOfTime, useRemoteCache } from '../../currency';
 import { PriceDetails } from '../components/price-details';
 import { useMetalsService } from '../hooks/use-metals-service';
 
@@ -36,8 +34,7 @@ function PriceSkeleton() {
 export function GoldScreen() {
   const { t } = useTranslation(['metals', 'common']);
   const router = useRouter();
-  const formatter = useFormatter();
-  const { today } = useCurrentTime();
+  const formatAsOfTime = useFormatAsOfTime();
   const { priceCache } = useMetalsService();
   const { value: price, hasFailed, isRefreshing, isStale } = useRemoteCache(priceCache);
 
@@ -59,9 +56,7 @@ export function GoldScreen() {
     );
   }
 
-  const time = formatter.formatRelativeInstant(Date.parse(price.publishedAt), today, {
-    hasWeekday: true,
-  });
+  const time = formatAsOfTime(Date.parse(price.publishedAt));
   const statusText = isRefreshing ? t('updating') : t('updated', { time });
   const refreshButton = (
     <IconButton

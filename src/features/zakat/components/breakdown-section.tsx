@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '../../../lib/calendar';
+import { formatDecimal } from '../../../lib/numbers';
 import {
   Button,
   Footnote,
@@ -15,9 +16,9 @@ import {
 import { ValueRow } from '../../../ui/lists/value-row';
 import type { ZakatAssessment } from '../domain/calculate-zakat';
 import { getLineId } from '../domain/worksheet';
-import { formatQarNumber, useZakatLabels } from '../hooks/use-zakat-labels';
+import { useZakatLabels } from '../hooks/use-zakat-labels';
 import { useZakatService } from '../hooks/use-zakat-service';
-import { useTotalsRows } from './totals-rows';
+import { useTotalsRows } from '../hooks/use-totals-rows';
 
 export function BreakdownSection({ assessment }: { assessment: ZakatAssessment }) {
   const { t } = useTranslation('zakat');
@@ -44,7 +45,7 @@ export function BreakdownSection({ assessment }: { assessment: ZakatAssessment }
               <ValueRow
                 key={getLineId(line)}
                 title={getLineLabel(line)}
-                amountText={formatQarNumber(valueQar)}
+                amountText={formatDecimal(valueQar, { minFractionDigits: 2 })}
                 unit={qarUnit}
               />
             ))}

@@ -13,6 +13,7 @@ import type { WorksheetEditor } from '../hooks/use-worksheet';
 
 interface ManualPriceFieldsProps extends WorksheetEditor {
   isDownloading: boolean;
+  hasDownloadFailed: boolean;
   onDownload: () => unknown;
 }
 
@@ -51,6 +52,7 @@ export function ManualPriceFields({
           icon={RefreshCw}
           tint={props.isDownloading ? 'neutral' : 'accent'}
           title={t(props.isDownloading ? 'metals:updating' : 'manualPrices.download')}
+          subtitle={props.hasDownloadFailed ? t('metals:failed.title') : undefined}
           onPress={props.onDownload}
         />
       </ListGroup>

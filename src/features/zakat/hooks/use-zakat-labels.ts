@@ -28,7 +28,7 @@ export function useZakatLabels() {
 
   function formatQar(amountQar: number): string {
     const numberText = formatQarNumber(amountQar);
-    return `${amountQar < 0 ? isolateLeftToRight(numberText) : numberText} ${qarUnit}`;
+    return `${amountQar < 0 ? isolateLeftToRight(numberText) : numberText}\u00a0${qarUnit}`;
   }
 
   return { qarUnit, getLineLabel, getLineUnit, formatQar };

@@ -21,7 +21,7 @@ import {
   useShowToast,
   useTrySave,
 } from '../../../ui';
-import { useTotalsRows } from '../components/totals-rows';
+import { useTotalsRows } from '../hooks/use-totals-rows';
 import type { ZakatEntry } from '../domain/records';
 import { useZakatLabels } from '../hooks/use-zakat-labels';
 import { useZakatService } from '../hooks/use-zakat-service';

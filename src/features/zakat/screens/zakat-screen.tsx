@@ -2,16 +2,9 @@ import { useRouter } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconButton,
-  NavigationHeader,
-  Screen,
-  SegmentedControl,
-  useCurrentTime,
-  useFormatter,
-} from '../../../ui';
+import { IconButton, NavigationHeader, Screen, SegmentedControl } from '../../../ui';
 import { FreshnessLine } from '../../../ui/feedback/freshness-line';
-import { useRemoteCache } from '../../currency';
+import { useFormatAsOfTime, useRemoteCache } from '../../currency';
 import { useMetalsService } from '../../metals';
 import { AssetFields } from '../components/asset-fields';
 import { BreakdownSection } from '../components/breakdown-section';
@@ -26,10 +19,9 @@ import { useWorksheet } from '../hooks/use-worksheet';
 export function ZakatScreen() {
   const { t } = useTranslation(['zakat', 'metals']);
   const router = useRouter();
-  const formatter = useFormatter();
-  const { today } = useCurrentTime();
+  const formatAsOfTime = useFormatAsOfTime();
   const { priceCache } = useMetalsService();
-  const { value: metalPrice, isRefreshing, isStale } = useRemoteCache(priceCache);
+  const { value: metalPrice, hasFailed, isRefreshing, isStale } = useRemoteCache(priceCache);
   const editor = useWorksheet();
   const { worksheet, updateWorksheet } = editor;
   const prices = getAssetPrices({
@@ -52,9 +44,7 @@ export function ZakatScreen() {
         <FreshnessLine
           isStale
           staleLabel={t('metals:stale')}
-          text={t('pricesAsOf', {
-            time: formatter.formatRelativeInstant(Date.parse(metalPrice.publishedAt), today),
-          })}
+          text={t('pricesAsOf', { time: formatAsOfTime(Date.parse(metalPrice.publishedAt)) })}
         />
       )}
       <SegmentedControl
@@ -67,6 +57,7 @@ export function ZakatScreen() {
         <ManualPriceFields
           {...editor}
           isDownloading={isRefreshing}
+          hasDownloadFailed={hasFailed}
           onDownload={priceCache.refresh}
         />
       )}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDecimal } from '../../../lib/numbers';
 import { ValueRow } from '../../../ui/lists/value-row';
 import type { ZakatEntry } from '../domain/records';
-import { formatQarNumber, useZakatLabels } from '../hooks/use-zakat-labels';
+import { useZakatLabels } from './use-zakat-labels';
 
 type Totals = Omit<ZakatEntry, 'id' | 'date'>;
 
@@ -18,6 +19,11 @@ export function useTotalsRows({ assetsQar, debtsQar, nisabQar, dueQar }: Totals)
     { title: t('due'), amountQar: dueQar, tint: 'zakat' as const },
   ];
   return rows.map(({ amountQar, ...row }) => (
-    <ValueRow key={row.title} {...row} amountText={formatQarNumber(amountQar)} unit={qarUnit} />
+    <ValueRow
+      key={row.title}
+      {...row}
+      amountText={formatDecimal(amountQar, { minFractionDigits: 2 })}
+      unit={qarUnit}
+    />
   ));
 }
