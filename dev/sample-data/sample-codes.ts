@@ -21,7 +21,10 @@ export function generateSampleRecords(recordCount: number): SampleRecord[] {
       { format: 'ean13', content: String(6291000000000 + index) },
       { format: 'qr', content: `فاتورة رقم ${index} من مطعم الدوحة` },
       { format: 'qr', content: `WIFI:T:WPA;S:Office-${index};P:secret-${index};;` },
-      { format: 'qr', content: SAMPLE_SCANS.contact.content.replace('المري', `المري ${index}`) },
+      {
+        format: 'qr',
+        content: SAMPLE_SCANS.contact.content.replace('الاستقبال', `الاستقبال ${index}`),
+      },
     ];
     return {
       ...(codes[index % codes.length] ?? SAMPLE_SCANS.link),
@@ -56,9 +59,9 @@ export function storeSampleRecords(
 
 export async function loadSampleCodes(context: SampleContext): Promise<void> {
   const { link, wifi, contact, product, phone } = SAMPLE_SCANS;
-  const name = selectText(context, { en: 'Khalid Al-Marri', ar: 'خالد المري' });
+  const name = selectText(context, { en: 'Reception Office', ar: 'مكتب الاستقبال' });
   const place = encodeURIComponent(selectText(context, { en: 'Sealine camp', ar: 'مخيم سيلين' }));
-  const card = { ...contact, content: contact.content.replace('خالد المري', name) };
+  const card = { ...contact, content: contact.content.replace('مكتب الاستقبال', name) };
   const location: ScannedCode = { format: 'qr', content: `geo:24.8575,51.5136?q=${place}` };
   storeSampleRecords(context, [
     { ...link, scanInput: 'camera', favorite: false, ageMs: 0 },

@@ -70,7 +70,7 @@ describe('QR round trip', () => {
     expect(screen.getByText('abc;defgh')).toBeOnTheScreen();
     await pressButton('Done');
     await act(async () => router.push('/codes/history'));
-    expect(await screen.findByText(/^Wi-Fi from an image/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Wi-Fi from image/)).toBeOnTheScreen();
     expect(screen.getByText(/^Wi-Fi you created/)).toBeOnTheScreen();
     expect(screen.getAllByText('مجلس;Guest')).toHaveLength(2);
   });
@@ -163,7 +163,7 @@ describe('the scanner', () => {
   });
 
   it('says when no app can open the code', async () => {
-    const { ports } = await renderScan('tel:5555');
+    const { ports } = await renderScan('tel:0000');
     ports.linkOpener.hasHandler = false;
 
     await pressButton('Call');

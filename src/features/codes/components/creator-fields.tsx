@@ -26,7 +26,7 @@ const EMAIL_INPUT = {
   inputMode: 'email',
   placeholder: 'name@example.com',
 } as const;
-const PHONE_INPUT = { ...LATIN_INPUT, inputMode: 'tel', placeholder: '+974 5555 0142' } as const;
+const PHONE_INPUT = { ...LATIN_INPUT, inputMode: 'tel', placeholder: '+974 0000 0000' } as const;
 const SECURITY_TYPES = ['wpa', 'wep', 'none'] as const;
 
 interface FormFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {

@@ -26,6 +26,7 @@ import { useIsolate } from '../hooks/use-isolate';
 import { KIND_ICONS } from './kind-icons';
 
 const MAX_TITLE_LENGTH = 100;
+const NO_BREAK_SPACE = '\u00a0';
 
 function FavoriteButton({ record, title }: { record: CodeRecord; title: string }) {
   const { t } = useTranslation('codes');
@@ -89,11 +90,11 @@ export const HistoryRow = memo(function HistoryRow({ record, today, ...props }: 
         leading={<IconTile icon={KIND_ICONS[payload.kind]} tint="codes" size={40} />}
       >
         <Column isFlexible style={styles.labels}>
-          <Text weight="500" numberOfLines={1}>
+          <Text weight="500" numberOfLines={1} style={isLeftToRight && styles.leftToRightTitle}>
             {isolate({ text: title, isLeftToRight })}
           </Text>
           <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-            {formatter.joinDetails(origin, timeText)}
+            {formatter.joinDetails(origin, timeText.replace(/ /g, NO_BREAK_SPACE))}
           </Text>
         </Column>
       </RowLayout>
@@ -103,6 +104,8 @@ export const HistoryRow = memo(function HistoryRow({ record, today, ...props }: 
 
 const styles = StyleSheet.create({
   labels: { paddingVertical: SPACING.sm, paddingEnd: SPACING.xxxl },
+  // Truncates the end of a link, and never its host, in Arabic layout too.
+  leftToRightTitle: { writingDirection: 'ltr' },
   favoriteButton: {
     position: 'absolute',
     top: 0,

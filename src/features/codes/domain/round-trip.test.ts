@@ -18,7 +18,7 @@ const word = generateText(1, 12, '');
 const phrase = fc.tuple(word, word).map((words) => words.join(' '));
 const paragraph = generateText(0, 30, ' \n');
 const phoneNumber = fc.stringMatching(/^\+?\d{3,15}$/);
-const emailAddress = fc.stringMatching(/^[a-z][a-z+%&=?#م]{0,8}@example\.qa$/);
+const emailAddress = fc.stringMatching(/^[a-z][a-z+%&=?#م]{0,8}@example\.com$/);
 const link = word.map((path) => `https://example.com/${path}`);
 const generateDegrees = (max: number) =>
   fc.integer({ min: -max * 1e6, max: max * 1e6 }).map((microdegrees) => microdegrees / 1e6);

@@ -16,7 +16,7 @@ export const en = {
   favorite: 'Favorite',
   savePng: 'Save PNG',
   scanner: {
-    title: 'Scan a code',
+    title: 'Scan code',
     hint: 'Point at a QR code or barcode',
     pickImage: 'Pick image',
     torchOn: 'Turn torch on',
@@ -115,7 +115,7 @@ export const en = {
     addFavorite: 'Add to favorites',
     removeFavorite: 'Remove from favorites',
     checkFields: 'Check the details marked in the form',
-    tooLong: 'This is too long for a QR code. Shorten it.',
+    tooLong: 'This is too long for a QR code.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     hidden: 'Hidden network',
@@ -173,8 +173,8 @@ export const en = {
     search: 'Search codes',
     lastWeek: 'Last 7 days',
     origins: {
-      camera: '{{kind}} from the camera',
-      image: '{{kind}} from an image',
+      camera: '{{kind}} from camera',
+      image: '{{kind}} from image',
       created: '{{kind}} you created',
     },
     favoriteLabel: 'Favorite: {{title}}',

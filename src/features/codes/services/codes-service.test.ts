@@ -34,7 +34,7 @@ describe('the code history', () => {
     history.addScannedCode(SAMPLE_SCANS.authenticator, 'camera');
 
     const writtenText = JSON.stringify(setString.mock.calls);
-    expect(writtenText).toContain('otpauth://totp/Example:noura?issuer=Example');
+    expect(writtenText).toContain('otpauth://totp/Example:test?issuer=Example');
     expect(writtenText).not.toContain('JBSWY3DPEHPK3PXP');
   });
 
@@ -109,7 +109,7 @@ describe('the code history', () => {
     ['MAJLIS', ['wifi']],
     ['ahlan2027', []],
     ['vcard', []],
-    ['المرى خالد', ['contact']],
+    ['الإستقبال مكتب', ['contact']],
     ['٦٢٩١٢', ['product']],
     ['sealine camp', ['location']],
   ])('finds for the query %s the kinds %j', (query, expectedKinds) => {
