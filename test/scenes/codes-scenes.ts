@@ -99,7 +99,15 @@ export const scenes: Scene[] = [
   createResultScene('deceptive-link', SAMPLE_SCANS.deceptiveLink),
   createResultScene('wifi', SAMPLE_SCANS.wifi),
   createResultScene('contact', SAMPLE_SCANS.contact),
-  createResultScene('email', SAMPLE_SCANS.email),
+  {
+    name: 'codes-result-email-from-image',
+    path: SCANNER,
+    prepare: async (context) => {
+      await context.page.evaluate(() => (window.preview.ports.photoLibrary.selectedName = 'email'));
+      await pressButton(context, 'Pick image', 'اختيار صورة');
+      await context.page.getByText('bookings@example.com').waitFor();
+    },
+  },
   createResultScene('location', SAMPLE_SCANS.location),
   createResultScene('product', SAMPLE_SCANS.product),
   createResultScene('authenticator', SAMPLE_SCANS.authenticator),
