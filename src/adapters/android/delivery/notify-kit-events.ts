@@ -6,7 +6,7 @@ import { parseNotificationData } from '../../core/notification-data';
 import { OPEN_ACTION_ID } from './notify-kit-notification';
 
 /** The headless task that ReconcileTask.kt starts. */
-export const RECONCILE_TASK_NAME = 'ReconcileReminders';
+const RECONCILE_TASK_NAME = 'ReconcileReminders';
 
 /** Every other type is ignored; reconciling on TRIGGER_NOTIFICATION_CREATED would loop. */
 function toNotificationEvent({ type, detail }: Event): NotificationEvent | null {

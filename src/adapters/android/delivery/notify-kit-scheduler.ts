@@ -4,6 +4,7 @@ import { reminderAlarmsModule, type ChannelOptions } from '../../../../modules/r
 import type { NotificationRequest } from '../../../lib/notifications/request';
 import type { NotificationScheduler } from '../../../ports/notification-scheduler';
 import { parseNotificationData } from '../../core/notification-data';
+import { shareConcurrentCalls } from '../../core/share-concurrent-calls';
 import { subscribeToEvents } from './notify-kit-events';
 import { toChannelOptions, toNotification } from './notify-kit-notification';
 
@@ -15,15 +16,10 @@ function parseRequests(entries: { notification: Notification }[]): NotificationR
 }
 
 export function createNotifyKitScheduler(): NotificationScheduler {
-  const channelNamesById = new Map<string, string>();
-
   // notify-kit's own createChannel cannot give a channel the alarm usage.
-  async function createChannel(options: ChannelOptions): Promise<void> {
-    if (channelNamesById.get(options.id) !== options.name) {
-      await reminderAlarmsModule.createChannel(options);
-      channelNamesById.set(options.id, options.name);
-    }
-  }
+  const createChannel = shareConcurrentCalls((options: ChannelOptions) =>
+    reminderAlarmsModule.createChannel(options),
+  );
 
   return {
     listPending: async () => parseRequests(await notifee.getTriggerNotifications()),

@@ -6,6 +6,7 @@ import type {
   NotificationEvent,
   NotificationScheduler,
 } from '../../../ports/notification-scheduler';
+import { shareConcurrentCalls } from '../../core/share-concurrent-calls';
 import { CATEGORY_ID, parseRequest, toContentInput, toTriggerInput } from './notification-payload';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
@@ -42,21 +43,17 @@ function subscribeToEvents(handleEvent: (event: NotificationEvent) => Promise<vo
   }
 }
 
-export function createExpoNotificationScheduler(): NotificationScheduler {
-  let registeredLabels: string | null = null;
+/** Every notification shares the category, so its labels also change on those already shown. */
+async function setCategory({ doneLabel, snoozeLabel }: NotificationActions): Promise<void> {
+  const options = { opensAppToForeground: false };
+  await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [
+    { identifier: 'done', buttonTitle: doneLabel, options },
+    { identifier: 'snooze', buttonTitle: snoozeLabel, options },
+  ]);
+}
 
-  /** Every notification shares the category, so its labels also change on those already shown. */
-  async function registerCategory({ doneLabel, snoozeLabel }: NotificationActions): Promise<void> {
-    const labels = `${doneLabel}\n${snoozeLabel}`;
-    if (labels !== registeredLabels) {
-      const options = { opensAppToForeground: false };
-      await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [
-        { identifier: 'done', buttonTitle: doneLabel, options },
-        { identifier: 'snooze', buttonTitle: snoozeLabel, options },
-      ]);
-      registeredLabels = labels;
-    }
-  }
+export function createExpoNotificationScheduler(): NotificationScheduler {
+  const registerCategory = shareConcurrentCalls(setCategory);
 
   return {
     async listPending() {

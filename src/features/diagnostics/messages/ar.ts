@@ -37,14 +37,14 @@ export const ar: ArabicCatalog<typeof en> = {
   notRestricted: 'لا يسري على هذا التطبيق',
   checks: {
     pause: { title: 'جميع التذكيرات متوقفة', failing: 'لن يصلك أي تنبيه', action: 'استئناف' },
-    notifications: { title: 'الإشعارات', failing: 'لن يظهر أي تنبيه', action: 'سماح' },
+    notifications: { title: 'الإشعارات', failing: 'لن يظهر أي تنبيه', action: 'السماح' },
     scheduling: { title: 'الجدولة', failing: 'لم تُقبل بعض التنبيهات', action: 'إعادة' },
-    exactTiming: { title: 'التوقيت الدقيق', failing: 'قد تتأخر التنبيهات ساعة', action: 'سماح' },
-    fullScreen: { title: 'تنبيهات ملء الشاشة', failing: 'تصل كإشعارات عادية', action: 'سماح' },
+    exactTiming: { title: 'التوقيت الدقيق', failing: 'قد تتأخر التنبيهات ساعة', action: 'السماح' },
+    fullScreen: { title: 'تنبيهات ملء الشاشة', failing: 'تصل كإشعارات عادية', action: 'السماح' },
     timeSensitive: {
       title: 'التنبيهات العاجلة',
       failing: 'قد يحجبها وضع التركيز',
-      action: 'سماح',
+      action: 'السماح',
     },
     battery: {
       title: 'قيود البطارية',

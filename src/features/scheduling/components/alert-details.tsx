@@ -15,6 +15,7 @@ import {
 
 const PEARL_COLOR = '#F6CF82';
 const COMPACT_WINDOW_HEIGHT = 700;
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 /** Shows the due time, not the current one, so that a late or snoozed alert is recognizable. */
 export function AlertDetails({ request }: { request: NotificationRequest }) {
@@ -53,7 +54,12 @@ export function AlertDetails({ request }: { request: NotificationRequest }) {
         </Text>
       </Column>
       <Column gap={SPACING.sm}>
-        <Text role="heading" variant="largeTitle" color="onGradient" align="center">
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+          color="onGradient"
+          align="center"
+        >
           {title}
         </Text>
         <Text color="onGradientSecondary" align="center">

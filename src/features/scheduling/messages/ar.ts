@@ -25,7 +25,7 @@ export const ar: ArabicCatalog<typeof en> = {
   },
   inexact: {
     title: 'قد تتأخر التنبيهات',
-    message: 'اسمح بالتوقيت الدقيق لتصلك في وقتها.',
+    message: 'التوقيت الدقيق غير مفعّل لهذا التطبيق.',
   },
   fullScreenOff: {
     title: 'تنبيهات ملء الشاشة غير مفعّلة',

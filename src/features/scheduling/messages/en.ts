@@ -18,7 +18,7 @@ export const en = {
   },
   inexact: {
     title: 'Alerts may be late',
-    message: 'Allow exact timing to get them on the minute.',
+    message: 'Exact timing is off for this app.',
   },
   fullScreenOff: {
     title: 'Full-screen alerts are off',

@@ -91,7 +91,8 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
 
   function handleNotificationEvent(event: NotificationEvent): Promise<void> {
     if (event.type === 'done' || event.type === 'snooze') {
-      return respondToNotification(event.request, event.type);
+      // No screen is there to show a failed write, so the occurrence just stays overdue.
+      return respondToNotification(event.request, event.type).catch(() => {});
     }
     if (event.type === 'open') {
       requestedRoute.setValue(event.request.content.route);
