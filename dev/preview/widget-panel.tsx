@@ -12,7 +12,7 @@ export function WidgetPanel({ ports: { widgetUpdater } }: { ports: FakePorts }) 
   return (
     <fieldset>
       <legend>Widget</legend>
-      <article dir={timeline.isRtl ? 'rtl' : 'ltr'}>
+      <div dir={timeline.isRtl ? 'rtl' : 'ltr'}>
         <p>
           <strong>{content.kind === 'list' ? timeline.title : content.headline}</strong>
         </p>
@@ -26,7 +26,7 @@ export function WidgetPanel({ ports: { widgetUpdater } }: { ports: FakePorts }) 
         <button onClick={() => router.push(timeline.addButton.route)}>
           {timeline.addButton.label}
         </button>
-      </article>
+      </div>
     </fieldset>
   );
 }

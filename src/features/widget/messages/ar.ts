@@ -5,6 +5,6 @@ export const ar: ArabicCatalog<typeof en> = {
   title: 'القادمة',
   addReminder: 'إضافة تذكير',
   empty: { headline: 'لا تذكيرات قادمة', description: 'اضغط + لإضافة تذكير.' },
-  paused: { headline: 'كل التذكيرات متوقفة مؤقتًا', description: 'افتح التطبيق لاستئنافها.' },
+  paused: { headline: 'جميع التذكيرات متوقفة مؤقتًا', description: 'افتح التطبيق لاستئنافها.' },
   outdated: { headline: 'لديك تذكيرات أخرى', description: 'افتح التطبيق لتحديث القائمة.' },
 };
