@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdirSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -185,4 +193,27 @@ describe.each([
       { path: 'مستندات/تقرير.txt', reason: 'unsupported', feature: 'PPMd' },
     ]);
   });
+});
+
+describe('a ZIP64 archive', () => {
+  const { archives, createDirectory, deleteWorkspace } =
+    createDiskWorkspace(createNodeStreamCodecs());
+  afterAll(deleteWorkspace);
+
+  it('holds an entry over 4 GiB that 7-Zip verifies', async () => {
+    const sizeBytes = 2 ** 32 + 5;
+    const outputDirectory = createDirectory();
+    const sourcePath = path.join(outputDirectory, 'sparse.img');
+    writeFileSync(sourcePath, 'start');
+    truncateSync(sourcePath, sizeBytes);
+
+    const sources = [toNamedFile(sourcePath)];
+    const zip = await archives.createZip({ sources, outputDirectory, fileName: 'a.zip' });
+
+    const { entries } = await archives.openArchive(toNamedFile(zip.path), {
+      nameEncoding: 'cp437',
+    });
+    expect(entries).toMatchObject([{ path: 'sparse.img', sizeBytes }]);
+    expect(run7Zip(outputDirectory, 't', 'a.zip')).toMatch(/Everything is Ok\s+Size:\s+4294967301/);
+  }, 600_000);
 });

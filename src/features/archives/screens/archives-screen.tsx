@@ -36,7 +36,11 @@ export function ArchivesScreen() {
     const files = await pickFiles();
     const archive = files.find(({ name }) => isArchiveName(name)) ?? files[0];
     if (archive !== undefined) {
-      const params = { path: archive.path, files: JSON.stringify(files) };
+      // The router decodes a parameter twice, which would change a name that contains `%`.
+      const params = {
+        path: encodeURIComponent(archive.path),
+        files: encodeURIComponent(JSON.stringify(files)),
+      };
       router.push({ pathname: '/archives/view', params });
     }
   }
