@@ -9,10 +9,12 @@ import Folder from 'lucide-react-native/icons/folder';
 import Image from 'lucide-react-native/icons/image';
 import Music from 'lucide-react-native/icons/music';
 import Package from 'lucide-react-native/icons/package';
+import { View } from 'react-native';
 
 import { getFileType, type FileType } from '../../lib/files';
 import type { FileEntry } from '../../ports/file-system';
-import { IconTile, type IconComponent } from '../primitives/icon';
+import { Icon, IconTile, type IconComponent } from '../primitives/icon';
+import { useTheme } from '../theme/theme';
 import type { TintName } from '../theme/tints';
 
 const ICON_BY_TYPE: Record<FileType | 'directory' | 'link', IconComponent> = {
@@ -35,10 +37,27 @@ interface FileTypeIconProps {
   kind?: FileEntry['kind'];
   tint?: TintName;
   size?: number;
+  /** For a selected row, whose background is that of an accent tile. */
+  isHighlighted?: boolean;
 }
 
-export function FileTypeIcon({ name, kind = 'file', tint, size = 40 }: FileTypeIconProps) {
+export function FileTypeIcon({
+  name,
+  kind = 'file',
+  tint,
+  size = 40,
+  isHighlighted,
+}: FileTypeIconProps) {
+  const backgroundColor = useTheme().colors.surface;
   const icon = ICON_BY_TYPE[kind === 'file' ? getFileType(name) : kind];
+  if (isHighlighted) {
+    const tileStyle = { backgroundColor, padding: size * 0.225, borderRadius: size * 0.3 };
+    return (
+      <View style={tileStyle}>
+        <Icon icon={icon} tint="accent" size={size * 0.55} />
+      </View>
+    );
+  }
   const defaultTint = kind === 'directory' ? 'files' : 'neutral';
   return <IconTile icon={icon} tint={tint ?? defaultTint} size={size} />;
 }

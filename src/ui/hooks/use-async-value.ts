@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 export function useAsyncValue<Value>(
   loadValue: (key: string) => Promise<Value>,
   key: string | null,
-  revision = 0,
+  revision?: unknown,
 ): Value | undefined {
   const [loaded, setLoaded] = useState<{ key: string; value: Value | undefined } | null>(null);
   useEffect(() => {

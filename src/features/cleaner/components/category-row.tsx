@@ -34,12 +34,16 @@ export function CategoryRow({ category, summary, isExpanded, ...props }: Categor
   const isSelected = selected.fileCount === removable.fileCount;
   const isMixed = !isSelected && selected.fileCount > 0;
   const title = t(`categories.${category}`);
-  const countText = isMixed
+  const detail = isMixed
     ? t('partialCount', {
         selected: formatDecimal(selected.fileCount),
         total: formatDecimal(removable.fileCount),
+        size: formatByteSize(selected.sizeBytes),
       })
-    : t('fileCount', { count: removable.fileCount });
+    : joinDetails(
+        t('fileCount', { count: removable.fileCount }),
+        formatByteSize(removable.sizeBytes),
+      );
 
   return (
     <Row gap={0} align="stretch">
@@ -65,7 +69,7 @@ export function CategoryRow({ category, summary, isExpanded, ...props }: Categor
             <ColorDot tint={TINT_BY_CATEGORY[category]} />
           </Row>
           <Text variant="footnote" color="textSecondary">
-            {joinDetails(countText, formatByteSize((isMixed ? selected : removable).sizeBytes))}
+            {detail}
           </Text>
         </Column>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="borderStrong" />

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,12 +13,11 @@ import {
   Text,
   Touchable,
   useFormatter,
-  useShowToast,
   type TintName,
 } from '../../../ui';
 import { FileLabels } from '../../../ui/files/file-labels';
 import { FileThumbnail } from '../../../ui/files/file-thumbnail';
-import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
+import { useOpenFile } from '../../../ui/files/use-open-file';
 import { useFilesService } from '../../files';
 
 const PRIMARY_VOLUME_PATTERN = /^\/storage\/emulated\/\d+\/?/;
@@ -46,23 +44,11 @@ interface FileRowProps {
 }
 
 export function FileRow({ file, tint, isSelected, isDuplicate, onToggle }: FileRowProps) {
-  const { t } = useTranslation(['cleaner', 'files']);
+  const { t } = useTranslation('cleaner');
   const { formatByteSize } = useFormatter();
   const files = useFilesService();
-  const showToast = useShowToast();
-  const describeError = useDescribeFileError();
+  const openFile = useOpenFile(files.openFile);
   const location = getParentPath(file.path).replace(PRIMARY_VOLUME_PATTERN, '/');
-
-  async function openFile() {
-    try {
-      if (!(await files.openFile(file.path))) {
-        const message = t('files:errors.noApp', { name: isolateLeftToRight(file.name) });
-        showToast({ icon: CircleAlert, message });
-      }
-    } catch (error) {
-      showToast({ icon: CircleAlert, message: describeError(error, file.name) });
-    }
-  }
 
   const leading = (
     <>
@@ -77,7 +63,7 @@ export function FileRow({ file, tint, isSelected, isDuplicate, onToggle }: FileR
       feedback="dim"
       haptic="selection"
       onPress={onToggle}
-      onLongPress={openFile}
+      onLongPress={() => openFile(file)}
     >
       <RowLayout leading={leading} minHeight={60}>
         <FileLabels name={file.name} detail={isolateLeftToRight(location)} />

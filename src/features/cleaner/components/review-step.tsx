@@ -72,7 +72,11 @@ export function ReviewStep({ result, onDeleted }: ReviewStepProps) {
   );
   return (
     <Screen isScrollable={false} header={<NavigationHeader title={t('title')} />} footer={footer}>
-      <Column isFlexible style={progress !== null && styles.inert}>
+      <Column
+        isFlexible
+        aria-disabled={progress !== null}
+        style={progress !== null && styles.inert}
+      >
         <ReviewList result={result} selection={selection} />
       </Column>
       {isConfirming && (

@@ -36,7 +36,7 @@ export const ar: ArabicCatalog<typeof en> = {
   fileCount_few: '{{count}} ملفات',
   fileCount_many: '{{count}} ملفًا',
   fileCount_other: '{{count}} ملف',
-  partialCount: '{{selected}} من {{total}}',
+  partialCount: '{{selected}} من {{total}}، بحجم {{size}}',
   copyCount_zero: 'لا نسخ',
   copyCount_one: 'نسخة واحدة',
   copyCount_two: 'نسختان متطابقتان',

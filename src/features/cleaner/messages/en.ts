@@ -29,7 +29,7 @@ export const en = {
   selectedSize: 'Selected for deletion',
   fileCount_one: '{{count}} file',
   fileCount_other: '{{count}} files',
-  partialCount: '{{selected}} of {{total}}',
+  partialCount: '{{selected}} of {{total}} · {{size}}',
   copyCount_one: '{{count}} copy',
   copyCount_other: '{{count}} identical copies',
   retainedCopy: 'Stays',

@@ -1,13 +1,49 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { StyleSheet } from 'react-native';
 
 import type { StorageVolume } from '../../../ports/shared-storage';
-import { Icon, Row, SPACING, Text, TOUCH_TARGET_SIZE, Touchable } from '../../../ui';
+import {
+  Icon,
+  Row,
+  SPACING,
+  Text,
+  TOUCH_TARGET_SIZE,
+  Touchable,
+  type IconComponent,
+} from '../../../ui';
 import { listAncestorPaths } from '../domain/locations';
 import { useGetDirectoryLabel } from '../hooks/use-directory';
 
-const ELLIPSIS = '…';
+/** `icon` takes the place of the visible `label`. */
+function Crumb({
+  label,
+  icon,
+  onPress,
+}: {
+  label: string;
+  icon?: IconComponent;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      feedback="dim"
+      onPress={onPress}
+      style={[styles.crumb, icon === undefined && styles.shrinking]}
+    >
+      {icon ? (
+        <Icon icon={icon} size={18} />
+      ) : (
+        <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
+          {label}
+        </Text>
+      )}
+      <Icon icon={ChevronRight} size={14} isMirrored />
+    </Touchable>
+  );
+}
 
 interface BreadcrumbsProps {
   volume: StorageVolume;
@@ -15,31 +51,24 @@ interface BreadcrumbsProps {
   onOpen: (path: string) => void;
 }
 
-/** Shows the volume, the parent and the directory. An ellipsis opens the ancestor between them. */
+/** A deep path shows the volume as an icon, an ellipsis that opens the grandparent, and the parent. */
 export function Breadcrumbs({ volume, path, onOpen }: BreadcrumbsProps) {
   const getLabel = useGetDirectoryLabel();
   const ancestorPaths = listAncestorPaths(volume.path, path).slice(0, -1);
   const isCollapsed = ancestorPaths.length > 2;
   const visiblePaths = isCollapsed ? [volume.path, ...ancestorPaths.slice(-2)] : ancestorPaths;
+  const icons = isCollapsed ? [HardDrive, Ellipsis] : [];
   return (
-    <Row isFlexible role="navigation" gap={SPACING.xs} style={styles.row}>
+    <Row isFlexible gap={SPACING.xs} style={styles.row}>
       {visiblePaths.map((ancestorPath, index) => (
-        <Fragment key={ancestorPath}>
-          <Touchable
-            aria-label={getLabel(ancestorPath, volume)}
-            feedback="dim"
-            hitSlop={SPACING.sm}
-            onPress={() => onOpen(ancestorPath)}
-            style={styles.ancestor}
-          >
-            <Text variant="subhead" color="textSecondary" numberOfLines={1}>
-              {isCollapsed && index === 1 ? ELLIPSIS : getLabel(ancestorPath, volume)}
-            </Text>
-          </Touchable>
-          <Icon icon={ChevronRight} size={14} isMirrored />
-        </Fragment>
+        <Crumb
+          key={ancestorPath}
+          label={getLabel(ancestorPath, volume)}
+          icon={icons[index]}
+          onPress={() => onOpen(ancestorPath)}
+        />
       ))}
-      <Text variant="subhead" weight="600" numberOfLines={1} style={styles.current}>
+      <Text variant="subhead" weight="600" numberOfLines={1} style={styles.shrinking}>
         {getLabel(path, volume)}
       </Text>
     </Row>
@@ -48,11 +77,13 @@ export function Breadcrumbs({ volume, path, onOpen }: BreadcrumbsProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET_SIZE },
-  ancestor: {
-    flexShrink: 2,
-    minWidth: 28,
+  crumb: {
+    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
   },
-  current: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

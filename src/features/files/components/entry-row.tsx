@@ -35,7 +35,7 @@ function useEntryDetail(entry: FileEntry, directoryPath: string): string {
   const childCount = useAsyncValue(
     useFilesService().countChildren,
     kind === 'directory' ? path : null,
-    modifiedAtMs,
+    entry,
   );
   const amountByKind = {
     file: formatter.formatByteSize(entry.sizeBytes),
@@ -64,11 +64,7 @@ export function EntryRow({
   const leading = (
     <>
       {isSelected !== undefined && <SelectionMark shape="checkbox" isSelected={isSelected} />}
-      <FileThumbnail
-        entry={entry}
-        tint={isSelected ? 'accent' : undefined}
-        getThumbnailUri={getThumbnailUri}
-      />
+      <FileThumbnail entry={entry} isHighlighted={isSelected} getThumbnailUri={getThumbnailUri} />
     </>
   );
   return (

@@ -2,10 +2,10 @@ import { useNavigation, useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { isolateLeftToRight } from '../../../lib/text';
 import type { FileEntry } from '../../../ports/file-system';
 import { useShowToast } from '../../../ui';
 import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
+import { useOpenFile } from '../../../ui/files/use-open-file';
 import { isArchiveName } from '../../archives';
 import { removeNestedEntries } from '../domain/locations';
 import { useFilesService } from './use-files-service';
@@ -21,6 +21,7 @@ export function useEntryNavigation() {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const describeError = useDescribeFileError();
+  const openFile = useOpenFile(files.openFile);
   const showProblem = (message: string) => showToast({ icon: CircleAlert, message });
 
   /** Returns to the directory's screen if it is in the stack, and otherwise pushes one. */
@@ -37,20 +38,13 @@ export function useEntryNavigation() {
     }
   }
 
-  async function openEntry({ kind, name, path }: FileEntry) {
-    const nameOptions = { name: isolateLeftToRight(name) };
-    try {
-      if (kind === 'directory') {
-        openDirectory(path);
-      } else if (kind === 'link') {
-        showProblem(t('errors.link', nameOptions));
-      } else if (isArchiveName(name)) {
-        router.push({ pathname: '/archives/view', params: { path: escapeParameter(path) } });
-      } else if (!(await files.openFile(path))) {
-        showProblem(t('errors.noApp', nameOptions));
-      }
-    } catch (error) {
-      showProblem(describeError(error, name));
+  async function openEntry(entry: FileEntry) {
+    if (entry.kind === 'directory') {
+      openDirectory(entry.path);
+    } else if (entry.kind === 'file' && isArchiveName(entry.name)) {
+      router.push({ pathname: '/archives/view', params: { path: escapeParameter(entry.path) } });
+    } else {
+      await openFile(entry);
     }
   }
 

@@ -175,6 +175,7 @@ export const ar: ArabicCatalog<typeof en> = {
     link: '«{{name}}» رابط لا يمكن فتحه أو نسخه.',
     lastCopy: 'بقي «{{name}}» لأنه النسخة الأخيرة.',
     unverifiedCopy: 'بقي «{{name}}» لأن نسخته الأخرى مفقودة أو مختلفة.',
+    installApp: 'لتثبيت تطبيق، افتح ملفه من تطبيق «الملفات» الخاص بهاتفك.',
     noApp: 'لا يوجد تطبيق في الهاتف يفتح «{{name}}».',
     shareDirectory: 'لا يمكن مشاركة المجلدات. اضغطها في ملف ZIP أولًا.',
     notFound: 'لم يعد «{{name}}» موجودًا.',

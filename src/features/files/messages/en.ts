@@ -136,6 +136,7 @@ export const en = {
     link: '“{{name}}” is a link, which can’t be opened or copied.',
     lastCopy: '“{{name}}” was kept because it’s the last copy.',
     unverifiedCopy: '“{{name}}” was kept because its other copy is gone or different.',
+    installApp: 'To install an app, open its file from your phone’s own Files app.',
     noApp: 'No app on this phone can open “{{name}}”.',
     shareDirectory: 'Folders can’t be shared. Put them in a ZIP first.',
     notFound: '“{{name}}” is no longer there.',

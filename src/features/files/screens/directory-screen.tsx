@@ -113,7 +113,7 @@ function DirectoryBrowser({ path }: { path: string }) {
 
   return (
     <Screen isScrollable={false} footer={operations.progressPanel ?? actionBar}>
-      <Column isFlexible style={isBusy && styles.inert}>
+      <Column isFlexible aria-disabled={isBusy} style={isBusy && styles.inert}>
         {header}
         {state.status !== 'failed' && (
           <Column style={styles.controls}>

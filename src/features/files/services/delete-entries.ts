@@ -1,7 +1,7 @@
 import { addTotals, ZERO_TOTALS, type FileTotals, type OperationReport } from '../../../lib/files';
 import type { FileEntry, FileSystem } from '../../../ports/file-system';
 import { removeNestedEntries } from '../domain/locations';
-import { toFileFailure } from './file-checks';
+import { FileRefusedError, requireEntry, toFileFailure } from './file-checks';
 import type { OperationOptions } from './operation-types';
 
 export interface DeleteOptions extends OperationOptions {
@@ -41,6 +41,10 @@ export async function deleteEntries(
   }
 
   async function deleteChildren(directoryPath: string): Promise<boolean> {
+    // A link that took the directory's place after the listing must not be followed.
+    if ((await requireEntry(fileSystem, directoryPath)).kind !== 'directory') {
+      throw new FileRefusedError('changed', directoryPath);
+    }
     let isEmpty = true;
     for (const child of await fileSystem.listDirectory(directoryPath)) {
       isEmpty = (await deleteEntry(child)) && isEmpty;

@@ -77,6 +77,16 @@ describe('deleteEntries', () => {
     expect(app.fileSystem.listFilePaths(ROOT)).toEqual([`${ROOT}/A/a.txt`]);
   });
 
+  it('keeps a link that replaced the selected directory', async () => {
+    const app = createApp({ 'A/a.txt': 'a' });
+    const entries = await getEntries(app, ['A']);
+    app.fileSystem.putSymbolicLink(`${ROOT}/A`);
+
+    const report = await deleteDirectory(app, { entries });
+
+    expect(report.failures).toEqual([{ path: `${ROOT}/A`, reason: 'changed' }]);
+  });
+
   it('keeps the remaining files when cancelled', async () => {
     const app = createApp({ 'A/a.txt': 'a', 'A/b.txt': 'b' });
     const controller = new AbortController();

@@ -58,6 +58,8 @@ async function transferFile(transfer: Transfer, source: FileEntry, target: Targe
     onBytesCopied: (sizeBytes) => transfer.addProgress({ fileCount: 0, sizeBytes }),
   });
   if (transfer.mode === 'move') {
+    // Syncs the rename too; after a power loss the only copy must not have a temporary name.
+    await transfer.sharedStorage.finishCopy(target.path, source.modifiedAtMs);
     await assertUnchanged(transfer.fileSystem, source);
     await transfer.fileSystem.deleteEntry(source.path);
   }

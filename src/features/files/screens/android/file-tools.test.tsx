@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { zipSync } from 'fflate';
 
 import { putFiles, readFiles, ROOT } from '../../../../../test/builders/files';
 import {
@@ -95,6 +96,26 @@ describe('the file manager', () => {
     expect(await screen.findByText(/No app on this phone can open “.a\.xyz.”/)).toBeVisible();
   });
 
+  it('opens an archive in the archive viewer', async () => {
+    const app = await openRoot({ 'Other/a.txt': '' });
+    const path = `${ROOT}/Other/My%20papers.zip`;
+    app.ports.fileSystem.putFile(path, zipSync({ 'inside.txt': Uint8Array.of(1) }));
+    await pressButton(/Other/);
+
+    await pressButton(/papers\.zip/);
+
+    expect(await screen.findByText(/inside\.txt/)).toBeVisible();
+  });
+
+  it('hands the selection to the ZIP form', async () => {
+    await openRoot({ '50%25.txt': 'abc' });
+    await selectRow(/50%25/);
+
+    await pressButton('ZIP');
+
+    expect(await screen.findByText('1 file · 3 B')).toBeVisible();
+  });
+
   it('shares the selected files', async () => {
     const app = await openRoot({ 'a.txt': 'a' });
     await selectRow(/a\.txt/);
@@ -148,6 +169,17 @@ describe('the file manager', () => {
 
     expect(await screen.findByText('2 items moved')).toBeVisible();
     expect(readFiles(app)).toEqual({ 'a.txt': 'new', 'b.txt': 'new' });
+  });
+
+  it('updates the item count of the directory that received a copy', async () => {
+    await openRoot({ 'a.txt': 'a' });
+    await selectRow(/a\.txt/);
+    await pressButton('Copy');
+    await pressButton(/Download/);
+
+    await pressButton('Copy here');
+
+    expect(await screen.findByRole('button', { name: /Download.*1 item/ })).toBeVisible();
   });
 
   it('names the file that did not fit', async () => {
