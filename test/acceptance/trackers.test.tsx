@@ -1,5 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 
+import { createFakeViewPorts } from '../../dev/fakes/create-fake-view-ports';
+import { AppProviders } from '../../src/bootstrap/app-providers';
+import { HabitsTile } from '../../src/features/tools/components/habits-tile';
+import { VehiclesTile } from '../../src/features/tools/components/vehicles-tile';
+import { WaterTile } from '../../src/features/tools/components/water-tile';
 import { advanceClockTo, pressNotification } from '../builders/create-test-app';
 import {
   addCheckIns,
@@ -256,5 +261,38 @@ describe('tapping a notification', () => {
     await act(() => pressNotification(app, 'open'));
 
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+});
+
+describe('tile', () => {
+  it.each([
+    ['water', WaterTile, '0 ml', (app) => app.services.water.logWater(1500), '1,500 ml'],
+    [
+      'habits',
+      HabitsTile,
+      'Start a habit',
+      (app) => addCheckIns(app, addHabit(app), ['2027-01-10']),
+      '1 of 1',
+    ],
+    [
+      'car care',
+      VehiclesTile,
+      'Add your car',
+      (app) => {
+        addVehicle(app);
+        addVehicle(app, { insuranceExpiry: '2027-01-09' });
+      },
+      'Insurance expired',
+    ],
+  ])('of %s follows the data', async (_name, Tile, initialText, changeData, expectedText) => {
+    const app = createPlatformApp();
+    const ports = { ...app.ports, ...createFakeViewPorts(app.ports) };
+    const wrapper = (props) => <AppProviders {...props} ports={ports} services={app.services} />;
+    await renderRouter({ index: Tile }, { wrapper });
+    expect(screen.getByText(initialText)).toBeOnTheScreen();
+
+    await act(async () => void changeData(app));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

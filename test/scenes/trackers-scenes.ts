@@ -32,20 +32,20 @@ async function openNewService(context: SceneContext) {
 }
 
 function makeVehicleOverdue({ page, selectText }: SceneContext) {
-  const name = selectText(LONG_NAME.en, LONG_NAME.ar).slice(0, 40);
-  return page.evaluate(
-    (fullName) => {
-      const { vehicles } = window.preview.services;
-      const { id } = vehicles.listStatuses('2027-01-10')[0].vehicle;
-      vehicles.updateOdometer(id, 1_260_400);
-      vehicles.updateVehicle(id, {
-        name: fullName,
-        inspectionExpiry: '2026-12-30',
-        registrationExpiry: '2027-01-10',
-      });
-    },
-    `${selectText('Land Cruiser', 'لاند كروزر')} ${name}`,
+  const name = selectText(
+    'Land Cruiser GXR that the whole family takes camping',
+    'لاند كروزر العائلة لرحلات البر والتخييم في سيلين',
   );
+  return page.evaluate((fullName) => {
+    const { vehicles } = window.preview.services;
+    const { id } = vehicles.listStatuses('2027-01-10')[0].vehicle;
+    vehicles.updateOdometer(id, 1_260_400);
+    vehicles.updateVehicle(id, {
+      name: fullName,
+      inspectionExpiry: '2026-12-30',
+      registrationExpiry: '2027-01-10',
+    });
+  }, name);
 }
 
 const vehicleScenes: Scene[] = [

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Column, Row } from '../primitives/layout';
@@ -25,7 +24,7 @@ interface BarChartProps {
 
 /** Runs from left to right in both languages. */
 export function BarChart({ values, targetValue, tint, ...labels }: BarChartProps) {
-  const { colors, tints } = useTheme();
+  const { colors, tints, isRtl } = useTheme();
   const pointsPerUnit = CHART_HEIGHT / Math.max(targetValue * 1.1, ...values);
   const targetY = CHART_HEIGHT - targetValue * pointsPerUnit;
   const columnPercent = 100 / (values.length - 1 + BAR_FILL_RATIO);
@@ -65,7 +64,7 @@ export function BarChart({ values, targetValue, tint, ...labels }: BarChartProps
           );
         })}
       </Svg>
-      <Row justify="space-between" style={styles.axis}>
+      <Row justify="space-between" style={isRtl && { flexDirection: 'row-reverse' }}>
         <Text variant="caption" color="textSecondary">
           {labels.startLabel}
         </Text>
@@ -76,5 +75,3 @@ export function BarChart({ values, targetValue, tint, ...labels }: BarChartProps
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ axis: { direction: 'ltr' } });

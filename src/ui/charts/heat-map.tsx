@@ -11,15 +11,50 @@ import { EARLIER_DAY_OPACITY, type CalendarChartProps, type CalendarDay } from '
 
 const CELL = { width: 13, height: 11, gap: 3, radius: 3.5 };
 const REST_DAY_OPACITY = 0.4;
+/** A partial month needs this many days above it to fit its label. */
+const MIN_LABELED_DAY_COUNT = 21;
+
+/** Centres each month's name beneath its weeks. */
+function MonthLabels({ days }: Pick<CalendarChartProps, 'days'>) {
+  const shortMonthNames = CALENDAR_NAMES[useFormatter().language].shortMonth;
+  const dayCountsByMonth = new Map<number, number>();
+  for (const { date } of days) {
+    const { month } = parseDateFields(date);
+    dayCountsByMonth.set(month, (dayCountsByMonth.get(month) ?? 0) + 1);
+  }
+  return (
+    <Row gap={0}>
+      {[...dayCountsByMonth].map(([month, dayCount], index) => {
+        const isCurrentMonth = index === dayCountsByMonth.size - 1;
+        // The current month is always named, so it may take some width from the others.
+        const flex = isCurrentMonth ? Math.max(dayCount, MIN_LABELED_DAY_COUNT) : dayCount;
+        const align = isCurrentMonth && dayCount < MIN_LABELED_DAY_COUNT ? 'end' : 'center';
+        return (
+          <View key={month} style={{ flex }}>
+            {(isCurrentMonth || dayCount >= MIN_LABELED_DAY_COUNT) && (
+              <Text
+                variant="caption"
+                weight="400"
+                color="textSecondary"
+                align={align}
+                numberOfLines={1}
+              >
+                {shortMonthNames[month - 1]}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
 
 /** One column per week, from Sunday down. `days` must start on a Sunday. Mirrors in Arabic. */
 export function HeatMap({ days, tint, summary }: CalendarChartProps) {
   const { colors, tints, isRtl } = useTheme();
-  const shortMonthNames = CALENDAR_NAMES[useFormatter().language].shortMonth;
   const weekCount = Math.ceil(days.length / 7);
   const width = weekCount * (CELL.width + CELL.gap) - CELL.gap;
   const height = 7 * (CELL.height + CELL.gap) - CELL.gap;
-  const months = [...new Set(days.map(({ date }) => parseDateFields(date).month))];
 
   function getCellPaint({ state }: CalendarDay) {
     switch (state) {
@@ -62,22 +97,7 @@ export function HeatMap({ days, tint, summary }: CalendarChartProps) {
           })}
         </Svg>
       </View>
-      <Row justify="space-between" gap={0}>
-        {months.map((month) => (
-          <Text
-            key={month}
-            variant="caption"
-            weight="400"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.month}
-          >
-            {shortMonthNames[month - 1]}
-          </Text>
-        ))}
-      </Row>
+      <MonthLabels days={days} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ month: { flexShrink: 1 } });

@@ -71,20 +71,19 @@ export function isScheduledOn(habit: Habit, date: LocalDate): boolean {
   return days.includes(getWeekday(date));
 }
 
-/** Returns `habit.pastDays` for a change to `newDays` that takes effect on `today`. */
+/** Returns `habit.pastDays` for a change to `newDays` that takes effect after `lastKeptDate`. */
 export function recordPastDays(
   habit: Habit,
   newDays: readonly number[],
-  today: LocalDate,
+  lastKeptDate: LocalDate,
 ): Habit['pastDays'] {
-  const yesterday = addDays(today, -1);
   const isUnchanged = ALL_WEEKDAYS.every(
     (weekday) => habit.days.includes(weekday) === newDays.includes(weekday),
   );
-  const isYesterdayRecorded = habit.pastDays.some(({ untilDate }) => untilDate >= yesterday);
-  return isUnchanged || isYesterdayRecorded
+  const isRecorded = habit.pastDays.some(({ untilDate }) => untilDate >= lastKeptDate);
+  return isUnchanged || isRecorded
     ? habit.pastDays
-    : [...habit.pastDays, { untilDate: yesterday, days: habit.days }];
+    : [...habit.pastDays, { untilDate: lastKeptDate, days: habit.days }];
 }
 
 export function canEditCheckIn(date: LocalDate, today: LocalDate): boolean {

@@ -9,8 +9,8 @@ import {
 } from '../../../../test/builders/create-test-app';
 import { addCheckIns, addHabit } from '../../../../test/builders/trackers';
 import { createServices } from '../../../bootstrap/create-services';
-import { addDays, getWeekday } from '../../../lib/calendar';
-import { habitSchema } from '../domain/habit';
+import { addDays } from '../../../lib/calendar';
+import { habitSchema, isScheduledOn } from '../domain/habit';
 
 function getStreak({ services: { habits } }: TestApp, habitId: string, today: string) {
   return habits.getStreak(habits.habits.getRecord(habitId), today);
@@ -76,6 +76,15 @@ describe('streak of a Sunday, Tuesday and Thursday habit', () => {
     changeDays(app, habitId, [0, 1, 2, 3, 4, 5, 6]);
 
     expect(getStreak(app, habitId, '2027-01-17').currentDayCount).toBe(3);
+  });
+
+  it('keeps today’s check-in in the streak when today’s weekday is removed', () => {
+    const { app, habitId } = createAppOnSunday();
+    app.services.habits.toggleCheckIn(habitId, '2027-01-17');
+
+    changeDays(app, habitId, [2, 4]);
+
+    expect(getStreak(app, habitId, '2027-01-17').currentDayCount).toBe(4);
   });
 
   it('lists each day of the last week with its state', () => {
@@ -158,11 +167,10 @@ describe('streak checkpoint', () => {
     ),
   });
 
-  function recountStreak({ checkedDates, dayChanges, today }) {
+  function recountStreak({ checkedDates, habit, today }) {
     const streak = { currentDayCount: 0, bestDayCount: 0 };
     for (let date = '2027-01-01'; date <= today; date = addDays(date, 1)) {
-      const { days } = dayChanges.findLast(({ fromDate }) => fromDate <= date);
-      if (days.includes(getWeekday(date)) && (date < today || checkedDates.has(date))) {
+      if (isScheduledOn(habit, date) && (date < today || checkedDates.has(date))) {
         streak.currentDayCount = checkedDates.has(date) ? streak.currentDayCount + 1 : 0;
         streak.bestDayCount = Math.max(streak.bestDayCount, streak.currentDayCount);
       }
@@ -175,14 +183,12 @@ describe('streak checkpoint', () => {
       const app = createTestApp();
       const habitId = addHabit(app);
       const checkedDates = new Set<string>();
-      const dayChanges = [{ fromDate: '2027-01-01', days: [0, 1, 2, 3, 4, 5, 6] }];
       let today = '2027-01-10';
       for (const { elapsedDayCount, action } of steps) {
         today = addDays(today, elapsedDayCount);
         app.ports.clock.setNowMs(Date.parse(`${today}T12:00Z`));
         if ('days' in action) {
           changeDays(app, habitId, action.days);
-          dayChanges.push({ fromDate: today, days: action.days });
         } else if ('addedDaysAgo' in action) {
           const date = addDays(today, -action.addedDaysAgo);
           app.services.habits.addCheckIn(habitId, date);
@@ -194,7 +200,8 @@ describe('streak checkpoint', () => {
             checkedDates.add(date);
           }
         }
-        const expectedStreak = recountStreak({ checkedDates, dayChanges, today });
+        const habit = app.services.habits.habits.getRecord(habitId);
+        const expectedStreak = recountStreak({ checkedDates, habit, today });
         expect(getStreak(app, habitId, today)).toEqual(expectedStreak);
       }
     });

@@ -1,9 +1,9 @@
 import type { Localizer } from '../../../i18n';
-import { getLocalDate } from '../../../lib/calendar';
+import { addDays, getLocalDate } from '../../../lib/calendar';
 import type { Clock } from '../../../ports/clock';
 import type { IdGenerator } from '../../../ports/id-generator';
 import type { Database } from '../../../storage';
-import { recordPastDays, type Habit, type HabitDraft } from '../domain/habit';
+import { isScheduledOn, recordPastDays, type Habit, type HabitDraft } from '../domain/habit';
 import { createCheckInService } from './check-in-service';
 import { createHabitNotificationSource } from './habit-schedules';
 import { habitsDefinition } from './habits-storage';
@@ -57,7 +57,11 @@ export function createHabitsService(dependencies: HabitsDependencies) {
       const habit =
         (habitId === null ? undefined : habits.getRecord(habitId)) ?? createHabit(draft);
       const today = getLocalDate(clock.getNowMs(), clock.getTimeZone());
-      const pastDays = recordPastDays(habit, draft.days, today);
+      // A check-in that already counts toward the streak keeps counting.
+      const hasCountedToday =
+        isScheduledOn(habit, today) && checkInService.isCheckedIn(habit.id, today);
+      const lastKeptDate = hasCountedToday ? today : addDays(today, -1);
+      const pastDays = recordPastDays(habit, draft.days, lastKeptDate);
       habits.putRecord({ ...habit, ...draft, name: draft.name.trim(), pastDays });
       return habit.id;
     },

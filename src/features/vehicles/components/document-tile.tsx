@@ -1,11 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatDecimal } from '../../../lib/numbers';
 import { Icon, RADIUS, Row, SPACING, Text, Touchable, useFormatter, useTheme } from '../../../ui';
 import type { DocumentType, VehicleDocument } from '../domain/vehicle-document';
 
+/** Three tiles fit a 320 pt screen at the default text size, and wrap at larger ones. */
+const MIN_WIDTH = 90;
 const STATE_TINTS = { valid: undefined, expiring: 'warning', expired: 'danger' } as const;
 
 function RemainingTime({ document }: { document: VehicleDocument }) {
@@ -42,10 +44,14 @@ export function DocumentTile({ type, document, onPress }: DocumentTileProps) {
   const { t } = useTranslation('vehicles');
   const { colors, tints } = useTheme();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const tint = document && STATE_TINTS[document.state];
   const backgroundColor = tint ? tints[tint].subtle : colors.surface;
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor, flexBasis: MIN_WIDTH * fontScale }]}
+    >
       <Text variant="footnote" weight="600">
         {t(`documents.shortNames.${type}`)}
       </Text>
@@ -64,11 +70,10 @@ export function DocumentTile({ type, document, onPress }: DocumentTileProps) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: '30%',
     minHeight: 92,
     justifyContent: 'space-between',
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingStart: SPACING.md,
     borderRadius: RADIUS.group,
   },
   days: { flexWrap: 'wrap', rowGap: 0 },

@@ -133,7 +133,7 @@ export const ar: ArabicCatalog<typeof en> = {
     newTitle: 'سيارة جديدة',
     editTitle: 'تعديل السيارة',
     name: 'الاسم',
-    namePlaceholder: 'لاند كروزر',
+    namePlaceholder: 'مثال: لاند كروزر',
     nameRequired: 'أدخل اسمًا.',
     plate: 'رقم اللوحة (اختياري)',
     expiries: 'تواريخ الانتهاء',

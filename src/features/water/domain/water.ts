@@ -1,4 +1,4 @@
-import { array, boolean, number, object, string, type InferType } from 'yup';
+import { boolean, number, object, string, type InferType } from 'yup';
 
 import { instantSchema, localDateSchema, localTimeSchema } from '../../../lib/calendar/schemas.ts';
 

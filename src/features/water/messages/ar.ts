@@ -10,6 +10,7 @@ export const ar: ArabicCatalog<typeof en> = {
   remaining: 'بقي {{amount}} مل',
   goalMet: 'بلغت هدفك',
   nextReminder: 'التذكير القادم {{time}}',
+  remindersOff: 'متوقف',
   notification: { title: 'حان وقت شرب الماء', body: 'اضغط «تم» لتسجيل {{amount}} مل.' },
   quickAdd: {
     add: 'إضافة {{amount}} مل',

@@ -7,6 +7,7 @@ export const en = {
   remaining: '{{amount}} ml to go',
   goalMet: 'Goal met',
   nextReminder: 'next reminder {{time}}',
+  remindersOff: 'Off',
   notification: { title: 'Time for some water', body: 'Tap Done to log {{amount}} ml.' },
   quickAdd: {
     add: 'Add {{amount}} ml',

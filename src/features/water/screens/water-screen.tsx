@@ -1,10 +1,13 @@
 import { useRouter } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
 
 import {
   Column,
   IconButton,
+  ListGroup,
+  ListRow,
   NavigationHeader,
   SPACING,
   Screen,
@@ -30,12 +33,9 @@ export function WaterScreen() {
   useRevision(water.logs);
   const totalMl = water.getTotalMl(today);
 
+  const openSettings = () => router.push(`${WATER_ROUTE}/settings`);
   const settingsButton = (
-    <IconButton
-      icon={Settings2}
-      label={t('settings.title')}
-      onPress={() => router.push(`${WATER_ROUTE}/settings`)}
-    />
+    <IconButton icon={Settings2} label={t('settings.title')} onPress={openSettings} />
   );
   return (
     <Screen header={<NavigationHeader title={t('title')} actions={settingsButton} />}>
@@ -46,6 +46,17 @@ export function WaterScreen() {
       </Column>
       <QuickAddButtons remainingMl={goalMl - totalMl} />
       <WaterHistoryCard today={today} goalMl={goalMl} />
+      {!remindersEnabled && (
+        <ListGroup>
+          <ListRow
+            icon={BellOff}
+            title={t('settings.reminders')}
+            value={t('remindersOff')}
+            hasChevron
+            onPress={openSettings}
+          />
+        </ListGroup>
+      )}
       <WaterLogSection logs={water.logs.getEntries(today)} />
     </Screen>
   );
