@@ -84,6 +84,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'apk-extractor-bundle-saved',
+    path: EXTRACTOR,
+    async prepare(context) {
+      await context.page.evaluate(() => {
+        window.preview.ports.packageManager.installApp({
+          packageName: 'com.example.delivery',
+          apkSizes: { 'base.apk': 2e6, 'split_config.ar.apk': 1e5 },
+        });
+      });
+      await pressExtract(context, 'Delivery', 'توصيل');
+      await context.page.getByRole('status').waitFor();
+    },
+  },
+  {
     name: 'apk-extractor-disk-full',
     path: EXTRACTOR,
     async prepare(context) {
