@@ -163,6 +163,15 @@ describe('zakat', () => {
     expect(screen.getByText('—')).toBeOnTheScreen();
   });
 
+  it('edits an amount without grouping, so that no comma becomes a decimal separator', async () => {
+    await renderApp(await createAppWithPrices(), '/zakat');
+    await enterText('Cash and bank', '62,000');
+
+    await fireEvent(screen.getByLabelText('Cash and bank'), 'focus');
+
+    expect(screen.getByLabelText('Cash and bank')).toHaveDisplayValue('62000');
+  });
+
   it('lists a saved calculation by its Hijri date', async () => {
     await renderApp(await createAppWithPrices(), '/zakat');
     await enterText('Cash and bank', '40000');

@@ -41,19 +41,28 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
   const idleBorderColor = visibleError === null ? colors.background : colors.danger;
   const borderColor = isFocused ? colors.accentText : idleBorderColor;
 
+  const amount = error === null ? parseDecimal(text) : null;
+  const groupedText =
+    amount === null ? text : formatDecimal(amount, { maxFractionDigits: MAX_FRACTION_DIGITS });
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    if (amount !== null) {
+      // Deleting the last digit of 62,000 would leave 62,00, which reads as a decimal comma.
+      props.onChangeText(groupedText.replaceAll(',', ''));
+    }
+  }
+
   function handleBlur(): void {
     setIsFocused(false);
-    const amount = parseDecimal(text);
-    if (error === null && amount !== null) {
-      props.onChangeText(formatDecimal(amount, { maxFractionDigits: MAX_FRACTION_DIGITS }));
-    }
+    props.onChangeText(groupedText);
   }
 
   return (
     <RowLayout minHeight={52}>
       <Column isFlexible gap={SPACING.xs} style={styles.content}>
         <Row gap={SPACING.xs}>
-          <Column isFlexible>
+          <Column isFlexible style={styles.content}>
             <Text aria-hidden>{label}</Text>
             {subtitle !== undefined && (
               <Text variant="footnote" color="textSecondary">
@@ -80,7 +89,7 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
                 maxLength={props.maxLength}
                 value={text}
                 onChangeText={props.onChangeText}
-                onFocus={() => setIsFocused(true)}
+                onFocus={handleFocus}
                 onBlur={handleBlur}
                 style={[inputProps.style, styles.input]}
               />
@@ -90,7 +99,11 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
             </Row>
           </Pressable>
         </Row>
-        {visibleError !== null && <FieldError message={visibleError} />}
+        {visibleError !== null && (
+          <Column style={styles.error}>
+            <FieldError message={visibleError} />
+          </Column>
+        )}
       </Column>
     </RowLayout>
   );
@@ -100,5 +113,6 @@ const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.xs },
   touchTarget: { maxWidth: '65%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   box: { paddingHorizontal: 10, borderWidth: 2, borderRadius: RADIUS.inlineField },
+  error: { paddingBottom: SPACING.xs },
   input: { flex: 1, minHeight: 32 },
 });

@@ -37,7 +37,9 @@ export function FocalAmount({ text, unit, unitColor, hasCaret, ...appearance }: 
         {...appearance}
         variant="display"
         numberOfLines={1}
-        style={{ fontSize: Math.min(TEXT_VARIANTS.display.size, fittingSize) }}
+        style={
+          fittingSize < TEXT_VARIANTS.display.size && { fontSize: fittingSize, letterSpacing: 0 }
+        }
       >
         {/^-|\.$/.test(text) ? isolateLeftToRight(text) : text}
       </Text>

@@ -23,6 +23,6 @@ export const ar: ArabicCatalog<typeof en> = {
     label: 'العملات',
     perUnit: 'لكل {{name}}',
     unusedValue: 'حوّل',
-    unusedDetail: 'افتح لتنزيل الأسعار',
+    unusedDetail: 'أسعار الصرف اليومية',
   },
 };

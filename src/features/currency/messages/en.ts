@@ -20,6 +20,6 @@ export const en = {
     label: 'Currency',
     perUnit: 'per {{name}}',
     unusedValue: 'Convert',
-    unusedDetail: 'Open to get rates',
+    unusedDetail: 'Daily exchange rates',
   },
 } as const;

@@ -2,6 +2,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { addDays } from '../../../lib/calendar';
 import { formatDecimal } from '../../../lib/numbers';
@@ -74,13 +75,13 @@ export function PriceHeadline({ price, karat }: { price: MetalPrice; karat: Kara
         });
 
   return (
-    <Column gap={SPACING.sm} style={{ paddingHorizontal: SPACING.xs }}>
+    <Column gap={SPACING.sm} style={styles.headline}>
       <Column>
         <Text variant="subhead" color="textSecondary">
           {caption}
         </Text>
-        <Row>
-          <Column isFlexible>
+        <Row style={styles.priceRow}>
+          <Column style={styles.price}>
             <FocalAmount
               text={formatCurrencyAmount(touchedPoint?.value ?? price.goldQarPerGram[karat], 'QAR')}
               unit={t('currency:qar')}
@@ -95,3 +96,9 @@ export function PriceHeadline({ price, karat }: { price: MetalPrice; karat: Kara
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { paddingHorizontal: SPACING.xs },
+  priceRow: { flexWrap: 'wrap', rowGap: 0 },
+  price: { flexGrow: 1, flexBasis: 190 },
+});

@@ -29,5 +29,10 @@ export const ar: ArabicCatalog<typeof en> = {
   nisabWeight: { gold: '{{grams}} جرامًا من عيار 24', silver: '{{grams}} جرامًا' },
   disclaimer: 'أسعار السوق العالمية، ولا تشمل المصنعية.',
   calculateZakat: 'احسب زكاتك',
-  tile: { label: 'الذهب', unit: 'ر.ق/جم', unusedValue: 'سعر اليوم', unusedDetail: 'افتح لتنزيله' },
+  tile: {
+    label: 'الذهب',
+    unit: 'ر.ق/جم',
+    unusedValue: 'سعر اليوم',
+    unusedDetail: 'عيارات الذهب والفضة والنصاب',
+  },
 };

@@ -26,6 +26,6 @@ export const en = {
     label: 'Gold',
     unit: 'QAR/g',
     unusedValue: 'Today’s price',
-    unusedDetail: 'Open to get it',
+    unusedDetail: '24K to 18K, silver and nisab',
   },
 } as const;

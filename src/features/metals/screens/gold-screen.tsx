@@ -48,7 +48,7 @@ export function GoldScreen() {
             icon={CloudOff}
             tint="metals"
             title={t('unavailable.title')}
-            message={t('unavailable.message')}
+            message={t(hasFailed ? 'failed.title' : 'unavailable.message')}
             action={{ label: t('common:retry'), icon: RefreshCw, onPress: priceCache.refresh }}
           />
         )}

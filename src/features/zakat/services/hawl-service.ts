@@ -1,5 +1,11 @@
 import type { Localizer } from '../../../i18n';
-import { getLocalDate, toHijriDate, toInstantMs, type LocalDate } from '../../../lib/calendar';
+import {
+  addDays,
+  getLocalDate,
+  toHijriDate,
+  toInstantMs,
+  type LocalDate,
+} from '../../../lib/calendar';
 import { getNextFireTimes } from '../../../lib/recurrence';
 import type { Clock } from '../../../ports/clock';
 import type { Database } from '../../../storage';
@@ -36,6 +42,8 @@ export function createHawlService({ clock, database, localizer, reminders }: Haw
   const hawlSetting = database.getOptionalDocument(hawlDefinition);
   const t = localizer.i18n.getFixedT(null, 'zakat');
 
+  const getToday = () => getLocalDate(clock.getNowMs(), clock.getTimeZone());
+
   function getHawlTask() {
     const taskId = hawlSetting.getValue()?.taskId ?? null;
     return { taskId, draft: taskId === null ? null : reminders.getTaskDraft(taskId) };
@@ -49,7 +57,7 @@ export function createHawlService({ clock, database, localizer, reminders }: Haw
       return null;
     }
     const timeZone = clock.getTimeZone();
-    const todayStartMs = toInstantMs(`${getLocalDate(clock.getNowMs(), timeZone)}T00:00`, timeZone);
+    const todayStartMs = toInstantMs(`${getToday()}T00:00`, timeZone);
     const [fireTime] = getNextFireTimes(alert.rule, {
       afterInstant: new Date(todayStartMs - 1),
       occurrenceCount: 1,
@@ -68,7 +76,9 @@ export function createHawlService({ clock, database, localizer, reminders }: Haw
     const { taskId, draft } = getHawlTask();
     const previousAlert = findHijriAlert(draft);
     const { month: hijriMonth, day: hijriDay } = toHijriDate(date);
-    const startAt = `${date}T${previousAlert?.rule.startAt.slice(11) ?? REMINDER_TIME}`;
+    // A hawl that starts today completes next year.
+    const startDate = date === getToday() ? addDays(date, 1) : date;
+    const startAt = `${startDate}T${previousAlert?.rule.startAt.slice(11) ?? REMINDER_TIME}`;
     const rule = { mode: 'time', repeat: 'hijriYearly', hijriMonth, hijriDay, startAt } as const;
     const otherAlerts = draft?.alerts.filter(({ id }) => id !== previousAlert?.id) ?? [];
     const newDraft = {

@@ -44,6 +44,12 @@ describe('hawl reminder', () => {
     expect(reminders.getTaskDraft(taskId).alerts[0].rule).toMatchObject({ hijriDay: 30 });
   });
 
+  it('completes next year when it starts today', () => {
+    const { zakat } = createAppWithHawl(RAMADAN_1_1448, '2027-02-08T07:00+03:00');
+
+    expect(zakat.getHawl().nextDate).toBe('2028-01-28');
+  });
+
   it('is still due today after its notification time', () => {
     const { zakat } = createAppWithHawl(RAMADAN_30_1447, '2027-03-08T23:00+03:00');
 
