@@ -1,10 +1,13 @@
 import { NativeModules } from 'react-native';
 
+const CORE_PACKAGE = 'expo-modules-core';
+
 // A library resolves its native module when it loads, so `require` it after calling these.
 
 /** Replaces the native side of the Expo modules in `modulesByName`. */
 export function installExpoModules(modulesByName: Record<string, object>): void {
-  const core = require('expo-modules-core');
+  // Every lookup ends in expo-modules-core, which is a dependency of expo and not of this project.
+  const core = require(require.resolve(CORE_PACKAGE, { paths: [require.resolve('expo')] }));
   for (const functionName of ['requireNativeModule', 'requireOptionalNativeModule']) {
     const requireDefaultModule = core[functionName];
     core[functionName] = (name: string) => modulesByName[name] ?? requireDefaultModule(name);

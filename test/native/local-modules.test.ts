@@ -62,6 +62,13 @@ describe.each([
   });
 });
 
+// Without `->`, a lambda matches both the overload with no parameter and the one with `it`.
+it('gives every Coroutine lambda an explicit parameter list', () => {
+  const lines = localModules.flatMap(({ sources }) => sources.join('\n').split('\n'));
+
+  expect(lines.filter((line) => /\bCoroutine \{(?![^{]*->)/.test(line))).toEqual([]);
+});
+
 describe('Swift syntax', () => {
   let parser: Parser;
 
