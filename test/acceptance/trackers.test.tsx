@@ -1,10 +1,5 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { createFakeViewPorts } from '../../dev/fakes/create-fake-view-ports';
-import { AppProviders } from '../../src/bootstrap/app-providers';
-import { HabitsTile } from '../../src/features/tools/components/habits-tile';
-import { VehiclesTile } from '../../src/features/tools/components/vehicles-tile';
-import { WaterTile } from '../../src/features/tools/components/water-tile';
 import { advanceClockTo, pressNotification } from '../builders/create-test-app';
 import {
   addCheckIns,
@@ -266,17 +261,10 @@ describe('tapping a notification', () => {
 
 describe('tile', () => {
   it.each([
-    ['water', WaterTile, '0 ml', (app) => app.services.water.logWater(1500), '1,500 ml'],
-    [
-      'habits',
-      HabitsTile,
-      'Start a habit',
-      (app) => addCheckIns(app, addHabit(app), ['2027-01-10']),
-      '1 of 1',
-    ],
+    ['water', '0 ml', (app) => app.services.water.logWater(1500), '1,500 ml'],
+    ['habits', 'Start a habit', (app) => addCheckIns(app, addHabit(app), ['2027-01-10']), '1 of 1'],
     [
       'car care',
-      VehiclesTile,
       'Add your car',
       (app) => {
         addVehicle(app);
@@ -284,11 +272,9 @@ describe('tile', () => {
       },
       'Insurance expired',
     ],
-  ])('of %s follows the data', async (_name, Tile, initialText, changeData, expectedText) => {
+  ])('of %s follows the data', async (_name, initialText, changeData, expectedText) => {
     const app = createPlatformApp();
-    const ports = { ...app.ports, ...createFakeViewPorts(app.ports) };
-    const wrapper = (props) => <AppProviders {...props} ports={ports} services={app.services} />;
-    await renderRouter({ index: Tile }, { wrapper });
+    await renderApp(app, '/tools');
     expect(screen.getByText(initialText)).toBeOnTheScreen();
 
     await act(async () => void changeData(app));

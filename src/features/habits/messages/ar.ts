@@ -22,7 +22,7 @@ export const ar: ArabicCatalog<typeof en> = {
     streak_many: '{{count}} يومًا متتاليًا',
     streak_other: '{{count}} يوم متتالٍ',
     noStreak: 'لا سلسلة حاليًا',
-    best: 'الأفضل {{best}}',
+    best: 'الأفضل\u00a0{{best}}',
     showHistory: 'عرض سجل أطول',
     hideHistory: 'عرض هذا الأسبوع فقط',
     historySummary: 'منذ {{date}}: أنجزت {{done}}، وفاتك {{missed}}',

@@ -15,7 +15,7 @@ export const en = {
     streak_one: '{{count}} day in a row',
     streak_other: '{{count}} days in a row',
     noStreak: 'No streak yet',
-    best: 'best {{best}}',
+    best: 'best\u00a0{{best}}',
     showHistory: 'Show more history',
     hideHistory: 'Show this week only',
     historySummary: 'Since {{date}}: {{done}} done, {{missed}} missed',

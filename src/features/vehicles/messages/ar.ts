@@ -115,7 +115,7 @@ export const ar: ArabicCatalog<typeof en> = {
     dayUnit_few: 'أيام',
     dayUnit_many: 'يومًا',
     dayUnit_other: 'يوم',
-    expired: 'انتهت المدة',
+    expired: 'انتهت',
     addDate: 'أضف التاريخ',
     expiresOn: 'تنتهي الصلاحية في {{date}}',
     expiredOn: 'انتهت الصلاحية في {{date}}',
