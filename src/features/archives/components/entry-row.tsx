@@ -65,7 +65,7 @@ export function EntryRow({ item, isSelecting, isSelected, onToggle, ...props }: 
           style={styles.content}
         >
           <Column isFlexible>
-            <Text weight="500" numberOfLines={2} ellipsizeMode="middle">
+            <Text weight="500" numberOfLines={2}>
               {isolateLeftToRight(item.name)}
             </Text>
             <Text variant="footnote" color="textSecondary">

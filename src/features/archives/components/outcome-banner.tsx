@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDecimal } from '../../../lib/numbers';
 import { Banner, useFormatter } from '../../../ui';
 import type { EntryProblem } from '../domain/archive-listing';
 import type { ActionOutcome } from '../hooks/use-archive-actions';
@@ -54,7 +55,10 @@ export function OutcomeBanner({ outcome, onDismiss }: OutcomeBannerProps) {
   }
 
   const { extractedCount, skippedCount, problems } = outcome.result;
-  const title = t('result.extracted', { count: extractedCount });
+  const title = t('result.extracted', {
+    count: extractedCount,
+    amount: formatDecimal(extractedCount),
+  });
   const message = joinDetails(
     extractedCount > 0 ? t('savedIn', { name: getDirectoryName(outcome.outputDirectory) }) : null,
     skippedCount > 0 ? t('result.skipped', { amount: skippedCount }) : null,

@@ -13,7 +13,7 @@ function ProblemRow({ problem }: { problem: EntryProblem }) {
   const feature = problem.reason === 'unsupported' ? isolateLeftToRight(problem.feature) : '';
   return (
     <Column style={{ paddingVertical: SPACING.sm }}>
-      <Text weight="500" numberOfLines={2} ellipsizeMode="middle">
+      <Text weight="500" numberOfLines={2}>
         {isolateLeftToRight(problem.path)}
       </Text>
       <Text variant="footnote" color="textSecondary">

@@ -87,14 +87,16 @@ export function ZipSplitFields({ control, sizeBytes }: FieldProps & { sizeBytes:
             title={t('create.partSize')}
             subtitle={partCount ? t('create.partEstimate', { count: partCount }) : undefined}
             trailing={
-              <Stepper
-                label={t('create.partSize')}
-                text={field.value}
-                onChangeText={field.onChange}
-                range={PART_SIZE_RANGE_MB}
-                unit={t('create.megabytes')}
-                hasError={fieldState.invalid}
-              />
+              <View style={styles.stepper}>
+                <Stepper
+                  label={t('create.partSize')}
+                  text={field.value}
+                  onChangeText={field.onChange}
+                  range={PART_SIZE_RANGE_MB}
+                  unit={t('create.megabytes')}
+                  hasError={fieldState.invalid}
+                />
+              </View>
             }
           />
           {fieldState.invalid && (
@@ -109,5 +111,6 @@ export function ZipSplitFields({ control, sizeBytes }: FieldProps & { sizeBytes:
 }
 
 const styles = StyleSheet.create({
+  stepper: { paddingVertical: SPACING.sm },
   inset: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

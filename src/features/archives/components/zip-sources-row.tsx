@@ -62,7 +62,7 @@ export function ZipSourcesRow({ sources, summary, error, onChange }: ZipSourcesR
             subtitle={
               sources.length === 1
                 ? firstName
-                : t('create.moreSources', { name: firstName, amount: sources.length - 1 })
+                : t('create.moreSources', { name: firstName, count: sources.length - 1 })
             }
             hasChevron
             onPress={() => setIsSheetOpen(true)}

@@ -1,6 +1,6 @@
 /** Split sizes are decimal megabytes, like every size that the app shows. */
 export const BYTES_PER_MEGABYTE = 1_000_000;
-export const MIN_PART_SIZE_BYTES = BYTES_PER_MEGABYTE;
+export const MIN_PART_SIZE_BYTES = 1 * BYTES_PER_MEGABYTE;
 
 /** `a.z01`, `a.z02`, ... and finally `a.zip`. `partNumber` starts at 1. */
 export function getDiskName(stem: string, partNumber: number): string {

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Archives',
   fileCount_one: '1 file',
-  fileCount_other: '{{count}} files',
+  fileCount_other: '{{amount}} files',
   internalStorage: 'Internal storage',
   savedIn: 'Saved in {{name}}',
   home: {
@@ -57,7 +57,7 @@ export const en = {
   },
   result: {
     extracted_one: '1 file extracted',
-    extracted_other: '{{count}} files extracted',
+    extracted_other: '{{amount}} files extracted',
     skipped: '{{amount}} skipped',
     leftOut: '{{amount}} left out',
   },
@@ -81,7 +81,8 @@ export const en = {
     title: 'Create ZIP',
     submit: 'Create',
     sources: 'Selected files',
-    moreSources: '{{name}} and {{amount}} more',
+    moreSources_one: '{{name}} and 1 more',
+    moreSources_other: '{{name}} and {{count}} more',
     addFiles: 'Add files',
     remove: 'Remove {{name}}',
     noSources: 'Add at least one file.',

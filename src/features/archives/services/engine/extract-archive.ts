@@ -1,15 +1,15 @@
 import { createTimeSlicer } from '../../../../lib/async/time-slicer';
-import {
-  createDirectories,
-  getParentPath,
-  joinPath,
-  type ConflictResolver,
-} from '../../../../lib/files';
+import { createDirectories, getParentPath, type ConflictResolver } from '../../../../lib/files';
 import type { FileSystem } from '../../../../ports/file-system';
 import { ArchiveError } from '../../domain/archive-error';
 import { summarizeFiles, type ArchiveEntry, type EntryProblem } from '../../domain/archive-listing';
 import { planExtraction, type ExtractionTarget } from './plan-extraction';
-import { assertFreeSpace, replaceErrorPath, runInStagingDirectory } from './staging-directory';
+import {
+  assertFreeSpace,
+  getStagedFilePath,
+  replaceErrorPath,
+  runInStagingDirectory,
+} from './staging-directory';
 import type { EnginePorts, OpenedArchive, OperationOptions, WriteBytes } from './types';
 
 export interface ExtractOptions extends OperationOptions {
@@ -142,7 +142,7 @@ export async function extractArchive(
   const plannedCount = summarizeFiles([...targetByEntry.keys()]).fileCount;
 
   return runInStagingDirectory(ports, outputDirectory, async (stagingDirectory) => {
-    const getStagedPath = ({ index }: ArchiveEntry) => joinPath(stagingDirectory, String(index));
+    const getStagedPath = ({ index }: ArchiveEntry) => getStagedFilePath(stagingDirectory, index);
     const staging = { fileSystem, targetByEntry, getStagedPath };
     const problemByEntry = await stageFiles(staging, archive, options);
     for (const failedEntry of problemByEntry.keys()) {

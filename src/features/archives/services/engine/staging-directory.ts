@@ -1,4 +1,10 @@
-import { deleteTree, getTemporaryName, isPathWithin, joinPath } from '../../../../lib/files';
+import {
+  deleteTree,
+  getBaseName,
+  getTemporaryName,
+  isPathWithin,
+  joinPath,
+} from '../../../../lib/files';
 import { FileSystemError } from '../../../../ports/file-system';
 import { ArchiveError } from '../../domain/archive-error';
 import type { EnginePorts } from './types';
@@ -22,6 +28,14 @@ export async function runInStagingDirectory<Result>(
     // A failed cleanup must hide neither the result nor the first error.
     await deleteTree(fileSystem, stagingDirectory).catch(() => undefined);
   }
+}
+
+/**
+ * Android's document providers move a file before they rename it, so its name must also be unused
+ * in the directory that it moves to.
+ */
+export function getStagedFilePath(stagingDirectory: string, index: number): string {
+  return joinPath(stagingDirectory, `${index}${getBaseName(stagingDirectory)}`);
 }
 
 /** Makes a `FileSystemError` at or below `temporaryPath` name the path that the user knows. */

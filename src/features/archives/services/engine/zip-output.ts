@@ -9,6 +9,7 @@ import {
 import type { FileSystem, FileWriter } from '../../../../ports/file-system';
 import { removeArchiveSuffix } from '../../domain/archive-name';
 import { listDiskNames } from '../../domain/split-parts';
+import { getStagedFilePath } from './staging-directory';
 import { createTaskQueue } from './task-queue';
 
 /** Receives the bytes of a ZIP as one file, or as parts of `partSizeBytes`, in `stagingDirectory`. */
@@ -29,7 +30,7 @@ export function createZipOutput(
 
   async function writeBytes(bytes: Uint8Array) {
     if (openWriter === null) {
-      const path = joinPath(stagingDirectory, String(partPaths.length));
+      const path = getStagedFilePath(stagingDirectory, partPaths.length);
       openWriter = await fileSystem.createWriter(path);
       partPaths.push(path);
     }
