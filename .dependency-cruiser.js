@@ -72,7 +72,7 @@ module.exports = {
         pathNot: [
           '^src/features/$1/',
           '^src/features/[^/]+/index\\.ts$',
-          '/components/delivery-banners\\.tsx$',
+          '/components/(shared/|delivery-banners\\.tsx$)',
         ],
       },
     ),

@@ -37,10 +37,10 @@ export function createServices(ports: ServicePorts) {
   const preferences = createPreferencesService({ ...ports, database });
   const localizer = createLocalizer({
     ...ports,
-    language: preferences.getValue().language,
+    settings: preferences.getValue(),
     messagesByNamespace: MESSAGES_BY_NAMESPACE,
   });
-  preferences.subscribe(() => localizer.setLanguage(preferences.getValue().language));
+  preferences.subscribe(() => localizer.applySettings(preferences.getValue()));
 
   const foundation = { ...ports, database, preferences, localizer };
   const scheduling = createSchedulingService(foundation);

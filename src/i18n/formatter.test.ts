@@ -1,9 +1,9 @@
 import { MESSAGES_BY_NAMESPACE } from '../bootstrap/messages';
 import { createLocalizer } from './localizer';
 
-function createTestFormatter(language, { uses24HourClock = false } = {}) {
+function createTestFormatter(language, { uses24HourClock = false, hijriAdjustmentDays = 0 } = {}) {
   return createLocalizer({
-    language,
+    settings: { language, hijriAdjustmentDays },
     messagesByNamespace: MESSAGES_BY_NAMESPACE,
     clock: { getTimeZone: () => 'Asia/Qatar' },
     deviceLocale: { uses24HourClock: () => uses24HourClock },
@@ -40,6 +40,18 @@ describe('formatter', () => {
       '2 شعبان 1448',
     );
   });
+
+  it.each([
+    [0, '16 Jumada II 1447'],
+    [1, '17 Jumada II 1447'],
+  ])(
+    'shifts the Umm al-Qura date by an adjustment of %i days',
+    (hijriAdjustmentDays, expectedText) => {
+      const formatter = createTestFormatter('en', { hijriAdjustmentDays });
+
+      expect(formatter.formatHijriDate('2025-12-07', { hasYear: true })).toBe(expectedText);
+    },
+  );
 
   it('adds the year to a date in another year', () => {
     expect(createTestFormatter('en').formatRelativeDate('2028-02-05', '2027-01-10')).toBe(

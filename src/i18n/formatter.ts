@@ -19,6 +19,7 @@ import type { Language } from './catalog';
 
 interface FormatterOptions {
   language: Language;
+  hijriAdjustmentDays: number;
   t: TFunction<'common'>;
   getTimeZone(): string;
   uses24HourClock(): boolean;
@@ -34,7 +35,8 @@ const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes', 'terabytes']
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-export function createFormatter({ language, t, getTimeZone, uses24HourClock }: FormatterOptions) {
+export function createFormatter(options: FormatterOptions) {
+  const { language, hijriAdjustmentDays, t, getTimeZone, uses24HourClock } = options;
   const names = CALENDAR_NAMES[language];
 
   const getMonthName = (month: number) => names.month[month - 1] ?? '';
@@ -82,7 +84,7 @@ export function createFormatter({ language, t, getTimeZone, uses24HourClock }: F
   }
 
   function formatHijriDate(date: LocalDate, format: { hasYear?: boolean } = {}): string {
-    const { year, month, day } = toHijriDate(date);
+    const { year, month, day } = toHijriDate(date, hijriAdjustmentDays);
     return `${day} ${getHijriMonthName(month)}${format.hasYear ? ` ${year}` : ''}`;
   }
 
@@ -142,6 +144,7 @@ export function createFormatter({ language, t, getTimeZone, uses24HourClock }: F
 
   return {
     language,
+    hijriAdjustmentDays,
     getMonthName,
     getHijriMonthName,
     getWeekdayName,

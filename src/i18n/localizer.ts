@@ -5,20 +5,28 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 
 import { createInstance, type i18n as I18n, type Resource } from 'i18next';
 
+import { createEmitter, type Subscribable } from '../lib/events';
 import type { Clock } from '../ports/clock';
 import type { DeviceLocale } from '../ports/device-locale';
 import { LANGUAGES, type Language, type Messages } from './catalog';
 import { createFormatter, type Formatter } from './formatter';
 
-export interface Localizer {
+interface LocaleSettings {
+  language: Language;
+  hijriAdjustmentDays: number;
+}
+
+/** Listeners run when the formatter is replaced. */
+export interface Localizer extends Subscribable {
   /** `i18n.getFixedT(null, namespace)` gives a service a function that follows the language. */
   i18n: I18n;
+  /** Returns the same formatter until the settings change. */
   getFormatter(): Formatter;
-  setLanguage(language: Language): void;
+  applySettings(settings: LocaleSettings): void;
 }
 
 interface LocalizerOptions {
-  language: Language;
+  settings: LocaleSettings;
   messagesByNamespace: Record<string, Messages>;
   clock: Clock;
   deviceLocale: DeviceLocale;
@@ -39,7 +47,7 @@ function toResources(messagesByNamespace: Record<string, Messages>): Resource {
 export function createLocalizer(options: LocalizerOptions): Localizer {
   const i18n = createInstance();
   void i18n.init({
-    lng: options.language,
+    lng: options.settings.language,
     resources: toResources(options.messagesByNamespace),
     defaultNS: 'common',
     initAsync: false,
@@ -47,23 +55,28 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
     interpolation: { escapeValue: false },
   });
 
-  function createLanguageFormatter(language: Language): Formatter {
+  function createSettingsFormatter({ language, hijriAdjustmentDays }: LocaleSettings): Formatter {
     return createFormatter({
       language,
+      hijriAdjustmentDays,
       t: i18n.getFixedT(language, 'common'),
       getTimeZone: options.clock.getTimeZone,
       uses24HourClock: options.deviceLocale.uses24HourClock,
     });
   }
 
-  let formatter = createLanguageFormatter(options.language);
+  const emitter = createEmitter();
+  let formatter = createSettingsFormatter(options.settings);
   return {
     i18n,
+    subscribe: emitter.subscribe,
     getFormatter: () => formatter,
-    setLanguage(language) {
-      if (language !== formatter.language) {
-        formatter = createLanguageFormatter(language);
-        void i18n.changeLanguage(language);
+    applySettings(settings) {
+      const { language, hijriAdjustmentDays } = formatter;
+      if (settings.language !== language || settings.hijriAdjustmentDays !== hijriAdjustmentDays) {
+        formatter = createSettingsFormatter(settings);
+        void i18n.changeLanguage(settings.language);
+        emitter.notifyListeners();
       }
     },
   };

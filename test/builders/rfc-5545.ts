@@ -6,6 +6,14 @@ function toRuleParts(rule: RecurrenceRule): string {
   switch (rule.repeat) {
     case 'everyN':
       return `FREQ=DAILY;INTERVAL=${rule.n}`;
+    case 'weekly': {
+      const byDay = rule.days
+        ? `;BYDAY=${rule.days.map((weekday) => WEEKDAY_CODES[weekday]).join(',')}`
+        : '';
+      return `FREQ=WEEKLY;WKST=SU;INTERVAL=${rule.interval ?? 1}${byDay}`;
+    }
+    case 'monthly':
+      return `FREQ=MONTHLY;INTERVAL=${rule.interval ?? 1}`;
     case 'nthWeekday':
       return `FREQ=MONTHLY;BYDAY=${rule.ordinal}${WEEKDAY_CODES[rule.weekday]}`;
     default:

@@ -1,3 +1,8 @@
-export { SNOOZE_MINUTES_RANGE, THEME_PREFERENCES, type Preferences } from './domain/preferences';
+export {
+  HIJRI_ADJUSTMENTS_DAYS,
+  SNOOZE_MINUTES_RANGE,
+  THEME_PREFERENCES,
+  type Preferences,
+} from './domain/preferences';
 export * from './hooks/use-preferences';
 export * from './services/preferences-service';

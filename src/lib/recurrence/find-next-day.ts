@@ -9,25 +9,66 @@ import {
 } from '../calendar/index.ts';
 import { LAST_ORDINAL, MAX_INTERVAL_DAYS, type RecurrenceRule } from './rule.ts';
 
+const LAST_DAY_OF_ANY_MONTH = 31;
+
+type RuleOf<Repeat> = Extract<RecurrenceRule, { repeat: Repeat }>;
+
+/**
+ * Returns the first epoch day on or after `fromDay` that matches the rule, or Infinity. `fromDay`
+ * must not precede the rule's start. The cost is independent of the distance between the two.
+ */
+type DayFinder = (fromDay: number) => number;
+
 function countDaysUntilWeekday(epochDay: number, weekday: number): number {
   return (weekday - getWeekdayOfEpochDay(epochDay) + 7) % 7;
 }
 
-function findNextIntervalDay(startDay: number, fromDay: number, n: number): number {
+/** Returns the first of `start`, `start + step`, `start + 2 * step` that is at least `from`. */
+function roundUpToStep(from: number, start: number, step: number): number {
+  return start + Math.ceil((from - start) / step) * step;
+}
+
+function createIntervalFinder(n: number, startDay: number): DayFinder {
   if (!Number.isInteger(n) || n < 1 || n > MAX_INTERVAL_DAYS) {
     throw new RangeError(`n must be an integer from 1 to ${MAX_INTERVAL_DAYS}, received ${n}`);
   }
-  return startDay + Math.ceil((fromDay - startDay) / n) * n;
+  return (fromDay) => roundUpToStep(fromDay, startDay, n);
 }
 
-function findNextWeeklyDay(fromDay: number, weekdays: readonly number[]): number | null {
-  if (weekdays.length === 0) {
-    return null;
-  }
-  return fromDay + Math.min(...weekdays.map((weekday) => countDaysUntilWeekday(fromDay, weekday)));
+function createWeeklyFinder({ days, interval = 1 }: RuleOf<'weekly'>, startDay: number): DayFinder {
+  const startWeekday = getWeekdayOfEpochDay(startDay);
+  const weekdays = days ?? [startWeekday];
+  return (fromDay) => {
+    let nextDay = Infinity;
+    for (const weekday of weekdays) {
+      const dayInStartWeek = startDay - startWeekday + weekday;
+      nextDay = Math.min(nextDay, roundUpToStep(fromDay, dayInStartWeek, interval * 7));
+    }
+    return nextDay;
+  };
 }
 
-function getNthWeekday(year: number, month: number, ordinal: number, weekday: number): number {
+/** `getDayInMonth` takes a month number that may exceed 12, and counts on from `year`. */
+function createMonthFinder(
+  rule: RecurrenceRule,
+  monthStep: number,
+  getDayInMonth: (year: number, month: number) => number,
+): DayFinder {
+  const start = parseDateFields(rule.startAt);
+  return (fromDay) => {
+    const from = getDateFields(fromDay);
+    const fromMonth = (from.year - start.year) * 12 + from.month;
+    const month = roundUpToStep(fromMonth, start.month, monthStep);
+    const day = getDayInMonth(start.year, month);
+    return day >= fromDay ? day : getDayInMonth(start.year, month + monthStep);
+  };
+}
+
+function createDayOfMonthFinder(rule: RecurrenceRule, monthStep: number, day: number): DayFinder {
+  return createMonthFinder(rule, monthStep, (year, month) => getClampedEpochDay(year, month, day));
+}
+
+function getNthWeekday({ ordinal, weekday }: RuleOf<'nthWeekday'>, year: number, month: number) {
   const weekStartDay =
     ordinal === LAST_ORDINAL
       ? getEpochDay(year, month + 1, 1) - 7
@@ -35,57 +76,48 @@ function getNthWeekday(year: number, month: number, ordinal: number, weekday: nu
   return weekStartDay + countDaysUntilWeekday(weekStartDay, weekday);
 }
 
-/** `getDayInPeriod` returns the rule's day in the month or year with the given number. */
-function findInPeriodOrNext(
-  fromDay: number,
-  period: number,
-  getDayInPeriod: (period: number) => number,
-): number {
-  const day = getDayInPeriod(period);
-  return day >= fromDay ? day : getDayInPeriod(period + 1);
+function createHijriFinder(rule: RuleOf<'hijriMonthly' | 'hijriYearly'>): DayFinder {
+  return (fromDay) => {
+    const { year, month } = getHijriFields(fromDay, rule.hijriAdjustmentDays);
+    const candidates =
+      rule.repeat === 'hijriYearly'
+        ? [year, year + 1].map((candidateYear) => ({
+            year: candidateYear,
+            month: rule.hijriMonth,
+            day: rule.hijriDay,
+          }))
+        : rule.hijriDays.flatMap((day) => [
+            { year, month, day },
+            { year, month: month + 1, day },
+          ]);
+    const days = candidates.map((fields) =>
+      getEpochDayOfHijriDate(fields, rule.hijriAdjustmentDays),
+    );
+    return Math.min(...days.filter((day) => day >= fromDay));
+  };
 }
 
-/**
- * Returns the first epoch day on or after `fromDay` that matches `rule`, or null when there is
- * none. `fromDay` must not precede `startDay`, the epoch day of `rule.startAt`. The cost is
- * independent of the distance between the two.
- */
-export function findNextDay(
-  rule: RecurrenceRule,
-  startDay: number,
-  fromDay: number,
-): number | null {
+/** `startDay` is the epoch day of `rule.startAt`. The finder ignores `rule.endDate`. */
+export function createDayFinder(rule: RecurrenceRule, startDay: number): DayFinder {
   switch (rule.repeat) {
     case 'once':
-      return fromDay === startDay ? startDay : null;
+      return (fromDay) => (fromDay === startDay ? startDay : Infinity);
     case 'daily':
-      return fromDay;
+      return (fromDay) => fromDay;
     case 'everyN':
-      return findNextIntervalDay(startDay, fromDay, rule.n);
+      return createIntervalFinder(rule.n, startDay);
     case 'weekly':
-      return findNextWeeklyDay(fromDay, rule.days ?? [getWeekdayOfEpochDay(startDay)]);
+      return createWeeklyFinder(rule, startDay);
     case 'monthly': {
-      const from = getDateFields(fromDay);
-      const { day } = parseDateFields(rule.startAt);
-      return findInPeriodOrNext(fromDay, from.month, (month) =>
-        getClampedEpochDay(from.year, month, day),
-      );
+      const day = rule.isLastDay ? LAST_DAY_OF_ANY_MONTH : parseDateFields(rule.startAt).day;
+      return createDayOfMonthFinder(rule, rule.interval ?? 1, day);
     }
-    case 'nthWeekday': {
-      const from = getDateFields(fromDay);
-      return findInPeriodOrNext(fromDay, from.month, (month) =>
-        getNthWeekday(from.year, month, rule.ordinal, rule.weekday),
-      );
-    }
-    case 'yearly': {
-      const { month, day } = parseDateFields(rule.startAt);
-      return findInPeriodOrNext(fromDay, getDateFields(fromDay).year, (year) =>
-        getClampedEpochDay(year, month, day),
-      );
-    }
+    case 'yearly':
+      return createDayOfMonthFinder(rule, 12, parseDateFields(rule.startAt).day);
+    case 'nthWeekday':
+      return createMonthFinder(rule, 1, (year, month) => getNthWeekday(rule, year, month));
+    case 'hijriMonthly':
     case 'hijriYearly':
-      return findInPeriodOrNext(fromDay, getHijriFields(fromDay).year, (year) =>
-        getEpochDayOfHijriDate({ year, month: rule.hijriMonth, day: rule.hijriDay }),
-      );
+      return createHijriFinder(rule);
   }
 }

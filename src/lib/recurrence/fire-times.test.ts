@@ -87,6 +87,72 @@ describe('getNextFireTimes', () => {
     expect(fireTimes).toEqual(toDates('2027-10-31T00:30Z', '2027-11-01T01:30Z'));
   });
 
+  it('fires a weekly rule on each chosen day', () => {
+    const rule = { repeat: 'weekly', days: [0, 1, 2, 3, 4], startAt: '2027-01-13T06:00' };
+
+    expect(listFireTimes(rule, '2027-01-01', 4)).toEqual(
+      toDohaDates('06:00', '2027-01-13', '2027-01-14', '2027-01-17', '2027-01-18'),
+    );
+  });
+
+  it('counts a week interval from the Sunday of the starting week', () => {
+    const rule = { repeat: 'weekly', days: [1, 4], interval: 2, startAt: '2027-01-13T06:00' };
+
+    expect(listFireTimes(rule, '2027-01-01', 3)).toEqual(
+      toDohaDates('06:00', '2027-01-14', '2027-01-25', '2027-01-28'),
+    );
+  });
+
+  it('finds the last day of every third month', () => {
+    const rule = { repeat: 'monthly', interval: 3, isLastDay: true, startAt: '2026-11-05T09:00' };
+
+    expect(listFireTimes(rule, '2027-01-01', 3)).toEqual(
+      toDohaDates('09:00', '2027-02-28', '2027-05-31', '2027-08-31'),
+    );
+  });
+
+  it('includes the end date and stops after it', () => {
+    const rule = { repeat: 'daily', startAt: '2027-01-10T09:00', endDate: '2027-01-11' };
+
+    expect(listFireTimes(rule, '2027-01-01', 5)).toEqual(
+      toDohaDates('09:00', '2027-01-10', '2027-01-11'),
+    );
+  });
+
+  it('fires on the chosen days of each Hijri month', () => {
+    const rule = { repeat: 'hijriMonthly', hijriDays: [13, 14, 15], startAt: '2027-01-10T04:00' };
+
+    expect(listFireTimes(rule, '2027-01-01', 4)).toEqual(
+      toDohaDates('04:00', '2027-01-21', '2027-01-22', '2027-01-23', '2027-02-20'),
+    );
+  });
+
+  it('fires once for Hijri days 29 and 30 in a 29-day month', () => {
+    const rule = { repeat: 'hijriMonthly', hijriDays: [29, 30], startAt: '2027-03-01T04:00' };
+
+    expect(listFireTimes(rule, '2027-01-01', 2)).toEqual(
+      toDohaDates('04:00', '2027-03-08', '2027-04-06'),
+    );
+  });
+
+  it('continues a Hijri monthly rule into the next Hijri year', () => {
+    const rule = { repeat: 'hijriMonthly', hijriDays: [1], startAt: '2027-05-20T04:00' };
+
+    expect(listFireTimes(rule, '2027-01-01', 1)).toEqual(toDohaDates('04:00', '2027-06-06'));
+  });
+
+  it('fires a Hijri rule a day later with an adjustment of -1', () => {
+    const rule = {
+      repeat: 'hijriYearly',
+      hijriMonth: 9,
+      hijriDay: 1,
+      hijriAdjustmentDays: -1,
+      startAt: '2027-01-10T09:00',
+    };
+
+    expect(listFireTimes(rule, '2027-01-01', 1)).toEqual(toDohaDates('09:00', '2027-02-09'));
+  });
+
   it.each([0, 366, 1.5])('rejects n = %s', (n) => {
     expect(() =>
       listFireTimes({ repeat: 'everyN', n, startAt: '2027-01-01T09:00' }, '2027-01-01', 1),
@@ -105,6 +171,17 @@ describe('getNextFireTimes', () => {
       .filter((dateTime) => Number(dateTime.slice(8, 10)) <= 28);
     const rules = fc.oneof(
       fc.record({ startAt, repeat: fc.constantFrom('daily', 'weekly', 'monthly', 'yearly') }),
+      fc.record({
+        startAt,
+        repeat: fc.constant('monthly'),
+        interval: fc.integer({ min: 1, max: 14 }),
+      }),
+      fc.record({
+        startAt,
+        repeat: fc.constant('weekly'),
+        interval: fc.integer({ min: 1, max: 9 }),
+        days: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
+      }),
       fc.record({ startAt, repeat: fc.constant('everyN'), n: fc.integer({ min: 1, max: 365 }) }),
       fc.record({
         startAt,

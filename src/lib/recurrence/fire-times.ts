@@ -6,7 +6,7 @@ import {
   toLocalDate,
   toMinuteOfDay,
 } from '../calendar/index.ts';
-import { findNextDay } from './find-next-day.ts';
+import { createDayFinder } from './find-next-day.ts';
 import type { RecurrenceRule } from './rule.ts';
 
 export interface FireTime {
@@ -33,13 +33,15 @@ function listOccurrences(
   timeZone: string,
 ): RuleOccurrence[] {
   const startDay = toEpochDay(rule.startAt);
+  const endDay = rule.endDate === undefined ? Number.MAX_SAFE_INTEGER : toEpochDay(rule.endDate);
+  const findNextDay = createDayFinder(rule, startDay);
   const minuteOfDay = toMinuteOfDay(getTimePart(rule.startAt));
   const occurrences: RuleOccurrence[] = [];
   // A daylight-saving gap can move the previous day's occurrence past midnight.
   let fromDay = Math.max(startDay, getLocalEpochDay(afterMs, timeZone) - 1);
   while (occurrences.length < occurrenceCount) {
-    const epochDay = findNextDay(rule, startDay, fromDay);
-    if (epochDay === null) {
+    const epochDay = findNextDay(fromDay);
+    if (epochDay > endDay) {
       break;
     }
     const instantMs = resolveWallClockMs(epochDay, minuteOfDay, timeZone);

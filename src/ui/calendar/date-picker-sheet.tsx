@@ -34,8 +34,11 @@ export function DatePickerSheet({
   const { today } = useCurrentTime();
   const [firstDate, setFirstDate] = useState(`${(selection.selectedDate ?? today).slice(0, 8)}01`);
   const { year, month } = parseDateFields(firstDate);
-  const firstHijri = toHijriDate(firstDate);
-  const lastHijri = toHijriDate(addDays(addMonths(firstDate, 1), -1));
+  const firstHijri = toHijriDate(firstDate, formatter.hijriAdjustmentDays);
+  const lastHijri = toHijriDate(
+    addDays(addMonths(firstDate, 1), -1),
+    formatter.hijriAdjustmentDays,
+  );
   const hijriMonthNames = [...new Set([firstHijri.month, lastHijri.month])].map(
     formatter.getHijriMonthName,
   );

@@ -66,7 +66,7 @@ function DayCell({
         maxFontSizeMultiplier={1.4}
         style={styles.hijriDay}
       >
-        {toHijriDate(date).day}
+        {toHijriDate(date, formatter.hijriAdjustmentDays).day}
       </Text>
     </Touchable>
   );

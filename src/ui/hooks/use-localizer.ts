@@ -1,15 +1,15 @@
-import { createContext } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useSyncExternalStore } from 'react';
 
 import type { Formatter, Localizer } from '../../i18n';
 import { useRequiredContext } from './use-required-context';
 
 export const LocalizerContext = createContext<Localizer | null>(null);
 
-/** Re-renders when the language changes. */
+/** Re-renders when the language or the Hijri adjustment changes. */
 export function useLocalizer(): Localizer {
-  useTranslation();
-  return useRequiredContext(LocalizerContext, 'LocalizerContext');
+  const localizer = useRequiredContext(LocalizerContext, 'LocalizerContext');
+  useSyncExternalStore(localizer.subscribe, localizer.getFormatter);
+  return localizer;
 }
 
 export function useFormatter(): Formatter {

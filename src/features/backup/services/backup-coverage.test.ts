@@ -8,6 +8,7 @@ import { createTestApp } from '../../../../test/builders/create-test-app';
 import { STORAGE_DEFINITIONS } from '../../../bootstrap/storage-definitions';
 
 const DEVICE_ONLY_NAMES = [
+  'confirmedPrayerZone',
   'fileListingOptions',
   'lastBackup',
   'metalPrice',

@@ -1,5 +1,6 @@
 import {
   MS_PER_MINUTE,
+  findNextRamadanDay,
   getLocalEpochDay,
   getWeekdayOfEpochDay,
   toLocalDate,
@@ -17,6 +18,17 @@ export interface PrayerRule {
   offsetMin: number;
   /** Weekdays of the prayer itself, also when the offset crosses midnight. */
   days: readonly number[];
+  isRamadanOnly?: boolean;
+}
+
+/** Returns `epochDay`, or the first later day whose prayer is in the rule's season. */
+function findSeasonDay(rule: PrayerRule, calendar: PrayerCalendar, epochDay: number): number {
+  if (!rule.isRamadanOnly) {
+    return epochDay;
+  }
+  // A Hijri night precedes its day: the first Tarawih is on the eve of 1 Ramadan, and none on Eid's.
+  const nightShift = rule.prayer === 'isha' ? 1 : 0;
+  return findNextRamadanDay(epochDay + nightShift, calendar.hijriAdjustmentDays) - nightShift;
 }
 
 export function findNextPrayerFireTime(
@@ -29,6 +41,7 @@ export function findNextPrayerFireTime(
   // At high latitudes the previous day's Isha can fall after midnight.
   const firstDay = getLocalEpochDay(afterMs - offsetMs, calendar.timeZone) - 1;
   for (let epochDay = firstDay; epochDay < firstDay + MAX_SEARCH_DAY_COUNT; epochDay += 1) {
+    epochDay = findSeasonDay(rule, calendar, epochDay);
     if (!rule.days.includes(getWeekdayOfEpochDay(epochDay))) {
       continue;
     }

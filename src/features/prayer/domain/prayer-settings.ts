@@ -27,6 +27,13 @@ export const HIGH_LATITUDE_RULES = [
 /** Beyond this latitude, twilight can last all night and times come from a rule of estimation. */
 const HIGH_LATITUDE_DEGREES = 48;
 
+export const ADJUSTMENT_MINUTES_RANGE = { min: -30, max: 30 };
+
+const adjustmentSchema = number()
+  .integer()
+  .min(ADJUSTMENT_MINUTES_RANGE.min)
+  .max(ADJUSTMENT_MINUTES_RANGE.max);
+
 export const prayerSettingsSchema = object({
   /** Null for an approximate location. */
   cityId: string().nullable().defined(),
@@ -36,11 +43,19 @@ export const prayerSettingsSchema = object({
   method: string().required().oneOf(CALCULATION_METHODS),
   asrMethod: string().required().oneOf(ASR_METHODS),
   highLatitudeRule: string().oneOf(HIGH_LATITUDE_RULES),
+  /** Minutes added to each calculated time, to match a local mosque. */
+  adjustmentsMin: object({
+    fajr: adjustmentSchema,
+    dhuhr: adjustmentSchema,
+    asr: adjustmentSchema,
+    maghrib: adjustmentSchema,
+    isha: adjustmentSchema,
+  }).optional(),
 });
 
 export type PrayerSettings = InferType<typeof prayerSettingsSchema>;
 export type CalculationMethod = PrayerSettings['method'];
-export type PrayerCalculation = Omit<PrayerSettings, 'cityId'>;
+export type PrayerCalculation = Omit<PrayerSettings, 'cityId'> & { hijriAdjustmentDays?: number };
 
 const COUNTRY_CODES_BY_METHOD: Partial<Record<CalculationMethod, string[]>> = {
   qatar: ['QA'],

@@ -107,6 +107,37 @@ describe('findNextPrayerFireTime', () => {
     expect(fireMs).toBeLessThan(Date.parse('2027-06-22T03:00+02:00'));
   });
 
+  it.each([
+    ['maghrib', '2027-01-10', '2027-02-08'],
+    ['isha', '2027-01-10', '2027-02-07'],
+    ['fajr', '2027-03-08', '2028-01-28'],
+    ['isha', '2027-03-08', '2028-01-27'],
+  ])('limits a Ramadan %s alert after %s to %s', (prayer, afterDate, expectedDate) => {
+    const fireMs = findFireMs(DOHA, { prayer, isRamadanOnly: true }, `${afterDate}T12:00+03:00`);
+
+    expect(getLocalDateTime(fireMs, 'Asia/Qatar').slice(0, 10)).toBe(expectedDate);
+  });
+
+  it('starts Ramadan a day later with a Hijri adjustment of -1', () => {
+    const fireMs = findFireMs(
+      { ...DOHA, hijriAdjustmentDays: -1 },
+      { prayer: 'fajr', isRamadanOnly: true },
+      '2027-01-10T12:00Z',
+    );
+
+    expect(getLocalDateTime(fireMs, 'Asia/Qatar').slice(0, 10)).toBe('2027-02-09');
+  });
+
+  it('follows the minute adjustment of its prayer', () => {
+    const fireMs = findFireMs(
+      { ...DOHA, adjustmentsMin: { asr: -3 } },
+      { prayer: 'asr' },
+      '2027-01-15T12:00+03:00',
+    );
+
+    expect(getTimePart(getLocalDateTime(fireMs, 'Asia/Qatar'))).toBe('14:42');
+  });
+
   it('adds an offset after the prayer', () => {
     const fireMs = findFireMs(
       DOHA,

@@ -19,11 +19,13 @@ export type PrayerTimes = Record<Prayer | 'sunrise', Date>;
 /** Returns the prayer times of a day in `timeZone`, computing each day once. */
 export interface PrayerCalendar {
   timeZone: string;
+  hijriAdjustmentDays: number;
   getTimes(epochDay: number): PrayerTimes;
 }
 
 function calculateTimes(calculation: PrayerCalculation, epochDay: number): PrayerTimes {
-  const isRamadan = getHijriFields(epochDay).month === RAMADAN_MONTH;
+  const isRamadan =
+    getHijriFields(epochDay, calculation.hijriAdjustmentDays).month === RAMADAN_MONTH;
   const parameters = createCalculationParameters(calculation, { isRamadan });
   const coordinates = new Coordinates(calculation.lat, calculation.lon);
 
@@ -45,7 +47,12 @@ function calculateTimes(calculation: PrayerCalculation, epochDay: number): Praye
   const isAsrInAfternoon = times.asr > dhuhr && times.asr < maghrib;
   const afternoonMiddleMin = Math.round((dhuhr.getTime() + maghrib.getTime()) / 2 / MS_PER_MINUTE);
   const asr = isAsrInAfternoon ? times.asr : new Date(afternoonMiddleMin * MS_PER_MINUTE);
-  return { fajr, sunrise, dhuhr, asr, maghrib, isha };
+  const adjustedTimes = { fajr, sunrise, dhuhr, asr, maghrib, isha };
+  for (const prayer of PRAYERS) {
+    const adjustmentMs = (calculation.adjustmentsMin?.[prayer] ?? 0) * MS_PER_MINUTE;
+    adjustedTimes[prayer] = new Date(adjustedTimes[prayer].getTime() + adjustmentMs);
+  }
+  return adjustedTimes;
 }
 
 /** `date` is the date at the location. */
@@ -57,6 +64,7 @@ export function createPrayerCalendar(calculation: PrayerCalculation): PrayerCale
   const timesByDay = new Map<number, PrayerTimes>();
   return {
     timeZone: calculation.timeZone,
+    hijriAdjustmentDays: calculation.hijriAdjustmentDays ?? 0,
     getTimes(epochDay) {
       let times = timesByDay.get(epochDay);
       if (times === undefined) {

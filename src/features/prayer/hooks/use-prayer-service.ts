@@ -2,6 +2,7 @@ import { createContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter, useObservableValue, useRequiredContext } from '../../../ui/hooks';
+import { usePreferences } from '../../preferences';
 import { findCity, findNearbyCity } from '../domain/cities';
 import type { PrayerCalendar } from '../domain/prayer-times';
 import type { PrayerService } from '../services/prayer-service';
@@ -16,6 +17,8 @@ export function usePrayerService(): PrayerService {
 export function usePrayerCalendar(): PrayerCalendar | null {
   const prayer = usePrayerService();
   useObservableValue(prayer.settings);
+  // The calendar follows the Hijri adjustment.
+  usePreferences();
   return prayer.getCalendar();
 }
 

@@ -1,8 +1,12 @@
+import { object, string } from 'yup';
+
+import { getUtcOffsetMs } from '../../../lib/calendar';
 import type { Clock } from '../../../ports/clock';
 import type { DeviceLocale } from '../../../ports/device-locale';
 import type { LocationProvider } from '../../../ports/location-provider';
 import type { PermissionManager } from '../../../ports/permission-manager';
 import type { Database, DocumentDefinition } from '../../../storage';
+import type { PreferencesService } from '../../preferences';
 import { findCity, findNearbyCity, type City } from '../domain/cities';
 import {
   getCustomaryMethod,
@@ -18,7 +22,15 @@ const prayerSettingsDefinition: DocumentDefinition<PrayerSettings> = {
   isBackedUp: true,
 };
 
-export const prayerStorage = [prayerSettingsDefinition];
+/** The device's zone when the user last chose or confirmed the prayer location. */
+const confirmedZoneDefinition: DocumentDefinition<{ timeZone: string }> = {
+  kind: 'document',
+  name: 'confirmedPrayerZone',
+  schema: object({ timeZone: string().required() }),
+  isBackedUp: false,
+};
+
+export const prayerStorage = [prayerSettingsDefinition, confirmedZoneDefinition];
 
 interface PrayerDependencies {
   clock: Clock;
@@ -26,6 +38,7 @@ interface PrayerDependencies {
   deviceLocale: DeviceLocale;
   locationPermission: PermissionManager;
   locationProvider: LocationProvider;
+  preferences: PreferencesService;
 }
 
 type PrayerLocation = Pick<PrayerSettings, 'cityId' | 'lat' | 'lon' | 'timeZone'>;
@@ -41,6 +54,8 @@ function roundCoordinate(degrees: number): number {
 export function createPrayerService(dependencies: PrayerDependencies) {
   const { clock, database, deviceLocale, locationPermission, locationProvider } = dependencies;
   const settings = database.getOptionalDocument(prayerSettingsDefinition);
+  const confirmedZone = database.getOptionalDocument(confirmedZoneDefinition);
+  const confirmLocation = () => confirmedZone.setValue({ timeZone: clock.getTimeZone() });
   const calendars = new WeakMap<PrayerSettings, PrayerCalendar>();
 
   /** The country of the prayer location, or the device's region until one is set. */
@@ -67,7 +82,27 @@ export function createPrayerService(dependencies: PrayerDependencies) {
     locationPermission,
     getCountryCode,
     getSettingsForCity,
-    selectCity: (city: City) => settings.setValue(getSettingsForCity(city)),
+    confirmedZone,
+    confirmLocation,
+
+    selectCity(city: City): void {
+      database.runTransaction(() => {
+        settings.setValue(getSettingsForCity(city));
+        confirmLocation();
+      });
+    },
+
+    /** True when the device has moved to a zone whose clocks differ from the location's. */
+    isAwayFromLocation(): boolean {
+      const locationZone = settings.getValue()?.timeZone;
+      const deviceZone = clock.getTimeZone();
+      const nowMs = clock.getNowMs();
+      return (
+        locationZone !== undefined &&
+        deviceZone !== confirmedZone.getValue()?.timeZone &&
+        getUtcOffsetMs(nowMs, deviceZone) !== getUtcOffsetMs(nowMs, locationZone)
+      );
+    },
 
     /** Returns null until a location is set. */
     getCalendar(): PrayerCalendar | null {
@@ -75,8 +110,12 @@ export function createPrayerService(dependencies: PrayerDependencies) {
       if (current === null) {
         return null;
       }
-      const calendar = calendars.get(current) ?? createPrayerCalendar(current);
-      calendars.set(current, calendar);
+      const { hijriAdjustmentDays } = dependencies.preferences.getValue();
+      let calendar = calendars.get(current);
+      if (calendar?.hijriAdjustmentDays !== hijriAdjustmentDays) {
+        calendar = createPrayerCalendar({ ...current, hijriAdjustmentDays });
+        calendars.set(current, calendar);
+      }
       return calendar;
     },
 

@@ -2,6 +2,7 @@ import { boolean, number, object, string, type InferType } from 'yup';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const SNOOZE_MINUTES_RANGE = { min: 1, max: 60 };
+export const HIJRI_ADJUSTMENTS_DAYS = [-2, -1, 0, 1, 2];
 
 const DEFAULT_SNOOZE_MINUTES = 10;
 
@@ -9,6 +10,7 @@ export const preferencesSchema = object({
   language: string()
     .required()
     .oneOf(['en', 'ar'] as const),
+  hijriAdjustmentDays: number().required().oneOf(HIJRI_ADJUSTMENTS_DAYS),
   theme: string().required().oneOf(THEME_PREFERENCES),
   paused: boolean().required(),
   snoozeMin: number()
@@ -24,6 +26,7 @@ export type Preferences = InferType<typeof preferencesSchema>;
 export function getDefaultPreferences(languageCodes: string[]): Preferences {
   return {
     language: languageCodes.find((code) => code === 'ar' || code === 'en') ?? 'en',
+    hijriAdjustmentDays: 0,
     theme: 'system',
     paused: false,
     snoozeMin: DEFAULT_SNOOZE_MINUTES,

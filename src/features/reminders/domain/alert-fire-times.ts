@@ -4,16 +4,19 @@ import type { AlertRule } from './alert.ts';
 
 export interface FireTimeContext {
   timeZone: string;
+  hijriAdjustmentDays: number;
   /** Null when no prayer location is set, in which case a prayer alert has no fire times. */
   prayerCalendar: PrayerCalendar | null;
 }
 
 export function createFireTimeFinder(
   rule: AlertRule,
-  { timeZone, prayerCalendar }: FireTimeContext,
+  { timeZone, hijriAdjustmentDays, prayerCalendar }: FireTimeContext,
 ): FireTimeFinder {
   if (rule.mode === 'time') {
-    return (afterMs) => findNextFireTime(rule, afterMs, timeZone);
+    const isHijri = rule.repeat === 'hijriMonthly' || rule.repeat === 'hijriYearly';
+    const adjustedRule = isHijri ? { ...rule, hijriAdjustmentDays } : rule;
+    return (afterMs) => findNextFireTime(adjustedRule, afterMs, timeZone);
   }
   return (afterMs) => prayerCalendar && findNextPrayerFireTime(rule, prayerCalendar, afterMs);
 }

@@ -84,6 +84,8 @@ function parseRepetition(form: AlertForm, originalRule: AlertRule | null): Repet
     }
     case 'nthWeekday':
       return { repeat: 'nthWeekday', ordinal: form.ordinal, weekday: form.weekday };
+    case 'hijriMonthly':
+      return { repeat: 'hijriMonthly', hijriDays: [toHijriDate(form.date).day] };
     case 'hijriYearly': {
       // The rule's day 30 cannot be derived from a start date in a 29-day month.
       const keepsOriginalDay =

@@ -1,6 +1,7 @@
-import { lazy, number, object, string, type Lazy, type ObjectShape } from 'yup';
+import { array, boolean, lazy, number, object, string, type Lazy, type ObjectShape } from 'yup';
 
 import {
+  localDateSchema,
   localDateTimeSchema,
   weekdaySchema,
   weekdaysSchema,
@@ -13,6 +14,9 @@ import {
 import { OFFSET_MINUTES_RANGE, PRAYERS, type PrayerRule } from '../../prayer/index.ts';
 
 export const ORDINALS = [1, 2, 3, 4, LAST_ORDINAL] as const;
+
+export const WEEK_INTERVAL_RANGE = { min: 1, max: 52 };
+export const MONTH_INTERVAL_RANGE = { min: 1, max: 60 };
 
 export type TimeAlertRule = { mode: 'time' } & RecurrenceRule;
 export type PrayerAlertRule = { mode: 'prayer' } & PrayerRule;
@@ -27,11 +31,18 @@ const createIntegerSchema = (min: number, max: number) =>
 const REPEAT_FIELDS: Record<RecurrenceRule['repeat'], ObjectShape> = {
   once: {},
   daily: {},
-  weekly: { days: weekdaysSchema.optional() },
-  monthly: {},
+  weekly: {
+    days: weekdaysSchema.optional(),
+    interval: createIntegerSchema(1, WEEK_INTERVAL_RANGE.max).optional(),
+  },
+  monthly: {
+    interval: createIntegerSchema(1, MONTH_INTERVAL_RANGE.max).optional(),
+    isLastDay: boolean(),
+  },
   yearly: {},
   everyN: { n: createIntegerSchema(1, MAX_INTERVAL_DAYS) },
   nthWeekday: { ordinal: number().required().oneOf(ORDINALS), weekday: weekdaySchema },
+  hijriMonthly: { hijriDays: array(createIntegerSchema(1, 30)).required().min(1).max(30) },
   hijriYearly: { hijriMonth: createIntegerSchema(1, 12), hijriDay: createIntegerSchema(1, 30) },
 };
 
@@ -47,10 +58,12 @@ const prayerAlertSchema = baseAlertSchema.shape({
   relation: string().required().oneOf(['before', 'after']),
   offsetMin: createIntegerSchema(OFFSET_MINUTES_RANGE.min, OFFSET_MINUTES_RANGE.max),
   days: weekdaysSchema,
+  isRamadanOnly: boolean(),
 });
 
 const timeAlertSchema = baseAlertSchema.shape({
   startAt: localDateTimeSchema,
+  endDate: localDateSchema.optional(),
   repeat: string().required().oneOf(Object.keys(REPEAT_FIELDS)),
 });
 

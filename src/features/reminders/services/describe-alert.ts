@@ -24,14 +24,23 @@ function describeTimeRule(rule: TimeAlertRule, { i18n, getFormatter }: Localizer
     case 'once':
     case 'daily':
       return t(`repeat.${rule.repeat}`);
-    case 'weekly':
-      return rule.days === undefined
-        ? t('summary.weekly', getWeekdayValues(getWeekday(rule.startAt)))
-        : formatter.formatWeekdays(rule.days);
-    case 'monthly': {
-      const { day } = parseDateFields(rule.startAt);
-      return t('summary.monthly', { day, suffix: getEnglishOrdinalSuffix(day) });
+    case 'weekly': {
+      const weekdays = rule.days ?? [getWeekday(rule.startAt)];
+      const days = formatter.formatWeekdays(weekdays);
+      if ((rule.interval ?? 1) > 1) {
+        return t('summary.everyNWeeks', { count: rule.interval ?? 1, days });
+      }
+      return weekdays.length === 1 ? t('summary.weekly', getWeekdayValues(weekdays[0] ?? 0)) : days;
     }
+    case 'monthly': {
+      const count = rule.interval ?? 1;
+      const { day } = parseDateFields(rule.startAt);
+      return rule.isLastDay
+        ? t('summary.monthlyLastDay', { count })
+        : t('summary.monthly', { count, day, suffix: getEnglishOrdinalSuffix(day) });
+    }
+    case 'hijriMonthly':
+      return t('summary.hijriMonthly', { days: rule.hijriDays.join(i18n.t('listSeparator')) });
     case 'yearly':
       return t('summary.yearly', { date: formatter.formatDate(getDatePart(rule.startAt)) });
     case 'everyN':
@@ -60,6 +69,7 @@ function describePrayerRule(rule: PrayerAlertRule, { i18n, getFormatter }: Local
     // The Arabic preposition takes a tatweel only before a digit.
     timing.replace(/ـ(?!\d)/, ''),
     rule.days.length < 7 ? formatter.formatWeekdays(rule.days) : null,
+    rule.isRamadanOnly ? t('summary.inRamadan') : null,
   );
 }
 
@@ -76,6 +86,11 @@ export function describeAlert(rule: AlertRule, localizer: Localizer): string {
   if (rule.mode === 'prayer') {
     return repetition;
   }
-  const time = localizer.getFormatter().formatTime(getTimePart(rule.startAt));
-  return localizer.i18n.getFixedT(null, 'reminders')('summary.atTime', { repetition, time });
+  const t = localizer.i18n.getFixedT(null, 'reminders');
+  const formatter = localizer.getFormatter();
+  return formatter.joinDetails(
+    t('summary.atTime', { repetition, time: formatter.formatTime(getTimePart(rule.startAt)) }),
+    rule.endDate &&
+      t('summary.until', { date: formatter.formatDate(rule.endDate, { hasYear: true }) }),
+  );
 }

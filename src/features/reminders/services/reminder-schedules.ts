@@ -46,6 +46,7 @@ export function createReminderSchedules(dependencies: ReminderScheduleDependenci
       rule: alert.mode === 'time' ? alert : null,
       findNextFireTime: createFireTimeFinder(alert, {
         timeZone,
+        hijriAdjustmentDays: localizer.getFormatter().hijriAdjustmentDays,
         prayerCalendar: prayer.getCalendar(),
       }),
       getContent: () => ({
