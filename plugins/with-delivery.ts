@@ -20,7 +20,10 @@ const ANDROID_PERMISSIONS = [
 
 const TIME_SENSITIVE_ENTITLEMENT = 'com.apple.developer.usernotifications.time-sensitive';
 
-/** expo-notifications' `icon` option would also add Firebase messaging entries to the manifest. */
+/**
+ * expo-notifications' `icon` option would also add Firebase messaging entries to the manifest.
+ * Without that option its plugin deletes any `notification_icon`, so this one has another name.
+ */
 const withNotificationIcon: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
@@ -29,13 +32,13 @@ const withNotificationIcon: ConfigPlugin = (config) =>
       const resourceDirectory = path.join(platformProjectRoot, 'app/src/main/res');
       cpSync(
         path.join(projectRoot, 'assets/notification-icon.png'),
-        path.join(resourceDirectory, 'drawable-xxxhdpi/notification_icon.png'),
+        path.join(resourceDirectory, 'drawable-xxxhdpi/reminder_icon.png'),
       );
       // The icon is looked up by name at run time, so the resource shrinker finds no reference.
       mkdirSync(path.join(resourceDirectory, 'raw'), { recursive: true });
       writeFileSync(
-        path.join(resourceDirectory, 'raw/notification_icon_keep.xml'),
-        '<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/notification_icon" />\n',
+        path.join(resourceDirectory, 'raw/reminder_icon_keep.xml'),
+        '<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/reminder_icon" />\n',
       );
       return modConfig;
     },

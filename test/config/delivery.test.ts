@@ -1,8 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import withDelivery from '../../plugins/with-delivery';
 import { ALERT_COMPONENT_NAME } from '../../src/ports/alert-window';
 import { PROJECT_ROOT, introspectConfig } from './introspect-config';
 
@@ -42,6 +44,31 @@ describe('the generated configuration', () => {
 
   it('has no Firebase messaging entry', () => {
     expect(JSON.stringify(application)).not.toContain('firebase.messaging');
+  });
+});
+
+describe('the Android resources', () => {
+  const projectRoot = mkdtempSync(path.join(tmpdir(), 'with-delivery-'));
+
+  afterAll(() => rmSync(projectRoot, { recursive: true }));
+
+  it('keep the small icon after expo-notifications has run', async () => {
+    const iconPath = 'assets/notification-icon.png';
+    cpSync(path.join(PROJECT_ROOT, iconPath), path.join(projectRoot, iconPath));
+    const platformProjectRoot = path.join(projectRoot, 'android');
+    const config = withDelivery({
+      name: 'app',
+      slug: 'app',
+      _internal: { projectRoot: PROJECT_ROOT },
+    });
+
+    await config.mods.android.dangerous({
+      ...config,
+      modRequest: { projectRoot, platformProjectRoot },
+    });
+
+    const resourceDirectory = path.join(platformProjectRoot, 'app/src/main/res');
+    expect(existsSync(`${resourceDirectory}/drawable-xxxhdpi/reminder_icon.png`)).toBe(true);
   });
 });
 

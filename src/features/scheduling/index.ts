@@ -5,14 +5,11 @@ export {
   createOccurrenceKey,
   getSnoozeUntilMs,
   parseOccurrenceKey,
-  type Occurrence,
-  type OccurrenceKey,
   type OccurrenceReference,
 } from './domain/occurrence';
 export type * from './domain/schedule';
 export * from './hooks/use-scheduling-service';
 export { DIAGNOSTICS_ROUTE } from './services/notification-texts';
-export type { DeliveryStatus } from './services/reconciler';
 export { createSchedulingService, type SchedulingService } from './services/scheduling-service';
 export { schedulingStorage } from './services/scheduling-storage';
 export { TEST_REMINDER_DELAY_SECONDS } from './services/test-reminder';

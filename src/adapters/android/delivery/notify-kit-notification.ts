@@ -14,7 +14,7 @@ export const OPEN_ACTION_ID = 'default';
 
 const ALERT_ACTIVITY = 'qa.reminderstoolbox.delivery.AlertActivity';
 /** The drawable that plugins/with-delivery.ts creates. */
-const SMALL_ICON = 'notification_icon';
+const SMALL_ICON = 'reminder_icon';
 const ICON_COLOR = '#8A1538';
 
 const FULL_SCREEN_OPTIONS: NotificationAndroid = {

@@ -94,7 +94,7 @@ describe('scheduleNotification', () => {
         title: 'Task',
         subtitle: '9:00 AM',
         android: {
-          smallIcon: 'notification_icon',
+          smallIcon: 'reminder_icon',
           actions: [{ title: 'Done' }, { title: 'Snooze 10 min' }],
         },
       },
