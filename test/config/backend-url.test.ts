@@ -23,6 +23,15 @@ describe('the backend address', () => {
     expect(() => assertBackendUrl(environment)).not.toThrow();
   });
 
+  it('allows the widget runtime’s production bundle, which development builds also make', () => {
+    const environment = {
+      NODE_ENV: 'production',
+      EXPO_OVERRIDE_METRO_CONFIG: '/app/node_modules/expo-widgets/metro.config.js',
+    };
+
+    expect(() => assertBackendUrl(environment)).not.toThrow();
+  });
+
   it('stops the bundling command that Gradle and Xcode run for a release', () => {
     const cliArguments = ['export:embed', '--platform', 'android', '--dev', 'false'];
     const outputArguments = ['--bundle-output', 'build/release-check/index.bundle'];
