@@ -172,6 +172,40 @@ describe('zakat', () => {
     expect(screen.getByLabelText('Cash and bank')).toHaveDisplayValue('62000');
   });
 
+  it('adds cash in another currency at the cached rate', async () => {
+    await renderApp(await createAppWithPrices(), '/zakat');
+
+    await pressButton('Add another currency');
+    await pressControl('radio', /US Dollar/);
+    await enterText('US Dollar', '10000');
+
+    expect(screen.getByText('910')).toBeOnTheScreen();
+  });
+
+  it('asks whether worn jewellery counts before it shows an amount', async () => {
+    await renderApp(await createAppWithPrices(), '/zakat');
+    await pressButton('Add worn jewellery');
+    await pressControl('radio', 'Gold, 24K');
+    await enterText('Gold, 24K (worn)', '100');
+    expect(screen.getByText('Choose below whether worn jewellery counts.')).toBeOnTheScreen();
+
+    await pressControl('radio', /Count it/);
+
+    expect(screen.getByText('702.32')).toBeOnTheScreen();
+  });
+
+  it('restores a removed line with its amount on Undo', async () => {
+    await renderApp(await createAppWithPrices(), '/zakat');
+    await pressButton('Add another karat');
+    await pressControl('radio', 'Gold, 21K');
+    await enterText('Gold, 21K', '120');
+    await pressButton('Remove Gold, 21K');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Gold, 21K')).toHaveDisplayValue('120');
+  });
+
   it('lists a saved calculation by its Hijri date', async () => {
     await renderApp(await createAppWithPrices(), '/zakat');
     await enterText('Cash and bank', '40000');

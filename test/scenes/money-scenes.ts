@@ -52,6 +52,15 @@ function openWithoutCache(tileNames: [string, string], condition: 'offline' | 's
   } as const;
 }
 
+async function addCurrencyAndJewellery(context: SceneContext) {
+  await pressButton(context, 'Add another currency', 'إضافة عملة أخرى');
+  await context.page.getByRole('radio', { name: 'USD' }).click();
+  await fillAmount(context, ['US Dollar', 'دولار أمريكي'], '4500');
+  await pressButton(context, 'Add worn jewellery', 'إضافة حليّ ملبوسة');
+  await context.page.getByRole('radio', { name: '22' }).click();
+  await fillAmount(context, ['(worn)', '(حليّ)'], '64');
+}
+
 const CASH_LABELS: [string, string] = ['Cash and bank', 'النقد والأرصدة'];
 
 export const scenes: Scene[] = [
@@ -128,6 +137,16 @@ export const scenes: Scene[] = [
       await pressButton(context, 'Add another karat', 'إضافة عيار آخر');
       await context.page.getByRole('radio', { name: '18' }).click();
       await fillAmount(context, CASH_LABELS, '1250000000');
+    },
+  },
+  { name: 'zakat-jewellery-undecided', path: '/zakat', prepare: addCurrencyAndJewellery },
+  {
+    name: 'zakat-jewellery-exempt',
+    path: '/zakat',
+    async prepare(context) {
+      await addCurrencyAndJewellery(context);
+      const name = context.selectText('Leave it out', 'لا تُحتسب');
+      await context.page.getByRole('radio', { name }).click();
     },
   },
   { name: 'zakat-manual-price', ...openWithoutCache(['Zakat', 'الزكاة'], 'offline') },

@@ -29,6 +29,9 @@ export function LineField({ line, prices, worksheet, updateWorksheet }: LineFiel
   const problem = findAmountProblem(line.amountText);
 
   function describeValue(): string | undefined {
+    if (line.kind === 'jewellery' && worksheet.includesJewellery === false) {
+      return t('jewellery.notCounted');
+    }
     const valueQar = line.assetCode === 'QAR' ? null : getLineValueQar(line, prices);
     return valueQar === null ? undefined : formatQar(Math.round(valueQar));
   }

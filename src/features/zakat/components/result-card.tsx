@@ -5,6 +5,7 @@ import { isolateLeftToRight } from '../../../lib/text';
 import { Badge, Card, Icon, ProgressBar, Row, SPACING, Text, useTheme } from '../../../ui';
 import { NO_RESULT_TEXT } from '../../../ui/conversion';
 import { FocalAmount } from '../../../ui/primitives/focal-amount';
+import { KARATS } from '../../metals';
 import type { ZakatAssessment, ZakatResult } from '../domain/calculate-zakat';
 import { formatQarNumber, useZakatLabels } from '../hooks/use-zakat-labels';
 
@@ -82,7 +83,11 @@ function IncompleteCard({ result }: { result: Exclude<ZakatResult, ZakatAssessme
     if (result.status !== 'missingPrice') {
       return t(`incomplete.${result.status}`);
     }
-    return t(result.assetCode === 'silver' ? 'incomplete.silver' : 'incomplete.gold');
+    if (result.assetCode === 'silver') {
+      return t('incomplete.silver');
+    }
+    const isGold = KARATS.some((karat) => karat === result.assetCode);
+    return isGold ? t('incomplete.gold') : t('incomplete.rate', { code: result.assetCode });
   }
 
   return (

@@ -1,4 +1,5 @@
 import { parseDecimal } from '../../../lib/numbers/index.ts';
+import { convertCurrency, type Rates } from '../../currency/index.ts';
 import { calculateKaratPrices, type MetalPrice } from '../../metals/index.ts';
 import { findAmountProblem, type Worksheet } from './worksheet.ts';
 
@@ -6,6 +7,7 @@ import { findAmountProblem, type Worksheet } from './worksheet.ts';
 export type AssetPrices = Record<string, number>;
 
 interface PriceSources {
+  rates: Rates | null;
   metalPrice: MetalPrice | null;
   manualPriceTexts: Worksheet['manualPriceTexts'];
 }
@@ -15,11 +17,18 @@ function parseManualPrice(priceText: string): number | null {
   return price === 0 ? null : price;
 }
 
-export function getAssetPrices({ metalPrice, manualPriceTexts }: PriceSources): AssetPrices {
+export function getAssetPrices({ rates, metalPrice, manualPriceTexts }: PriceSources): AssetPrices {
+  const prices: AssetPrices = { QAR: 1 };
+  for (const fromCode of Object.keys(rates ?? {})) {
+    const priceQar = convertCurrency(1, { fromCode, toCode: 'QAR', rates: rates ?? {} });
+    if (priceQar !== null) {
+      prices[fromCode] = priceQar;
+    }
+  }
   const goldPrice = metalPrice?.goldQarPerGram.k24 ?? parseManualPrice(manualPriceTexts.gold);
   const silverPrice = metalPrice?.silverQarPerGram ?? parseManualPrice(manualPriceTexts.silver);
   return {
-    QAR: 1,
+    ...prices,
     ...(goldPrice !== null && calculateKaratPrices(goldPrice)),
     ...(silverPrice !== null && { silver: silverPrice }),
   };

@@ -17,7 +17,7 @@ function buildWorksheet(amountTexts: Record<string, string>, fields: Partial<Wor
 }
 
 function buildManualPrices(gold: string, silver: string) {
-  return getAssetPrices({ metalPrice: null, manualPriceTexts: { gold, silver } });
+  return getAssetPrices({ rates: null, metalPrice: null, manualPriceTexts: { gold, silver } });
 }
 
 /** A gold nisab of 20,400 and a silver nisab of 1,785. */
@@ -32,7 +32,11 @@ describe('calculateZakat', () => {
     async (nisabMetal, nisabQar, dueQar) => {
       const { priceCache } = createTestApp().services.metals;
       await priceCache.refresh();
-      const prices = getAssetPrices({ ...EMPTY_WORKSHEET, metalPrice: priceCache.getValue() });
+      const prices = getAssetPrices({
+        ...EMPTY_WORKSHEET,
+        rates: null,
+        metalPrice: priceCache.getValue(),
+      });
 
       const result = calculateZakat(buildWorksheet({ cash: '10000' }, { nisabMetal }), prices);
 
@@ -108,5 +112,78 @@ describe('calculateZakat', () => {
     const result = calculateZakat(buildWorksheet({ silver: '10' }), buildManualPrices('240', ''));
 
     expect(result).toEqual({ status: 'missingPrice', assetCode: 'silver' });
+  });
+});
+
+describe('cash in other currencies', () => {
+  const worksheet = putLine(buildWorksheet({ cash: '10000' }), {
+    kind: 'cash',
+    assetCode: 'EUR',
+    amountText: '5000',
+  });
+
+  function buildPrices(rates: Record<string, number>) {
+    return getAssetPrices({
+      rates,
+      metalPrice: null,
+      manualPriceTexts: { gold: '240', silver: '' },
+    });
+  }
+
+  it('counts at its rate in riyals, together with the other cash', () => {
+    const result = calculateZakat(worksheet, buildPrices({ USD: 1, QAR: 3.64, EUR: 0.91 }));
+
+    expect(result).toMatchObject({
+      assetsQar: expect.closeTo(30_000),
+      dueQar: expect.closeTo(750),
+    });
+  });
+
+  it('names a currency without a rate, rather than valuing it at 0', () => {
+    const result = calculateZakat(worksheet, buildPrices({ USD: 1, QAR: 3.64 }));
+
+    expect(result).toEqual({ status: 'missingPrice', assetCode: 'EUR' });
+  });
+});
+
+describe('worn jewellery', () => {
+  /** 10,000 QAR of cash, and jewellery worth 18,000 QAR by default. */
+  function buildJewelleryWorksheet(includesJewellery: boolean | null, amountText = '100') {
+    const worksheet = buildWorksheet({ cash: '10000' }, { includesJewellery });
+    return putLine(worksheet, { kind: 'jewellery', assetCode: 'k18', amountText });
+  }
+
+  it('has no result until the user chooses whether it counts', () => {
+    expect(calculateZakat(buildJewelleryWorksheet(null), PRICES)).toEqual({
+      status: 'jewelleryUndecided',
+    });
+  });
+
+  it('needs no choice while its weight is empty', () => {
+    expect(calculateZakat(buildJewelleryWorksheet(null, ''), PRICES).status).toBe('complete');
+  });
+
+  it('counts towards both the nisab and the amount due when included', () => {
+    expect(calculateZakat(buildJewelleryWorksheet(true), PRICES)).toMatchObject({
+      assetsQar: 28_000,
+      dueQar: 700,
+    });
+  });
+
+  it('counts towards neither when left out', () => {
+    expect(calculateZakat(buildJewelleryWorksheet(false), PRICES)).toMatchObject({
+      assetsQar: 10_000,
+      dueQar: 0,
+    });
+  });
+
+  it('leaves gold of the same karat that is not worn counted', () => {
+    const worksheet = putLine(buildJewelleryWorksheet(false), {
+      kind: 'gold',
+      assetCode: 'k18',
+      amountText: '200',
+    });
+
+    expect(calculateZakat(worksheet, PRICES)).toMatchObject({ assetsQar: 46_000 });
   });
 });

@@ -10,7 +10,7 @@ const NISAB_ASSET_CODES = { gold: 'k24', silver: 'silver' };
 
 export interface ZakatAssessment {
   status: 'complete';
-  /** The lines above zero, including debts. */
+  /** The lines above zero that count, including debts. */
   countedLines: { line: WorksheetLine; valueQar: number }[];
   assetsQar: number;
   debtsQar: number;
@@ -21,7 +21,10 @@ export interface ZakatAssessment {
 }
 
 export type ZakatResult =
-  ZakatAssessment | { status: 'invalidAmount' } | { status: 'missingPrice'; assetCode: string };
+  | ZakatAssessment
+  | { status: 'invalidAmount' }
+  | { status: 'jewelleryUndecided' }
+  | { status: 'missingPrice'; assetCode: string };
 
 function getAmount({ amountText }: WorksheetLine): number {
   return parseDecimal(amountText) ?? 0;
@@ -36,7 +39,7 @@ export function getLineValueQar(line: WorksheetLine, prices: AssetPrices): numbe
 
 /** Zakat is 2.5% of assets less debts, when that is at least the nisab. Nothing is rounded. */
 export function calculateZakat(worksheet: Worksheet, prices: AssetPrices): ZakatResult {
-  const { lines, nisabMetal } = worksheet;
+  const { lines, nisabMetal, includesJewellery } = worksheet;
   if (lines.some(({ amountText }) => findAmountProblem(amountText) !== null)) {
     return { status: 'invalidAmount' };
   }
@@ -44,11 +47,15 @@ export function calculateZakat(worksheet: Worksheet, prices: AssetPrices): Zakat
   if (nisabPrice === undefined) {
     return { status: 'missingPrice', assetCode: NISAB_ASSET_CODES[nisabMetal] };
   }
+  const filledLines = lines.filter((line) => getAmount(line) > 0);
+  if (includesJewellery === null && filledLines.some(({ kind }) => kind === 'jewellery')) {
+    return { status: 'jewelleryUndecided' };
+  }
 
   const countedLines: ZakatAssessment['countedLines'] = [];
   let assetsQar = 0;
   let debtsQar = 0;
-  for (const line of lines.filter((candidate) => getAmount(candidate) > 0)) {
+  for (const line of filledLines.filter(({ kind }) => kind !== 'jewellery' || includesJewellery)) {
     const valueQar = getLineValueQar(line, prices);
     if (valueQar === null) {
       return { status: 'missingPrice', assetCode: line.assetCode };

@@ -1,12 +1,20 @@
-import { array, object, string, type InferType } from 'yup';
+import { array, boolean, object, string, type InferType } from 'yup';
 
 import { parseDecimal } from '../../../lib/numbers/index.ts';
 
 export const MAX_AMOUNT_TEXT_LENGTH = 24;
 const MAX_AMOUNT = 1e12;
 
-/** In display order. `debts` is subtracted. */
-const LINE_KINDS = ['cash', 'gold', 'silver', 'tradeGoods', 'receivables', 'debts'] as const;
+/** In display order. `jewellery` is gold or silver that is worn; `debts` is subtracted. */
+const LINE_KINDS = [
+  'cash',
+  'gold',
+  'silver',
+  'jewellery',
+  'tradeGoods',
+  'receivables',
+  'debts',
+] as const;
 
 export const NISAB_METALS = ['gold', 'silver'] as const;
 export type NisabMetal = (typeof NISAB_METALS)[number];
@@ -15,10 +23,10 @@ const amountTextSchema = string().defined().max(MAX_AMOUNT_TEXT_LENGTH);
 
 const lineSchema = object({
   kind: string().required().oneOf(LINE_KINDS),
-  /** What the amount counts: `QAR`, or grams of `k24`, `k22`, `k21`, `k18` or `silver`. */
+  /** What the amount counts: a currency code, or grams of `k24`, `k22`, `k21`, `k18` or `silver`. */
   assetCode: string()
     .required()
-    .matches(/^(QAR|k(24|22|21|18)|silver)$/),
+    .matches(/^([A-Z]{3}|k(24|22|21|18)|silver)$/),
   amountText: amountTextSchema,
 });
 
@@ -26,6 +34,8 @@ const lineSchema = object({
 export const worksheetSchema = object({
   nisabMetal: string().required().oneOf(NISAB_METALS),
   lines: array(lineSchema).required(),
+  /** Null until the user chooses, because the schools differ. */
+  includesJewellery: boolean().nullable().defined(),
   /** QAR per gram of 24K gold and of silver, used while no price has been downloaded. */
   manualPriceTexts: object({ gold: amountTextSchema, silver: amountTextSchema }).required(),
 });
@@ -44,6 +54,7 @@ export const EMPTY_WORKSHEET: Worksheet = {
     { kind: 'receivables', assetCode: 'QAR', amountText: '' },
     { kind: 'debts', assetCode: 'QAR', amountText: '' },
   ],
+  includesJewellery: null,
   manualPriceTexts: { gold: '', silver: '' },
 };
 
@@ -82,6 +93,14 @@ export function removeLine(worksheet: Worksheet, key: LineKey): Worksheet {
   return { ...worksheet, lines };
 }
 
-export function isLineRemovable(worksheet: Worksheet, { kind }: LineKey): boolean {
-  return kind === 'gold' && worksheet.lines.filter((line) => line.kind === 'gold').length > 1;
+export function isForeignCash({ kind, assetCode }: LineKey): boolean {
+  return kind === 'cash' && assetCode !== 'QAR';
+}
+
+/** A line is removable when the user can add it again. */
+export function isLineRemovable(worksheet: Worksheet, { kind, assetCode }: LineKey): boolean {
+  if (kind === 'gold') {
+    return worksheet.lines.filter((line) => line.kind === 'gold').length > 1;
+  }
+  return kind === 'jewellery' || isForeignCash({ kind, assetCode });
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, NavigationHeader, Screen, SegmentedControl } from '../../../ui';
 import { FreshnessLine } from '../../../ui/feedback/freshness-line';
-import { useFormatAsOfTime, useRemoteCache } from '../../currency';
+import { useCurrencyService, useFormatAsOfTime, useRemoteCache } from '../../currency';
 import { useMetalsService } from '../../metals';
 import { AssetFields } from '../components/asset-fields';
 import { BreakdownSection } from '../components/breakdown-section';
@@ -13,7 +13,7 @@ import { ManualPriceFields } from '../components/manual-price-fields';
 import { ResultCard } from '../components/result-card';
 import { getAssetPrices } from '../domain/asset-prices';
 import { calculateZakat } from '../domain/calculate-zakat';
-import { NISAB_METALS } from '../domain/worksheet';
+import { NISAB_METALS, isForeignCash } from '../domain/worksheet';
 import { useWorksheet } from '../hooks/use-worksheet';
 
 export function ZakatScreen() {
@@ -21,14 +21,23 @@ export function ZakatScreen() {
   const router = useRouter();
   const formatAsOfTime = useFormatAsOfTime();
   const { priceCache } = useMetalsService();
-  const { value: metalPrice, hasFailed, isRefreshing, isStale } = useRemoteCache(priceCache);
+  const metalState = useRemoteCache(priceCache);
+  const rateState = useRemoteCache(useCurrencyService().rateCache);
+  const metalPrice = metalState.value;
+  const rates = rateState.value?.rates ?? null;
   const editor = useWorksheet();
   const { worksheet, updateWorksheet } = editor;
   const prices = getAssetPrices({
+    rates,
     metalPrice,
     manualPriceTexts: worksheet.manualPriceTexts,
   });
   const result = calculateZakat(worksheet, prices);
+
+  const hasForeignCash = worksheet.lines.some(isForeignCash);
+  const stalePublicationTimes = (hasForeignCash ? [metalState, rateState] : [metalState]).flatMap(
+    ({ value, isStale }) => (isStale && value !== null ? Date.parse(value.publishedAt) : []),
+  );
 
   const historyButton = (
     <IconButton
@@ -40,11 +49,11 @@ export function ZakatScreen() {
   return (
     <Screen header={<NavigationHeader title={t('title')} actions={historyButton} />}>
       <ResultCard result={result} />
-      {metalPrice !== null && isStale && (
+      {stalePublicationTimes.length > 0 && (
         <FreshnessLine
           isStale
           staleLabel={t('metals:stale')}
-          text={t('pricesAsOf', { time: formatAsOfTime(Date.parse(metalPrice.publishedAt)) })}
+          text={t('pricesAsOf', { time: formatAsOfTime(Math.min(...stalePublicationTimes)) })}
         />
       )}
       <SegmentedControl
@@ -56,12 +65,12 @@ export function ZakatScreen() {
       {metalPrice === null && (
         <ManualPriceFields
           {...editor}
-          isDownloading={isRefreshing}
-          hasDownloadFailed={hasFailed}
+          isDownloading={metalState.isRefreshing}
+          hasDownloadFailed={metalState.hasFailed}
           onDownload={priceCache.refresh}
         />
       )}
-      <AssetFields {...editor} prices={prices} />
+      <AssetFields {...editor} prices={prices} currencyCodes={Object.keys(rates ?? {})} />
       <HawlRow />
       {result.status === 'complete' && result.assetsQar > 0 && (
         <BreakdownSection assessment={result} />
