@@ -2,7 +2,6 @@ import { ar } from './messages/ar';
 import { en } from './messages/en';
 
 export * from './domain/prayer-rule';
-export { isHighLatitude } from './domain/prayer-settings';
 export { PRAYERS, type Prayer, type PrayerCalendar, type PrayerTimes } from './domain/prayer-times';
 export * from './hooks/use-prayer-service';
 export { createPrayerService, prayerStorage, type PrayerService } from './services/prayer-service';

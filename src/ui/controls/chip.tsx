@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.lg,
     marginVertical: -SPACING.xs,
   },
-  scrollingContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  scrollingContent: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -55,7 +55,8 @@ export function Stepper({ label, text, onChangeText, range, step = 1, ...props }
       <TextInput
         {...inputProps}
         aria-label={label}
-        inputMode="numeric"
+        // The numeric keypad of iOS has no minus sign.
+        inputMode={range.min < 0 ? 'text' : 'numeric'}
         selectTextOnFocus
         value={text}
         onChangeText={onChangeText}
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  input: { minHeight: TOUCH_TARGET_SIZE - 4 },
+  input: { writingDirection: 'ltr', minHeight: TOUCH_TARGET_SIZE - 4 },
 });

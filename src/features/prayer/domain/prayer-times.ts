@@ -14,7 +14,8 @@ import type { PrayerCalculation } from './prayer-settings.ts';
 
 export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export type Prayer = (typeof PRAYERS)[number];
-export type PrayerTimes = Record<Prayer | 'sunrise', Date>;
+export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
+export type PrayerTimes = Record<(typeof TIME_NAMES)[number], Date>;
 
 /** Returns the prayer times of a day in `timeZone`, computing each day once. */
 export interface PrayerCalendar {

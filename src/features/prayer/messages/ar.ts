@@ -2,7 +2,34 @@ import type { ArabicCatalog } from '../../../i18n';
 import type { en } from './en';
 
 export const ar: ArabicCatalog<typeof en> = {
-  names: { fajr: 'الفجر', dhuhr: 'الظهر', asr: 'العصر', maghrib: 'المغرب', isha: 'العشاء' },
+  names: {
+    fajr: 'الفجر',
+    sunrise: 'الشروق',
+    jumuah: 'الجمعة',
+    dhuhr: 'الظهر',
+    asr: 'العصر',
+    maghrib: 'المغرب',
+    isha: 'العشاء',
+  },
+  countdown: 'بعد {{duration}}',
+  times: {
+    title: 'مواقيت الصلاة',
+    localTime: 'بالتوقيت المحلي: {{city}}',
+    method: 'طريقة الحساب: {{method}}.',
+    noLocationTitle: 'أين تصلي؟',
+    noLocationMessage: 'اختر مدينة لعرض مواقيتها.',
+    chooseCity: 'اختيار مدينة',
+  },
+  adjustments: {
+    title: 'ضبط المواقيت',
+    message: 'زِد دقائق أو أنقصها لتوافق مسجدك، وتتبعها تنبيهاتك.',
+  },
+  travel: {
+    title: 'أنت في منطقة زمنية أخرى',
+    message: 'المواقيت والتنبيهات ما زالت على موقعك السابق: {{city}}.',
+    keep: 'إبقاء',
+    change: 'تغيير المدينة',
+  },
   locationTitle: 'موقع الصلاة',
   searchCities: 'ابحث عن مدينة',
   searchHint: 'جرّب مدينة أكبر قريبة منك، أو استخدم موقعك التقريبي.',

@@ -1,5 +1,32 @@
 export const en = {
-  names: { fajr: 'Fajr', dhuhr: 'Dhuhr', asr: 'Asr', maghrib: 'Maghrib', isha: 'Isha' },
+  names: {
+    fajr: 'Fajr',
+    sunrise: 'Sunrise',
+    jumuah: 'Jumu’ah',
+    dhuhr: 'Dhuhr',
+    asr: 'Asr',
+    maghrib: 'Maghrib',
+    isha: 'Isha',
+  },
+  countdown: 'in {{duration}}',
+  times: {
+    title: 'Prayer times',
+    localTime: 'Local time in {{city}}',
+    method: 'Method: {{method}}.',
+    noLocationTitle: 'Where do you pray?',
+    noLocationMessage: 'Choose a city to see its prayer times.',
+    chooseCity: 'Choose a city',
+  },
+  adjustments: {
+    title: 'Adjust times',
+    message: 'Add or subtract minutes to match your mosque. Your alerts follow.',
+  },
+  travel: {
+    title: 'You’re in another time zone',
+    message: 'Prayer times and alerts are still for {{city}}.',
+    keep: 'Keep',
+    change: 'Change city',
+  },
   locationTitle: 'Prayer location',
   searchCities: 'Search for a city',
   searchHint: 'Try a larger city nearby, or use your approximate location.',

@@ -1,4 +1,5 @@
-import type { AlertForm, AlertFormError } from '../domain/alert-form';
+import type { AlertForm } from '../domain/alert-form';
+import type { AlertFormError } from '../domain/parse-alert-form';
 
 export interface AlertFieldsProps {
   form: AlertForm;

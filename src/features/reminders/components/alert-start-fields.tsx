@@ -48,7 +48,7 @@ export function AlertStartFields({ form, error, onChange }: AlertFieldsProps) {
         <DatePickerSheet
           title={t('alert.date')}
           selectedDate={form.date}
-          onSelect={(date) => onChange({ date })}
+          onSelect={(date) => onChange({ date, hijriYearlyDay: null })}
           onClose={closePicker}
         />
       )}

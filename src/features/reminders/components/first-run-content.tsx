@@ -1,38 +1,15 @@
 import { useRouter } from 'expo-router';
-import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BellMark,
-  Column,
-  EmptyState,
-  Icon,
-  IconTile,
-  ListGroup,
-  ListRow,
-  SPACING,
-  Section,
-  useCurrentTime,
-  useLocalizer,
-  useTheme,
-} from '../../../ui';
-import { TEMPLATE_IDS, createTemplate } from '../domain/templates';
-import { describeAlert } from '../services/describe-alert';
+import { BellMark, Column, EmptyState, ListGroup, SPACING, Section, useTheme } from '../../../ui';
+import { TemplateRow } from './template-row';
 
-const TEMPLATE_TILES = {
-  adhkar: { icon: Sunset, tint: 'zakat' },
-  bill: { icon: ReceiptText, tint: 'metals' },
-  medicine: { icon: Pill, tint: 'water' },
-} as const;
+const FIRST_RUN_TEMPLATE_IDS = ['adhkar', 'bill', 'medicine'] as const;
 
 export function FirstRunContent() {
   const { t } = useTranslation('reminders');
   const { colors, tints } = useTheme();
-  const localizer = useLocalizer();
-  const { today } = useCurrentTime();
   const router = useRouter();
   return (
     <Column gap={SPACING.sm} style={{ paddingTop: SPACING.md }}>
@@ -55,13 +32,10 @@ export function FirstRunContent() {
       />
       <Section title={t('empty.templates')}>
         <ListGroup>
-          {TEMPLATE_IDS.map((templateId) => (
-            <ListRow
+          {FIRST_RUN_TEMPLATE_IDS.map((templateId) => (
+            <TemplateRow
               key={templateId}
-              leading={<IconTile {...TEMPLATE_TILES[templateId]} />}
-              title={t(`templates.${templateId}`)}
-              subtitle={describeAlert(createTemplate(templateId, today).rule, localizer)}
-              trailing={<Icon icon={Plus} color="accentText" />}
+              templateId={templateId}
               onPress={() => router.push(`/reminder/new?template=${templateId}`)}
             />
           ))}

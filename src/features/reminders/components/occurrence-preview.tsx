@@ -17,7 +17,8 @@ import {
   useTheme,
 } from '../../../ui';
 import type { AlertRule } from '../domain/alert';
-import { useFireTimeFinder } from '../hooks/use-fire-time-finder';
+import { createFireTimeFinder } from '../domain/alert-fire-times';
+import { useFireTimeContext } from '../hooks/use-fire-time-context';
 import { describeRepetition } from '../services/describe-alert';
 
 const PREVIEW_COUNT = 5;
@@ -50,8 +51,13 @@ function PreviewRow({ instantMs, isNext }: { instantMs: number; isNext: boolean 
 function FireTimesSection({ rule }: { rule: AlertRule }) {
   const { t } = useTranslation('reminders');
   const localizer = useLocalizer();
-  const fireTimes = listFireTimes(useFireTimeFinder(rule), useCurrentTime().nowMs, PREVIEW_COUNT);
-  const title = fireTimes.length === 1 ? t('alert.previewOne') : t('alert.preview');
+  const context = useFireTimeContext();
+  const fireTimes = listFireTimes(
+    createFireTimeFinder(rule, context),
+    context.nowMs,
+    PREVIEW_COUNT,
+  );
+  const title = fireTimes.length < PREVIEW_COUNT ? t('alert.previewOne') : t('alert.preview');
   return (
     <Section title={title} detail={describeRepetition(rule, localizer)}>
       <Card role="list" gap={0} style={styles.card}>

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +14,7 @@ import {
   SegmentedControl,
   Separator,
   Stepper,
+  SwitchRow,
   WeekdayPicker,
 } from '../../../ui';
 import { OFFSET_MINUTES_RANGE, usePrayerLocationName } from '../../prayer';
@@ -63,6 +65,12 @@ export function PrayerAlertFields({ form, error, onChange }: AlertFieldsProps) {
         {error === 'noDays' && <FieldError message={t('alert.errors.noDays')} />}
       </Card>
       <ListGroup>
+        <SwitchRow
+          icon={MoonStar}
+          title={t('alert.ramadanOnly')}
+          isOn={form.isRamadanOnly}
+          onChange={(isRamadanOnly) => onChange({ isRamadanOnly })}
+        />
         <ListRow
           icon={MapPin}
           title={t('prayer:locationTitle')}

@@ -14,7 +14,7 @@ import {
   useTheme,
 } from '../../../ui';
 import { PRAYERS, usePrayerCalendar, type Prayer } from '../../prayer';
-import { PRAYER_ICONS } from './prayer-icons';
+import { PRAYER_ICONS } from '../../prayer/components/shared/prayer-icons';
 
 export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer) => void }) {
   const { t } = useTranslation(['reminders', 'prayer']);

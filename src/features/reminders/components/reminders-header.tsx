@@ -1,13 +1,16 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LargeHeader, Text, useCurrentTime, useFormatter } from '../../../ui';
+import { NextPrayerBanner } from '../../prayer/components/shared/next-prayer-banner';
+import { TimeZoneBanner } from '../../prayer/components/shared/time-zone-banner';
 import { usePreferences } from '../../preferences';
 import { DeliveryBanners } from './delivery-banners';
-import { NextPrayerBanner } from './next-prayer-banner';
 import { PauseButton } from './pause-button';
 
 export function RemindersHeader() {
   const { t } = useTranslation();
+  const router = useRouter();
   const formatter = useFormatter();
   const { today } = useCurrentTime();
   const { paused } = usePreferences();
@@ -26,7 +29,8 @@ export function RemindersHeader() {
         actions={<PauseButton />}
       />
       <DeliveryBanners />
-      {!paused && <NextPrayerBanner />}
+      {!paused && <NextPrayerBanner onPress={() => router.push('/prayer-times')} />}
+      <TimeZoneBanner />
     </>
   );
 }

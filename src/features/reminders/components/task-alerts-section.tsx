@@ -11,24 +11,24 @@ import {
   ListGroup,
   ListRow,
   Section,
-  useCurrentTime,
   useLocalizer,
 } from '../../../ui';
 import { usePrayerCalendar } from '../../prayer';
 import type { AlertRule } from '../domain/alert';
+import { createFireTimeFinder } from '../domain/alert-fire-times';
 import type { AlertDraft } from '../domain/task';
-import { useFireTimeFinder } from '../hooks/use-fire-time-finder';
+import { useFireTimeContext } from '../hooks/use-fire-time-context';
 import { useRemindersService } from '../hooks/use-reminders-service';
 import { describeAlert } from '../services/describe-alert';
 import type { AlertEditRequest } from '../services/reminders-service';
-import { PRAYER_ICONS } from './prayer-icons';
+import { PRAYER_ICONS } from '../../prayer/components/shared/prayer-icons';
 import { PrayerLocationBanner } from './prayer-location-banner';
 
 function AlertRow({ rule, onPress }: { rule: AlertRule; onPress: () => void }) {
   const { t } = useTranslation('reminders');
   const localizer = useLocalizer();
-  const { nowMs, today } = useCurrentTime();
-  const next = useFireTimeFinder(rule)(nowMs);
+  const { nowMs, today, ...context } = useFireTimeContext();
+  const next = createFireTimeFinder(rule, context)(nowMs);
   const subtitle = next
     ? t('editor.next', {
         time: localizer.getFormatter().formatRelativeInstant(next.instantMs, today),

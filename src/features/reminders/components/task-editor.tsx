@@ -8,18 +8,18 @@ import {
   ListRow,
   ModalHeader,
   Screen,
-  useCurrentTime,
   useDiscardGuard,
   useShowToast,
   useTrySave,
 } from '../../../ui';
-import { usePrayerCalendar } from '../../prayer';
-import { findAlertDraftError } from '../domain/alert-form';
+import { findAlertDraftError } from '../domain/parse-alert-form';
 import { taskDraftSchema, type TaskDraft } from '../domain/task';
+import { useFireTimeContext } from '../hooks/use-fire-time-context';
 import { useRemindersService } from '../hooks/use-reminders-service';
 import { TaskAlertsSection } from './task-alerts-section';
 import { TaskOptionFields } from './task-option-fields';
 import { TaskTextFields } from './task-text-fields';
+import { TemplatePicker } from './template-picker';
 
 interface TaskEditorProps {
   /** Null for a new task. */
@@ -32,9 +32,7 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
   const reminders = useRemindersService();
   const showToast = useShowToast();
   const trySave = useTrySave();
-  const currentTime = useCurrentTime();
-  const hasPrayerLocation = usePrayerCalendar() !== null;
-  const { control, formState, handleSubmit } = useForm<TaskDraft>({
+  const { control, formState, getValues, handleSubmit, reset } = useForm<TaskDraft>({
     defaultValues: initialDraft,
     resolver: yupResolver(taskDraftSchema),
   });
@@ -42,16 +40,21 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
   const { closeScreen, discardDialog, isClosing } = useDiscardGuard({
     hasChanges: formState.isDirty,
   });
-  const alertError = findAlertDraftError(alerts.value, {
-    ...currentTime,
-    hasPrayerLocation,
-    savedAlerts: initialDraft.alerts,
-  });
+  const alertError = findAlertDraftError(alerts.value, initialDraft.alerts, useFireTimeContext());
 
   function saveTask(draft: TaskDraft) {
     if (alertError === null && !isClosing && trySave(() => reminders.saveTask(taskId, draft))) {
       closeScreen();
     }
+  }
+
+  /** A title or notes that the user has already typed stay. */
+  function applyTemplate({ title = '', notes = '', ...fields }: Partial<TaskDraft>) {
+    const draft = getValues();
+    reset(
+      { ...draft, ...fields, title: draft.title || title, notes: draft.notes || notes },
+      { keepDefaultValues: true },
+    );
   }
 
   function deleteTask(deletedTaskId: string) {
@@ -73,6 +76,7 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
         error={formState.isSubmitted ? alertError : null}
       />
       <TaskOptionFields control={control} />
+      {taskId === null && alerts.value.length === 0 && <TemplatePicker onApply={applyTemplate} />}
       {taskId !== null && (
         <ListGroup>
           <ListRow

@@ -1,23 +1,20 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Card,
   Chip,
   ChipGroup,
+  DatePickerSheet,
   FieldError,
-  Row,
-  SPACING,
+  ListGroup,
+  ListRow,
   Section,
-  SegmentedControl,
-  Stepper,
-  Text,
-  WeekdayPicker,
+  useFormatter,
 } from '../../../ui';
-import { ORDINALS } from '../domain/alert';
-import { INTERVAL_DAYS_RANGE } from '../domain/alert-form';
-import { getOrdinalKey } from '../services/describe-alert';
 import type { AlertFieldsProps } from './alert-fields-props';
 import { AlertStartFields } from './alert-start-fields';
+import { RepeatDetailFields } from './repeat-detail-fields';
 
 const REPEAT_TYPES = [
   'once',
@@ -27,59 +24,53 @@ const REPEAT_TYPES = [
   'yearly',
   'everyN',
   'nthWeekday',
+  'hijriMonthly',
+  'hijriYearly',
 ] as const;
 
-function IntervalFields({ form, error, onChange }: AlertFieldsProps) {
-  const { t } = useTranslation(['reminders', 'common']);
-  return (
-    <Card style={{ paddingVertical: SPACING.md }}>
-      <Row justify="space-between" style={{ flexWrap: 'wrap' }}>
-        <Text>{t('alert.interval')}</Text>
-        <Stepper
-          label={t('alert.interval')}
-          text={form.intervalText}
-          onChangeText={(intervalText) => onChange({ intervalText })}
-          range={INTERVAL_DAYS_RANGE}
-          hasError={error === 'interval'}
-        />
-      </Row>
-      {error === 'interval' && (
-        <FieldError message={t('common:integerRange', INTERVAL_DAYS_RANGE)} />
-      )}
-    </Card>
-  );
-}
-
-function NthWeekdayFields({ form, onChange }: AlertFieldsProps) {
+function EndDateField({ form, error, onChange }: AlertFieldsProps) {
   const { t } = useTranslation('reminders');
+  const formatter = useFormatter();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <Card style={{ padding: SPACING.md }}>
-      <SegmentedControl<number>
-        label={t('alert.ordinal')}
-        options={ORDINALS.map((value) => ({ value, label: t(`ordinals.${getOrdinalKey(value)}`) }))}
-        value={form.ordinal}
-        onChange={(ordinal) => onChange({ ordinal })}
-      />
-      <WeekdayPicker
-        label={t('alert.days')}
-        selection="single"
-        weekdays={[form.weekday]}
-        onChange={([weekday = 0]) => onChange({ weekday })}
-      />
-    </Card>
+    <>
+      <ListGroup>
+        <ListRow
+          icon={CalendarX}
+          title={t('alert.ends')}
+          value={
+            form.endDate === null
+              ? t('alert.never')
+              : formatter.formatDate(form.endDate, { hasYear: true })
+          }
+          hasChevron
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ListGroup>
+      {error === 'endsTooEarly' && <FieldError message={t('alert.errors.endsTooEarly')} />}
+      {isPickerOpen && (
+        <DatePickerSheet
+          title={t('alert.ends')}
+          selectedDate={form.endDate}
+          minDate={form.date}
+          onSelect={(endDate) => onChange({ endDate })}
+          onClear={form.endDate === null ? undefined : () => onChange({ endDate: null })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
 export function TimeAlertFields(props: AlertFieldsProps) {
   const { t } = useTranslation('reminders');
   const { form, onChange } = props;
-  const repeatTypes = form.repeat === 'hijriYearly' ? [...REPEAT_TYPES, form.repeat] : REPEAT_TYPES;
   return (
     <>
       <AlertStartFields {...props} />
       <Section title={t('alert.repeat')}>
         <ChipGroup label={t('alert.repeat')} layout="wrap">
-          {repeatTypes.map((repeat) => (
+          {REPEAT_TYPES.map((repeat) => (
             <Chip
               key={repeat}
               label={t(`repeat.${repeat}`)}
@@ -89,8 +80,8 @@ export function TimeAlertFields(props: AlertFieldsProps) {
           ))}
         </ChipGroup>
       </Section>
-      {form.repeat === 'everyN' && <IntervalFields {...props} />}
-      {form.repeat === 'nthWeekday' && <NthWeekdayFields {...props} />}
+      <RepeatDetailFields {...props} />
+      {form.repeat !== 'once' && <EndDateField {...props} />}
     </>
   );
 }

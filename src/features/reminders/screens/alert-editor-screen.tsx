@@ -12,25 +12,24 @@ import {
   ModalHeader,
   Screen,
   SegmentedControl,
-  useCurrentTime,
   useDiscardGuard,
 } from '../../../ui';
-import { usePrayerCalendar } from '../../prayer';
 import { OccurrencePreview } from '../components/occurrence-preview';
 import { PrayerAlertFields } from '../components/prayer-alert-fields';
 import { TimeAlertFields } from '../components/time-alert-fields';
-import { createAlertForm, parseAlertForm, type AlertForm } from '../domain/alert-form';
+import { createAlertForm, type AlertForm } from '../domain/alert-form';
+import { parseAlertForm } from '../domain/parse-alert-form';
+import { useFireTimeContext } from '../hooks/use-fire-time-context';
 import { useRemindersService } from '../hooks/use-reminders-service';
 import type { AlertEditRequest } from '../services/reminders-service';
 
 function AlertEditor({ rule: originalRule, onSave, onRemove }: AlertEditRequest) {
   const { t } = useTranslation('reminders');
-  const currentTime = useCurrentTime();
-  const hasPrayerLocation = usePrayerCalendar() !== null;
-  const [initialForm] = useState(() => createAlertForm(originalRule, currentTime));
+  const context = useFireTimeContext();
+  const [initialForm] = useState(() => createAlertForm(originalRule, context));
   const [form, setForm] = useState(initialForm);
   const { closeScreen, discardDialog } = useDiscardGuard({ hasChanges: form !== initialForm });
-  const { rule, error } = parseAlertForm(form, { ...currentTime, hasPrayerLocation, originalRule });
+  const { rule, error } = parseAlertForm(form, context);
   const updateForm = (changes: Partial<AlertForm>) => setForm({ ...form, ...changes });
   const Fields = form.mode === 'time' ? TimeAlertFields : PrayerAlertFields;
 

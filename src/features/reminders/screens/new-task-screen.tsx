@@ -1,23 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
-import { useCurrentTime } from '../../../ui';
 import { TaskEditor } from '../components/task-editor';
 import { EMPTY_TASK_DRAFT } from '../domain/task';
-import { TEMPLATE_IDS, createTemplate } from '../domain/templates';
+import { TEMPLATE_IDS } from '../domain/templates';
+import { useTemplateFields } from '../hooks/use-template-fields';
 
 export function NewTaskScreen({ template }: { template: string | undefined }) {
-  const { t } = useTranslation('reminders');
-  const { today } = useCurrentTime();
+  const { getTemplateFields } = useTemplateFields();
   const templateId = TEMPLATE_IDS.find((id) => id === template);
-  if (templateId === undefined) {
-    return <TaskEditor taskId={null} initialDraft={EMPTY_TASK_DRAFT} />;
-  }
-  const { categoryId, rule } = createTemplate(templateId, today);
-  const title = t(`templates.${templateId}`);
   return (
     <TaskEditor
       taskId={null}
-      initialDraft={{ ...EMPTY_TASK_DRAFT, title, categoryId, alerts: [{ id: null, rule }] }}
+      initialDraft={{ ...EMPTY_TASK_DRAFT, ...(templateId && getTemplateFields(templateId)) }}
     />
   );
 }

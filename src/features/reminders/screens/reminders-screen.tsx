@@ -1,75 +1,51 @@
+import { useRouter } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays } from '../../../lib/calendar';
 import {
   Chip,
   ChipGroup,
   Column,
-  GroupedList,
+  IconButton,
   SPACING,
   Screen,
   useCollapsingHeader,
   useCurrentTime,
-  useFormatter,
-  type ListSection,
 } from '../../../ui';
-import { usePreferences } from '../../preferences';
 import { FirstRunContent } from '../components/first-run-content';
-import { ReminderRow } from '../components/reminder-row';
 import { RemindersHeader } from '../components/reminders-header';
-import { groupTaskList, type TaskListItem } from '../domain/task-list';
+import { TaskList } from '../components/task-list';
 import { useCategories } from '../hooks/use-categories';
 import { useTaskItems } from '../hooks/use-task-items';
 
 export function RemindersScreen() {
   const { t } = useTranslation(['reminders', 'common']);
-  const formatter = useFormatter();
-  const currentTime = useCurrentTime();
-  const { paused } = usePreferences();
-  const items = useTaskItems(currentTime);
-  const categories = useCategories();
-  const [filterId, setFilterId] = useState<string | null>(null);
-  const { header, onScroll } = useCollapsingHeader(t('common:tabs.reminders'));
-
-  const usedCategories = categories.filter(({ id }) =>
+  const router = useRouter();
+  const items = useTaskItems(useCurrentTime());
+  const usedCategories = useCategories().filter(({ id }) =>
     items.some(({ task }) => task.categoryId === id),
   );
+  const [filterId, setFilterId] = useState<string | null>(null);
   const filter = usedCategories.find(({ id }) => id === filterId);
-  const visibleItems = filter ? items.filter(({ task }) => task.categoryId === filter.id) : items;
-  const tomorrow = formatter.formatDate(addDays(currentTime.today, 1), { hasWeekday: true });
-  const sections = groupTaskList(visibleItems, currentTime).map(
-    (section): ListSection<TaskListItem> => ({
-      ...section,
-      header: {
-        title: t(`list.sections.${section.id}`),
-        detail: section.id === 'tomorrow' ? tomorrow : undefined,
-        color: section.id === 'overdue' ? 'danger' : 'textPrimary',
-      },
-    }),
-  );
+  const { header, onScroll } = useCollapsingHeader(t('common:tabs.reminders'));
 
   return (
     <Screen isScrollable={false} header={header}>
-      <GroupedList
+      <TaskList
         hasTabBar
         onScroll={onScroll}
-        sections={sections}
-        getItemKey={({ task }) => task.id}
-        renderItem={(item) => (
-          <ReminderRow
-            item={item}
-            color={categories.find(({ id }) => id === item.task.categoryId)?.color ?? 'deviceInfo'}
-            today={currentTime.today}
-            timeZone={currentTime.timeZone}
-            isPaused={paused}
-          />
-        )}
+        items={filter ? items.filter(({ task }) => task.categoryId === filter.id) : items}
         ListHeaderComponent={
           <Column gap={SPACING.md}>
             <RemindersHeader />
-            {usedCategories.length > 0 && (
+            {items.length > 0 && (
               <ChipGroup label={t('categories.title')} layout="scroll">
+                <IconButton
+                  icon={Search}
+                  label={t('search.title')}
+                  onPress={() => router.push('/reminder/search')}
+                />
                 <Chip
                   label={t('list.all')}
                   isSelected={!filter}

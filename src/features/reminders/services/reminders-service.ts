@@ -7,6 +7,7 @@ import type { PrayerService } from '../../prayer';
 import type { SchedulingService } from '../../scheduling';
 import type { AlertRule } from '../domain/alert';
 import { createCategoryService } from './category-service';
+import { createPrayerAlerts } from './prayer-alerts';
 import { createReminderSchedules } from './reminder-schedules';
 import { createTaskService } from './task-service';
 
@@ -30,9 +31,11 @@ export interface AlertEditRequest {
 export type RemindersService = ReturnType<typeof createRemindersService>;
 
 export function createRemindersService(dependencies: RemindersDependencies) {
+  const taskService = createTaskService(dependencies);
   return {
     ...createCategoryService(dependencies),
-    ...createTaskService(dependencies),
+    ...taskService,
+    ...createPrayerAlerts(dependencies, taskService),
     ...createReminderSchedules(dependencies),
     alertEditRequest: createMutableValue<AlertEditRequest | null>(null),
   };

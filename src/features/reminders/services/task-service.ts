@@ -13,6 +13,8 @@ interface TaskDependencies {
   idGenerator: IdGenerator;
 }
 
+export type TaskService = ReturnType<typeof createTaskService>;
+
 export function createTaskService({ clock, database, idGenerator }: TaskDependencies) {
   const tasks = database.getCollection(tasksDefinition);
   const alerts = database.getCollection(alertsDefinition);

@@ -9,6 +9,7 @@ import { usePrayerLocationName } from '../../prayer';
 import { usePreferences } from '../../preferences';
 import { useRemindersService } from '../../reminders';
 import { useSchedulingService } from '../../scheduling';
+import { HijriAdjustmentRow } from './hijri-adjustment-row';
 import { SnoozeRow } from './snooze-row';
 
 export function ReminderSettingsSection() {
@@ -35,6 +36,7 @@ export function ReminderSettingsSection() {
           hasChevron
           onPress={() => router.push('/prayer-location')}
         />
+        <HijriAdjustmentRow />
         <ListRow
           icon={Tag}
           title={t('reminders:categories.title')}

@@ -1,6 +1,15 @@
 export const en = {
   snooze: 'Default snooze',
   snoozeMinutes: 'Minutes',
+  hijri: {
+    title: 'Hijri date',
+    unadjusted: 'Umm al-Qura',
+    today: 'Today is {{date}}',
+    ahead_one: '{{count}} day ahead',
+    ahead_other: '{{count}} days ahead',
+    behind_one: '{{count}} day behind',
+    behind_other: '{{count}} days behind',
+  },
   appearance: 'Appearance',
   language: 'Language',
   theme: 'Theme',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { MS_PER_MINUTE } from '../../../lib/calendar';
+import { MS_PER_MINUTE } from '../../../../lib/calendar';
 import {
   Column,
   GradientBackground,
@@ -9,22 +9,26 @@ import {
   Row,
   SPACING,
   Text,
+  Touchable,
   useCurrentTime,
   useFormatter,
-} from '../../../ui';
+} from '../../../../ui';
+import { findNextPrayer } from '../../domain/prayer-rule';
+import { isHighLatitude } from '../../domain/prayer-settings';
+import { usePrayerName } from '../../hooks/use-prayer-name';
 import {
-  findNextPrayer,
-  isHighLatitude,
   usePrayerCalendar,
   usePrayerLocationName,
   usePrayerService,
-} from '../../prayer';
-import { SunPath } from './sun-path';
+} from '../../hooks/use-prayer-service';
+import { SunPath } from '../sun-path';
 
 const MIN_SUN_PATH_SCREEN_WIDTH = 350;
 
-export function NextPrayerBanner() {
-  const { t } = useTranslation(['reminders', 'prayer']);
+/** Shows the time on the device's clock. Renders nothing until a prayer location is set. */
+export function NextPrayerBanner({ onPress }: { onPress?: () => void }) {
+  const { t } = useTranslation('prayer');
+  const getPrayerName = usePrayerName();
   const formatter = useFormatter();
   const { nowMs } = useCurrentTime();
   const { width, fontScale } = useWindowDimensions();
@@ -37,21 +41,21 @@ export function NextPrayerBanner() {
   }
 
   const duration = formatter.formatDuration(Math.ceil((next.instantMs - nowMs) / MS_PER_MINUTE));
-  return (
-    <Row accessible style={styles.banner}>
+  const banner = (
+    <Row accessible={!onPress} style={styles.banner}>
       <GradientBackground axis="horizontal" />
       <Column isFlexible style={styles.labels}>
         <Text variant="headline" color="onGradient">
-          {t(`prayer:names.${next.prayer}`)}
+          {getPrayerName(next.prayer, next.epochDay)}
           <Text variant="headline" weight="400" color="onGradient">
             {` ${formatter.formatInstantTime(next.instantMs)}`}
           </Text>
         </Text>
         <Text variant="footnote" color="onGradientSecondary">
           {formatter.joinDetails(
-            t('list.countdown', { duration }),
+            t('countdown', { duration }),
             locationName,
-            isEstimate ? t('prayer:estimate') : null,
+            isEstimate ? t('estimate') : null,
           )}
         </Text>
       </Column>
@@ -65,6 +69,13 @@ export function NextPrayerBanner() {
         </Column>
       )}
     </Row>
+  );
+  return onPress ? (
+    <Touchable accessibilityHint={t('times.title')} onPress={onPress}>
+      {banner}
+    </Touchable>
+  ) : (
+    banner
   );
 }
 

@@ -2,7 +2,7 @@ import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 
 import { clampNumber } from '../../../lib/numbers';
 import { useTheme } from '../../../ui';
-import { PRAYERS, type Prayer, type PrayerTimes } from '../../prayer';
+import { PRAYERS, type Prayer, type PrayerTimes } from '../domain/prayer-times';
 
 const WIDTH = 140;
 const HEIGHT = 56;

@@ -1,0 +1,1 @@
+export { SearchTasksScreen as default } from '../../features/reminders/screens/search-tasks-screen';
