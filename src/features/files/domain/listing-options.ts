@@ -36,25 +36,36 @@ function getNameSortKey(name: string): string {
   return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 }
 
+function sortByName(entries: FileEntry[]): FileEntry[] {
+  if (entries.length < 2) {
+    return entries;
+  }
+  return entries
+    .map((entry) => ({ entry, nameKey: getNameSortKey(entry.name) }))
+    .sort((first, second) => (first.nameKey < second.nameKey ? -1 : 1))
+    .map(({ entry }) => entry);
+}
+
+/** A typed array sorts natively, so only entries of equal rank need a JavaScript comparator. */
+function sortEntries(entries: FileEntry[], sortOrder: SortOrder): FileEntry[] {
+  const entriesByRank = new Map<number, FileEntry[]>();
+  for (const entry of entries) {
+    const rank = GET_RANK_BY_ORDER[sortOrder](entry);
+    const rankEntries = entriesByRank.get(rank) ?? [];
+    entriesByRank.set(rank, rankEntries);
+    rankEntries.push(entry);
+  }
+  const ranks = [...Float64Array.from(entriesByRank.keys()).sort()];
+  return ranks.flatMap((rank) => sortByName(entriesByRank.get(rank) ?? []));
+}
+
 /** Returns the visible entries: directories first, then in `sortOrder`, then by name. */
 export function arrangeEntries(
   entries: readonly FileEntry[],
   { sortOrder, showsHiddenEntries }: ListingOptions,
 ): FileEntry[] {
-  const getRank = GET_RANK_BY_ORDER[sortOrder];
-  return entries
-    .filter(({ name }) => showsHiddenEntries || !isHiddenName(name))
-    .map((entry) => ({
-      entry,
-      kindRank: entry.kind === 'directory' ? 0 : 1,
-      rank: getRank(entry),
-      nameKey: getNameSortKey(entry.name),
-    }))
-    .sort(
-      (first, second) =>
-        first.kindRank - second.kindRank ||
-        first.rank - second.rank ||
-        (first.nameKey < second.nameKey ? -1 : 1),
-    )
-    .map(({ entry }) => entry);
+  const visibleEntries = entries.filter(({ name }) => showsHiddenEntries || !isHiddenName(name));
+  const directories = visibleEntries.filter(({ kind }) => kind === 'directory');
+  const files = visibleEntries.filter(({ kind }) => kind !== 'directory');
+  return sortEntries(directories, sortOrder).concat(sortEntries(files, sortOrder));
 }
