@@ -179,6 +179,23 @@ describe('water', () => {
     expect(screen.getByLabelText('0 of 2,500 ml today')).toBeOnTheScreen();
   });
 
+  it('saves the fasting setting only once a prayer location is chosen', async () => {
+    const app = createPlatformApp();
+    enableWaterReminders(app);
+    await renderApp(app, '/water');
+
+    await pressButton('Water settings');
+    await pressControl('switch', /^I’m fasting/);
+    expect(screen.getByText('Set your prayer location first')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await pressButton('Choose');
+    await pressControl('radio', /^Doha/);
+    await pressButton('Back');
+    await pressButton('Save');
+
+    expect(await screen.findByText('2,500 ml to go · next reminder 5:04 PM')).toBeOnTheScreen();
+  });
+
   it('states the iOS limit in the settings', async () => {
     const app = createPlatformApp({ platform: 'ios' });
     enableWaterReminders(app, { intervalMinutes: 30 });

@@ -128,6 +128,29 @@ const waterScenes: Scene[] = [
   },
   { name: 'water-settings', path: '/water/settings' },
   {
+    name: 'water-settings-fasting',
+    path: '/water/settings',
+    prepare: ({ page }) => page.getByRole('switch').last().click(),
+  },
+  {
+    name: 'water-settings-fasting-no-location',
+    path: '/water/settings',
+    scenario: 'empty',
+    prepare: async ({ page }) => {
+      await page.getByRole('switch').click();
+      await page.getByRole('switch').nth(1).click();
+    },
+  },
+  {
+    name: 'water-fasting',
+    path: '/water',
+    prepare: ({ page }) =>
+      page.evaluate(() => {
+        const { settings } = window.preview.services.water;
+        settings.setValue({ ...settings.getValue(), isFasting: true });
+      }),
+  },
+  {
     name: 'water-settings-ios-invalid',
     path: '/water/settings',
     platform: 'ios',

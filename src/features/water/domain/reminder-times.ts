@@ -11,20 +11,24 @@ export const IOS_MAX_WATER_REQUEST_COUNT = 10;
 
 export type ReminderWindow = Pick<WaterSettings, 'startTime' | 'endTime' | 'intervalMinutes'>;
 
-/**
- * Returns the reminder times from `startTime` to `endTime` inclusive; the window may cross
- * midnight. Beyond `maxCount`, it keeps the first and last time and an even spread between them.
- */
+/** Beyond `maxCount` items, keeps the first, the last and an even spread between them. */
+export function selectEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  if (items.length <= maxCount) {
+    return items;
+  }
+  const step = (items.length - 1) / (maxCount - 1);
+  const keptIndexes = Array.from({ length: maxCount }, (_, index) => Math.round(index * step));
+  return items.filter((_, index) => keptIndexes.includes(index));
+}
+
+/** Returns the times from `startTime` to `endTime` inclusive. The window may cross midnight. */
 export function listReminderTimes(window: ReminderWindow, maxCount = Infinity): LocalTime[] {
   const startMinute = toMinuteOfDay(window.startTime);
   const durationMinutes =
     (toMinuteOfDay(window.endTime) - startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  const intervalCount = Math.floor(durationMinutes / window.intervalMinutes);
-  const timeCount = Math.min(intervalCount + 1, maxCount);
-  const intervalsPerStep = timeCount === 1 ? 0 : intervalCount / (timeCount - 1);
-
-  return Array.from({ length: timeCount }, (_, index) => {
-    const offsetMinutes = Math.round(index * intervalsPerStep) * window.intervalMinutes;
-    return toLocalTime((startMinute + offsetMinutes) % MINUTES_PER_DAY);
-  });
+  const timeCount = Math.floor(durationMinutes / window.intervalMinutes) + 1;
+  const times = Array.from({ length: timeCount }, (_, index) =>
+    toLocalTime((startMinute + index * window.intervalMinutes) % MINUTES_PER_DAY),
+  );
+  return selectEvenly(times, maxCount);
 }

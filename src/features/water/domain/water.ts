@@ -23,6 +23,8 @@ export const waterSettingsSchema = object({
   goalMl: number().required().integer().min(GOAL_ML_RANGE.min).max(GOAL_ML_RANGE.max),
   quickAddAmountsMl: object({ cup: amountSchema, glass: amountSchema, bottle: amountSchema }),
   remindersEnabled: boolean().required(),
+  /** Replaces `startTime` and `endTime` with Maghrib and Fajr. */
+  isFasting: boolean().required(),
   startTime: localTimeSchema,
   endTime: localTimeSchema,
   intervalMinutes: number().required().oneOf(INTERVAL_MINUTES_OPTIONS),
@@ -43,6 +45,7 @@ export const DEFAULT_WATER_SETTINGS: WaterSettings = {
   goalMl: 2500,
   quickAddAmountsMl: { cup: 150, glass: 250, bottle: 500 },
   remindersEnabled: false,
+  isFasting: false,
   startTime: '08:00',
   endTime: '22:00',
   intervalMinutes: 120,

@@ -11,7 +11,11 @@ export const ar: ArabicCatalog<typeof en> = {
   goalMet: 'بلغت هدفك',
   nextReminder: 'التذكير القادم {{time}}',
   remindersOff: 'متوقف',
-  notification: { title: 'حان وقت شرب الماء', body: 'اضغط «تم» لتسجيل {{amount}} مل.' },
+  notification: {
+    suhoorTitle: 'اشرب قبل أذان الفجر في {{time}}',
+    title: 'حان وقت شرب الماء',
+    body: 'اضغط «تم» لتسجيل {{amount}} مل.',
+  },
   quickAdd: {
     add: 'إضافة {{amount}} مل',
     added: 'أُضيف {{amount}} مل',
@@ -36,6 +40,17 @@ export const ar: ArabicCatalog<typeof en> = {
     delete: 'حذف {{amount}} مل المسجّلة في {{time}}',
     deleted: 'حُذف {{amount}} مل',
   },
+  fasting: {
+    status: 'وضع الصيام',
+    switch: 'وضع الصيام',
+    switchDetail: 'بين المغرب والفجر فقط',
+    tonight: 'الليلة',
+    range: 'من {{first}} إلى {{last}}',
+    hint: 'يصلك آخر تذكير قبل الفجر بـ{{duration}}. وعند بلوغ الهدف تتوقف التذكيرات حتى منتصف الليل، حين يبدأ مجموع يوم جديد.',
+    noLocation: 'حدّد موقع الصلاة أولًا',
+    locationReason: 'يختلف وقت المغرب والفجر باختلاف مدينتك.',
+    chooseCity: 'اختيار',
+  },
   settings: {
     title: 'إعدادات الماء',
     goal: 'الهدف اليومي',
@@ -57,6 +72,6 @@ export const ar: ArabicCatalog<typeof en> = {
     timeCount_other: '{{count}} مرة يوميًا',
     hint: 'تتوقف تذكيرات اليوم عند بلوغ الهدف.',
     iosLimit:
-      'على الآيفون تصلك {{max}} تذكيرات يوميًا كحد أقصى. وإن اخترت تكرارًا أقصر وُزّعت بين الوقتين.',
+      'على الآيفون تصلك {{max}} تذكيرات يوميًا كحد أقصى. وإن اخترت تكرارًا أقصر وُزّعت من أولها إلى آخرها.',
   },
 };

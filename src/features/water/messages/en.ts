@@ -8,7 +8,11 @@ export const en = {
   goalMet: 'Goal met',
   nextReminder: 'next reminder {{time}}',
   remindersOff: 'Off',
-  notification: { title: 'Time for some water', body: 'Tap Done to log {{amount}} ml.' },
+  notification: {
+    suhoorTitle: 'Drink before Fajr at {{time}}',
+    title: 'Time for some water',
+    body: 'Tap Done to log {{amount}} ml.',
+  },
   quickAdd: {
     add: 'Add {{amount}} ml',
     added: 'Added {{amount}} ml',
@@ -29,6 +33,17 @@ export const en = {
     delete: 'Delete {{amount}} ml at {{time}}',
     deleted: 'Removed {{amount}} ml',
   },
+  fasting: {
+    status: 'Fasting',
+    switch: 'I’m fasting',
+    switchDetail: 'Only between Maghrib and Fajr',
+    tonight: 'Tonight',
+    range: '{{first}} to {{last}}',
+    hint: 'The last reminder comes {{duration}} before Fajr. Once you reach your goal they stop until midnight, when a new day’s total begins.',
+    noLocation: 'Set your prayer location first',
+    locationReason: 'Maghrib and Fajr depend on your city.',
+    chooseCity: 'Choose',
+  },
   settings: {
     title: 'Water settings',
     goal: 'Daily goal',
@@ -46,6 +61,6 @@ export const en = {
     timeCount_other: '{{count}} a day',
     hint: 'Reminders stop for the day once you reach your goal.',
     iosLimit:
-      'On iPhone you get at most {{max}} a day. With a shorter interval they are spread between your two times.',
+      'On iPhone you get at most {{max}} a day. With a shorter interval they are spread from the first to the last.',
   },
 } as const;

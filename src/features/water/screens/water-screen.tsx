@@ -15,7 +15,9 @@ import {
   useObservableValue,
   useRevision,
 } from '../../../ui';
+import { usePrayerCalendar } from '../../prayer';
 import { DeliveryBanners } from '../../reminders/components/delivery-banners';
+import { FastingLocationBanner } from '../components/fasting-location-banner';
 import { QuickAddButtons } from '../components/quick-add-buttons';
 import { WaterGauge } from '../components/water-gauge';
 import { WaterHistoryCard } from '../components/water-history-card';
@@ -29,7 +31,9 @@ export function WaterScreen() {
   const router = useRouter();
   const water = useWaterService();
   const { today } = useCurrentTime();
-  const { goalMl, remindersEnabled } = useObservableValue(water.settings);
+  const { goalMl, remindersEnabled, isFasting } = useObservableValue(water.settings);
+  const hasFastingReminders = remindersEnabled && isFasting;
+  const hasLocation = usePrayerCalendar() !== null;
   useRevision(water.logs);
   const totalMl = water.getTotalMl(today);
 
@@ -38,8 +42,17 @@ export function WaterScreen() {
     <IconButton icon={Settings2} label={t('settings.title')} onPress={openSettings} />
   );
   return (
-    <Screen header={<NavigationHeader title={t('title')} actions={settingsButton} />}>
+    <Screen
+      header={
+        <NavigationHeader
+          title={t('title')}
+          subtitle={hasFastingReminders ? t('fasting.status') : undefined}
+          actions={settingsButton}
+        />
+      }
+    >
       {remindersEnabled && <DeliveryBanners />}
+      {hasFastingReminders && !hasLocation && <FastingLocationBanner />}
       <Column align="center" gap={SPACING.sm}>
         <WaterGauge totalMl={totalMl} goalMl={goalMl} />
         <WaterStatus remainingMl={goalMl - totalMl} />

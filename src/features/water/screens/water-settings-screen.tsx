@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ModalHeader, Screen, Section, useDiscardGuard, useTrySave } from '../../../ui';
+import { usePrayerCalendar } from '../../prayer';
 import { DrinkReminderFields } from '../components/drink-reminder-fields';
 import { GoalField } from '../components/goal-field';
 import { QuickAddAmountRow } from '../components/quick-add-amount-row';
@@ -24,6 +25,11 @@ export function WaterSettingsScreen() {
     resolver: yupResolver(waterFormSchema),
   });
   const { closeScreen, discardDialog } = useDiscardGuard({ hasChanges: formState.isDirty });
+  const [remindersEnabled, isFasting] = useWatch({
+    control,
+    name: ['remindersEnabled', 'isFasting'],
+  });
+  const isLocationMissing = usePrayerCalendar() === null && remindersEnabled && isFasting;
 
   function saveSettings(form: WaterForm) {
     if (trySave(() => settings.setValue(toWaterSettings(form)))) {
@@ -33,7 +39,13 @@ export function WaterSettingsScreen() {
 
   return (
     <Screen
-      header={<ModalHeader title={t('settings.title')} onSave={handleSubmit(saveSettings)} />}
+      header={
+        <ModalHeader
+          title={t('settings.title')}
+          isSaveDisabled={isLocationMissing}
+          onSave={handleSubmit(saveSettings)}
+        />
+      }
     >
       <GoalField control={control} />
       <Section title={t('settings.quickAdd')}>

@@ -17,6 +17,8 @@ export interface WaterLogDependencies {
   idGenerator: IdGenerator;
 }
 
+export type WaterLogService = ReturnType<typeof createWaterLogService>;
+
 export function createWaterLogService({ clock, database, idGenerator }: WaterLogDependencies) {
   const settings = database.getDocument(waterSettingsDefinition, DEFAULT_WATER_SETTINGS);
   const logs = database.getLog(waterLogsDefinition);

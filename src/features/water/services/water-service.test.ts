@@ -4,6 +4,7 @@ import {
   listDeliveryTimes,
   pressNotification,
 } from '../../../../test/builders/create-test-app';
+import { selectCity } from '../../../../test/builders/reminders';
 import { enableWaterReminders } from '../../../../test/builders/trackers';
 import { createServices } from '../../../bootstrap/create-services';
 import { MS_PER_DAY } from '../../../lib/calendar';
@@ -103,6 +104,87 @@ describe('drink reminders', () => {
     await advanceClockTo(app, '2027-01-11T12:00+03:00');
 
     expect(listDeliveryTimes(app)).toEqual([]);
+  });
+});
+
+describe('drink reminders while fasting', () => {
+  // The Qatar Calendar House timetable has Maghrib on 10 January at 17:04, and the next Fajr at 04:59.
+  function createFastingApp(settings = {}, options = {}) {
+    const app = createTestApp({ now: '2027-01-10T07:00+03:00', ...options });
+    selectCity(app, 'qa-doha');
+    enableWaterReminders(app, { isFasting: true, intervalMinutes: 240, ...settings });
+    return app;
+  }
+
+  it('fire only between Maghrib and Fajr', async () => {
+    const app = createFastingApp();
+
+    await advanceClockTo(app, '2027-01-11T17:00+03:00');
+
+    expect(listDeliveryTimes(app)).toEqual([
+      new Date('2027-01-10T17:04+03:00'),
+      new Date('2027-01-10T21:04+03:00'),
+      new Date('2027-01-11T01:04+03:00'),
+      new Date('2027-01-11T04:29+03:00'),
+    ]);
+  });
+
+  it('name Fajr in the last one only', async () => {
+    const app = createFastingApp();
+
+    await advanceClockTo(app, '2027-01-11T12:00+03:00');
+
+    const { deliveries } = app.ports.notificationScheduler;
+    expect(deliveries.slice(-2).map(({ request }) => request.content.title)).toEqual([
+      'Time for some water',
+      'Drink before Fajr at 4:59 AM',
+    ]);
+  });
+
+  it('resume after midnight when the evening met the goal', async () => {
+    const app = createFastingApp({ goalMl: 500 }, { now: '2027-01-10T18:00+03:00' });
+
+    app.services.water.logWater(500);
+    await advanceClockTo(app, '2027-01-11T12:00+03:00');
+
+    expect(listDeliveryTimes(app)).toEqual([
+      new Date('2027-01-11T01:04+03:00'),
+      new Date('2027-01-11T04:29+03:00'),
+    ]);
+  });
+
+  it('return to the daily window when the fast ends', async () => {
+    const app = createFastingApp();
+    await app.services.scheduling.reconcile();
+
+    enableWaterReminders(app, { isFasting: false, endTime: '12:00' });
+    await advanceClockTo(app, '2027-01-11T07:00+03:00');
+
+    expect(listDeliveryTimes(app)).toEqual([
+      new Date('2027-01-10T08:00+03:00'),
+      new Date('2027-01-10T12:00+03:00'),
+    ]);
+  });
+
+  it('are not scheduled without a prayer location', async () => {
+    const app = createTestApp();
+
+    enableWaterReminders(app, { isFasting: true });
+    await advanceClockTo(app, '2027-01-11T12:00+03:00');
+
+    expect(listDeliveryTimes(app)).toEqual([]);
+  });
+
+  it('reach Fajr within the 10 requests of iOS', async () => {
+    const app = createFastingApp({ intervalMinutes: 30 }, { platform: 'ios' });
+
+    await app.services.scheduling.reconcile();
+
+    const waterRequests = app.ports.notificationScheduler
+      .getPending()
+      .filter(({ content }) => content.route === '/water');
+    expect(waterRequests).toHaveLength(10);
+    expect(new Date(waterRequests.at(-1).dueAtMs)).toEqual(new Date('2027-01-11T04:29+03:00'));
   });
 });
 
