@@ -9,6 +9,7 @@ import {
 import { getNextFireTimes } from '../../../lib/recurrence';
 import type { Clock } from '../../../ports/clock';
 import type { Database } from '../../../storage';
+import type { PreferencesService } from '../../preferences';
 import { EMPTY_TASK_DRAFT, type RemindersService, type TaskDraft } from '../../reminders';
 import { hawlDefinition } from './zakat-storage';
 
@@ -25,6 +26,7 @@ export interface HawlDependencies {
   clock: Clock;
   database: Database;
   localizer: Localizer;
+  preferences: PreferencesService;
   reminders: RemindersService;
 }
 
@@ -38,7 +40,8 @@ function findHijriAlert(draft: TaskDraft | null) {
 }
 
 /** The hawl is an ordinary task, so editing or deleting that task changes the hawl. */
-export function createHawlService({ clock, database, localizer, reminders }: HawlDependencies) {
+export function createHawlService(dependencies: HawlDependencies) {
+  const { clock, database, localizer, preferences, reminders } = dependencies;
   const hawlSetting = database.getOptionalDocument(hawlDefinition);
   const t = localizer.i18n.getFixedT(null, 'zakat');
 
@@ -58,7 +61,8 @@ export function createHawlService({ clock, database, localizer, reminders }: Haw
     }
     const timeZone = clock.getTimeZone();
     const todayStartMs = toInstantMs(`${getToday()}T00:00`, timeZone);
-    const [fireTime] = getNextFireTimes(alert.rule, {
+    const rule = { ...alert.rule, hijriAdjustmentDays: preferences.getValue().hijriAdjustmentDays };
+    const [fireTime] = getNextFireTimes(rule, {
       afterInstant: new Date(todayStartMs - 1),
       occurrenceCount: 1,
       timeZone,
@@ -75,9 +79,11 @@ export function createHawlService({ clock, database, localizer, reminders }: Haw
   function saveHawlTask(date: LocalDate): string {
     const { taskId, draft } = getHawlTask();
     const previousAlert = findHijriAlert(draft);
-    const { month: hijriMonth, day: hijriDay } = toHijriDate(date);
-    // A hawl that starts today completes next year.
-    const startDate = date === getToday() ? addDays(date, 1) : date;
+    const { hijriAdjustmentDays } = preferences.getValue();
+    const { month: hijriMonth, day: hijriDay } = toHijriDate(date, hijriAdjustmentDays);
+    // Starting tomorrow makes a hawl picked for today complete next year, and lets a later Hijri
+    // adjustment move an upcoming one earlier without skipping it.
+    const startDate = date < getToday() ? date : addDays(getToday(), 1);
     const startAt = `${startDate}T${previousAlert?.rule.startAt.slice(11) ?? REMINDER_TIME}`;
     const rule = { mode: 'time', repeat: 'hijriYearly', hijriMonth, hijriDay, startAt } as const;
     const otherAlerts = draft?.alerts.filter(({ id }) => id !== previousAlert?.id) ?? [];

@@ -56,6 +56,28 @@ describe('hawl reminder', () => {
     expect(zakat.getHawl().nextDate).toBe('2027-03-08');
   });
 
+  it('takes its Hijri day from the adjusted calendar', () => {
+    const { zakat, preferences, reminders } = createTestApp().services;
+    preferences.updatePreferences({ hijriAdjustmentDays: 1 });
+
+    zakat.setHawl('2027-02-07');
+
+    expect(reminders.alerts.listRecords()).toMatchObject([{ hijriMonth: 9, hijriDay: 1 }]);
+  });
+
+  it.each([
+    [1, '2027-02-07'],
+    [-2, '2027-02-10'],
+  ])('follows a later Hijri adjustment of %d to %s', async (hijriAdjustmentDays, date) => {
+    const { app, zakat, preferences } = createAppWithHawl(RAMADAN_1_1448);
+
+    preferences.updatePreferences({ hijriAdjustmentDays });
+
+    expect(zakat.getHawl().nextDate).toBe(date);
+    await advanceClockTo(app, '2027-03-01T00:00+03:00');
+    expect(listDeliveryTimes(app)).toEqual([new Date(`${date}T09:00+03:00`)]);
+  });
+
   it('moves the same task, with the user’s edits, to a new date', () => {
     const { zakat, reminders, taskId } = createAppWithHawl(RAMADAN_30_1447);
     reminders.saveTask(taskId, { ...reminders.getTaskDraft(taskId), title: 'Family zakat' });
