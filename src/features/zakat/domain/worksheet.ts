@@ -10,9 +10,9 @@ const LINE_KINDS = [
   'cash',
   'gold',
   'silver',
-  'jewellery',
   'tradeGoods',
   'receivables',
+  'jewellery',
   'debts',
 ] as const;
 
