@@ -77,6 +77,8 @@ jest.mock('expo', () => {
 const { createAndroidArchivePorts } = require('../create-android-archive-ports');
 
 const TEXT = 'text '.repeat(1000);
+// zip.js computes the CRC of a stored entry itself when it fits in one chunk.
+const PHOTO = 'photo'.repeat(120_000);
 
 function createNativeApp() {
   const ports = { ...createFakePorts(), ...createAndroidArchivePorts() };
@@ -84,7 +86,7 @@ function createNativeApp() {
 }
 
 async function createZip(app, options = {}) {
-  const sources = await app.putSources({ 'a.txt': TEXT, 'b.jpg': 'photo' });
+  const sources = await app.putSources({ 'a.txt': TEXT, 'b.jpg': PHOTO });
   const outputDirectory = app.fileSystem.cacheDirectory;
   return (await app.archives.createZip({ sources, outputDirectory, fileName: 'a.zip', ...options }))
     .path;
@@ -98,12 +100,13 @@ describe('the native codecs under the archive engine', () => {
 
     await app.extractPath(await createZip(app, { password: 'secret' }), { password: 'secret' });
 
-    expect(app.readOutput()).toEqual({ 'a.txt': TEXT, 'b.jpg': 'photo' });
+    expect(app.readOutput()).toEqual({ 'a.txt': TEXT, 'b.jpg': PHOTO });
+    // Two entries are written, the password is checked on the first, and both are read.
     expect(mockModule.openSession.mock.calls.flat()).toEqual([
       'compress-deflate-raw',
       'decompress-deflate-raw',
+      'decompress-deflate-raw',
     ]);
-    // Two entries are written and read, after one check of the password.
     expect(mockModule.deriveKey).toHaveBeenCalledTimes(5);
     expect(mockModule.createCipher).toHaveBeenCalledTimes(5);
   });
@@ -115,9 +118,9 @@ describe('the native codecs under the archive engine', () => {
 
     await app.extractPath(path);
 
-    expect(app.readOutput()).toEqual({ 'a.txt': TEXT, 'b.jpg': 'photo' });
+    expect(app.readOutput()).toEqual({ 'a.txt': TEXT, 'b.jpg': PHOTO });
     expect(mockModule.openSession.mock.calls.flat()).toEqual(['decompress-gzip']);
-    expect(mockModule.updateCrc32).toHaveBeenCalledTimes(1);
+    expect(mockModule.updateCrc32).toHaveBeenCalledTimes(2);
   });
 
   it('release every session and cipher after a wrong password and a failed write', async () => {
