@@ -69,11 +69,7 @@ module.exports = {
       { path: '^src/features/([^/]+)/' },
       {
         path: '^src/features/',
-        pathNot: [
-          '^src/features/$1/',
-          '^src/features/[^/]+/index\\.ts$',
-          '/components/(shared/|delivery-banners\\.tsx$)',
-        ],
+        pathNot: ['^src/features/$1/', '^src/features/[^/]+/index\\.ts$', '/components/shared/'],
       },
     ),
     forbid(

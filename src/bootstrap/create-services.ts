@@ -77,6 +77,7 @@ export function createServices(ports: ServicePorts) {
       ({ notificationSource }) => notificationSource,
     ),
     getToneName: (tone) => localizer.i18n.t(`tones:names.${resolveToneId(tone)}`),
+    findNextPrayer: prayer.findNextNamedPrayer,
     afterReconcile: features.widget.updateWidget,
   });
   return { database, preferences, localizer, scheduling, prayer, reminders, ...features };

@@ -15,7 +15,7 @@ import {
   useCurrentTime,
   useRevision,
 } from '../../../ui';
-import { DeliveryBanners } from '../../reminders/components/delivery-banners';
+import { DeliveryBanners } from '../../scheduling/components/shared/delivery-banners';
 import { HabitCard } from '../components/habit-card';
 import { HABITS_ROUTE } from '../domain/habit';
 import { useHabitsService } from '../hooks/use-habits-service';

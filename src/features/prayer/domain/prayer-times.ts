@@ -6,6 +6,7 @@ import {
   getDateFields,
   getHijriFields,
   getLocalEpochDay,
+  getWeekdayOfEpochDay,
   toEpochDay,
   type LocalDate,
 } from '../../../lib/calendar/index.ts';
@@ -16,6 +17,13 @@ export const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export type Prayer = (typeof PRAYERS)[number];
 export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export type PrayerTimes = Record<(typeof TIME_NAMES)[number], Date>;
+
+const FRIDAY = 5;
+
+/** Friday's Dhuhr is Jumu'ah. */
+export function getNameOnDay(name: keyof PrayerTimes, epochDay: number) {
+  return name === 'dhuhr' && getWeekdayOfEpochDay(epochDay) === FRIDAY ? 'jumuah' : name;
+}
 
 /** Returns the prayer times of a day in `timeZone`, computing each day once. */
 export interface PrayerCalendar {

@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 
+import type { Localizer } from '../../../i18n';
 import { getUtcOffsetMs } from '../../../lib/calendar';
 import type { Clock } from '../../../ports/clock';
 import type { DeviceLocale } from '../../../ports/device-locale';
@@ -13,7 +14,8 @@ import {
   prayerSettingsSchema,
   type PrayerSettings,
 } from '../domain/prayer-settings';
-import { createPrayerCalendar, type PrayerCalendar } from '../domain/prayer-times';
+import { findNextPrayer } from '../domain/prayer-rule';
+import { createPrayerCalendar, getNameOnDay, type PrayerCalendar } from '../domain/prayer-times';
 
 const prayerSettingsDefinition: DocumentDefinition<PrayerSettings> = {
   kind: 'document',
@@ -36,6 +38,7 @@ interface PrayerDependencies {
   clock: Clock;
   database: Database;
   deviceLocale: DeviceLocale;
+  localizer: Localizer;
   locationPermission: PermissionManager;
   locationProvider: LocationProvider;
   preferences: PreferencesService;
@@ -54,6 +57,7 @@ function roundCoordinate(degrees: number): number {
 export function createPrayerService(dependencies: PrayerDependencies) {
   const { clock, database, deviceLocale, locationPermission, locationProvider } = dependencies;
   const settings = database.getOptionalDocument(prayerSettingsDefinition);
+  const t = dependencies.localizer.i18n.getFixedT(null, 'prayer');
   const confirmedZone = database.getOptionalDocument(confirmedZoneDefinition);
   const confirmLocation = () => confirmedZone.setValue({ timeZone: clock.getTimeZone() });
   const calendars = new WeakMap<PrayerSettings, PrayerCalendar>();
@@ -75,6 +79,21 @@ export function createPrayerService(dependencies: PrayerDependencies) {
 
   function getSettingsForCity({ id, lat, lon, timeZone, countryCode }: City): PrayerSettings {
     return createSettings({ cityId: id, lat, lon, timeZone }, countryCode);
+  }
+
+  /** Returns null until a location is set. */
+  function getCalendar(): PrayerCalendar | null {
+    const current = settings.getValue();
+    if (current === null) {
+      return null;
+    }
+    const { hijriAdjustmentDays } = dependencies.preferences.getValue();
+    let calendar = calendars.get(current);
+    if (calendar?.hijriAdjustmentDays !== hijriAdjustmentDays) {
+      calendar = createPrayerCalendar({ ...current, hijriAdjustmentDays });
+      calendars.set(current, calendar);
+    }
+    return calendar;
   }
 
   return {
@@ -104,19 +123,17 @@ export function createPrayerService(dependencies: PrayerDependencies) {
       );
     },
 
-    /** Returns null until a location is set. */
-    getCalendar(): PrayerCalendar | null {
-      const current = settings.getValue();
-      if (current === null) {
-        return null;
-      }
-      const { hijriAdjustmentDays } = dependencies.preferences.getValue();
-      let calendar = calendars.get(current);
-      if (calendar?.hijriAdjustmentDays !== hijriAdjustmentDays) {
-        calendar = createPrayerCalendar({ ...current, hijriAdjustmentDays });
-        calendars.set(current, calendar);
-      }
-      return calendar;
+    getCalendar,
+
+    findNextNamedPrayer(afterMs: number) {
+      const calendar = getCalendar();
+      const next = calendar && findNextPrayer(calendar, afterMs);
+      return (
+        next && {
+          name: t(`names.${getNameOnDay(next.prayer, next.epochDay)}`),
+          instantMs: next.instantMs,
+        }
+      );
     },
 
     updateCalculation(changes: Partial<Omit<PrayerSettings, keyof PrayerLocation>>): void {

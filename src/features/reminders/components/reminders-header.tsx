@@ -5,8 +5,8 @@ import { LargeHeader, Text, useCurrentTime, useFormatter } from '../../../ui';
 import { NextPrayerBanner } from '../../prayer/components/shared/next-prayer-banner';
 import { TimeZoneBanner } from '../../prayer/components/shared/time-zone-banner';
 import { usePreferences } from '../../preferences';
-import { DeliveryBanners } from './delivery-banners';
-import { PauseButton } from './pause-button';
+import { DeliveryBanners } from '../../scheduling/components/shared/delivery-banners';
+import { PauseButton } from '../../scheduling/components/shared/pause-button';
 
 export function RemindersHeader() {
   const { t } = useTranslation();

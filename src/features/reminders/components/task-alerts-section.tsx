@@ -14,7 +14,7 @@ import {
   useLocalizer,
 } from '../../../ui';
 import { usePrayerCalendar } from '../../prayer';
-import type { AlertRule } from '../domain/alert';
+import { useSchedulingService } from '../../scheduling';
 import { createFireTimeFinder } from '../domain/alert-fire-times';
 import type { AlertDraft } from '../domain/task';
 import { useFireTimeContext } from '../hooks/use-fire-time-context';
@@ -24,11 +24,15 @@ import type { AlertEditRequest } from '../services/reminders-service';
 import { PRAYER_ICONS } from '../../prayer/components/shared/prayer-icons';
 import { PrayerLocationBanner } from './prayer-location-banner';
 
-function AlertRow({ rule, onPress }: { rule: AlertRule; onPress: () => void }) {
+function AlertRow({ alert: { id, rule }, onPress }: { alert: AlertDraft; onPress: () => void }) {
   const { t } = useTranslation('reminders');
   const localizer = useLocalizer();
   const { nowMs, today, ...context } = useFireTimeContext();
-  const next = createFireTimeFinder(rule, context)(nowMs);
+  // Passes over an occurrence that was skipped or completed early.
+  const next = useSchedulingService().findUpcomingFireTime(
+    { id: id ?? '', findNextFireTime: createFireTimeFinder(rule, context) },
+    nowMs,
+  );
   const subtitle = next
     ? t('editor.next', {
         time: localizer.getFormatter().formatRelativeInstant(next.instantMs, today),
@@ -77,7 +81,7 @@ export function TaskAlertsSection({ alerts, onChange, error }: TaskAlertsSection
     <Section title={t('editor.alerts')}>
       <ListGroup>
         {alerts.map((alert, index) => (
-          <AlertRow key={index} rule={alert.rule} onPress={() => editAlert(alert)} />
+          <AlertRow key={index} alert={alert} onPress={() => editAlert(alert)} />
         ))}
         <ListRow
           tint="accent"

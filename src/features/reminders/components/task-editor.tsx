@@ -4,18 +4,20 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ListGroup,
-  ListRow,
   ModalHeader,
   Screen,
   useDiscardGuard,
+  useRevision,
   useShowToast,
   useTrySave,
 } from '../../../ui';
+import { useSchedulingService } from '../../scheduling';
 import { findAlertDraftError } from '../domain/parse-alert-form';
 import { taskDraftSchema, type TaskDraft } from '../domain/task';
 import { useFireTimeContext } from '../hooks/use-fire-time-context';
 import { useRemindersService } from '../hooks/use-reminders-service';
+import { OccurrenceCard } from './occurrence-card';
+import { SavedTaskActions } from './saved-task-actions';
 import { TaskAlertsSection } from './task-alerts-section';
 import { TaskOptionFields } from './task-option-fields';
 import { TaskTextFields } from './task-text-fields';
@@ -32,6 +34,10 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
   const reminders = useRemindersService();
   const showToast = useShowToast();
   const trySave = useTrySave();
+  const context = useFireTimeContext();
+  useRevision(useSchedulingService().occurrences);
+  const occurrences = taskId === null ? [] : reminders.listTaskOccurrences(taskId, context);
+  const firedOccurrence = occurrences.find(({ state }) => state !== 'upcoming');
   const { control, formState, getValues, handleSubmit, reset } = useForm<TaskDraft>({
     defaultValues: initialDraft,
     resolver: yupResolver(taskDraftSchema),
@@ -40,7 +46,7 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
   const { closeScreen, discardDialog, isClosing } = useDiscardGuard({
     hasChanges: formState.isDirty,
   });
-  const alertError = findAlertDraftError(alerts.value, initialDraft.alerts, useFireTimeContext());
+  const alertError = findAlertDraftError(alerts.value, initialDraft.alerts, context);
 
   function saveTask(draft: TaskDraft) {
     if (alertError === null && !isClosing && trySave(() => reminders.saveTask(taskId, draft))) {
@@ -58,18 +64,21 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
   }
 
   function deleteTask(deletedTaskId: string) {
-    showToast({
-      icon: Trash,
-      message: t('editor.deleted'),
-      onUndo: reminders.deleteTask(deletedTaskId),
+    trySave(() => {
+      showToast({
+        icon: Trash,
+        message: t('editor.deleted'),
+        onUndo: reminders.deleteTask(deletedTaskId),
+      });
+      closeScreen();
     });
-    closeScreen();
   }
 
   const title = taskId === null ? t('editor.newTitle') : t('editor.editTitle');
   return (
     <Screen header={<ModalHeader title={title} onSave={handleSubmit(saveTask)} />}>
       <TaskTextFields control={control} />
+      {firedOccurrence && <OccurrenceCard occurrence={firedOccurrence} />}
       <TaskAlertsSection
         alerts={alerts.value}
         onChange={alerts.onChange}
@@ -78,14 +87,11 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
       <TaskOptionFields control={control} />
       {taskId === null && alerts.value.length === 0 && <TemplatePicker onApply={applyTemplate} />}
       {taskId !== null && (
-        <ListGroup>
-          <ListRow
-            tint="danger"
-            icon={Trash}
-            title={t('editor.delete')}
-            onPress={() => deleteTask(taskId)}
-          />
-        </ListGroup>
+        <SavedTaskActions
+          taskId={taskId}
+          nextOccurrence={occurrences.find(({ state }) => state === 'upcoming')}
+          onDelete={() => deleteTask(taskId)}
+        />
       )}
       {discardDialog}
     </Screen>

@@ -36,6 +36,20 @@ export const ar: ArabicCatalog<typeof en> = {
     placeholder: 'ابحث في التذكيرات',
     hint: 'يشمل البحث العناوين والملاحظات والفئات.',
   },
+  occurrence: { overdue: 'متأخر: {{time}}', skipNext: 'تخطّي القادم', skipped: 'تم تخطّي التنبيه' },
+  history: {
+    title: 'السجل',
+    summary: 'أنجزت {{doneCount}} من {{totalCount}}',
+    emptyTitle: 'لا سجل بعد',
+    emptyMessage: 'يظهر كل تنبيه هنا حين يحل موعده.',
+    states: {
+      done: 'أُنجز',
+      fired: 'بانتظارك',
+      missed: 'فات',
+      skipped: 'متخطّى',
+      snoozed: 'في غفوة',
+    },
+  },
   list: {
     all: 'الكل',
     off: 'متوقف',
@@ -71,7 +85,7 @@ export const ar: ArabicCatalog<typeof en> = {
     alerts: 'التنبيهات',
     addAlert: 'إضافة تنبيه',
     next: 'القادم: {{time}}',
-    alertPassed: 'مضى هذا الموعد',
+    alertPassed: 'لا مواعيد قادمة',
     alertErrors: {
       pastTime: 'مضى موعد أحد التنبيهات. اختر موعدًا لاحقًا أو احذفه.',
       noLocation: 'اختر مدينة لحفظ تنبيه الصلاة.',

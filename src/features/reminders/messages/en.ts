@@ -33,6 +33,20 @@ export const en = {
     placeholder: 'Search reminders',
     hint: 'Search looks in titles, notes and categories.',
   },
+  occurrence: { overdue: 'Overdue: {{time}}', skipNext: 'Skip next', skipped: 'Alert skipped' },
+  history: {
+    title: 'History',
+    summary: 'Done {{doneCount}} of {{totalCount}}',
+    emptyTitle: 'No history yet',
+    emptyMessage: 'Each alert appears here once it is due.',
+    states: {
+      done: 'Done',
+      fired: 'Waiting',
+      missed: 'Missed',
+      skipped: 'Skipped',
+      snoozed: 'Snoozed',
+    },
+  },
   list: {
     all: 'All',
     off: 'Off',
@@ -64,7 +78,7 @@ export const en = {
     alerts: 'Alerts',
     addAlert: 'Add alert',
     next: 'Next: {{time}}',
-    alertPassed: 'This time has passed',
+    alertPassed: 'No more alerts',
     alertErrors: {
       pastTime: 'An alert’s time has passed. Choose a later one, or remove it.',
       noLocation: 'Choose a city to save a prayer alert.',

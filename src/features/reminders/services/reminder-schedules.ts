@@ -110,6 +110,19 @@ export function createReminderSchedules(dependencies: ReminderScheduleDependenci
   return {
     notificationSource,
 
+    /** Returns what is overdue, snoozed and next for each of the task's alerts, earliest first. */
+    listTaskOccurrences(taskId: string, { nowMs, timeZone }: PlanningContext): DueOccurrence[] {
+      const task = tasks.getRecord(taskId);
+      if (!task?.enabled) {
+        return [];
+      }
+      return alerts
+        .listRecords()
+        .filter((alert) => alert.taskId === taskId)
+        .flatMap((alert) => listDueOccurrences(createSchedule(task, alert, timeZone), nowMs))
+        .sort((first, second) => first.fireAtMs - second.fireAtMs);
+    },
+
     /** Returns each task with its earliest occurrence that is overdue, snoozed or upcoming. */
     listTaskItems(context: PlanningContext): TaskListItem[] {
       const itemsByTaskId = new Map<string, TaskListItem>();

@@ -47,6 +47,7 @@ export function createTaskService({ clock, database, idGenerator }: TaskDependen
   return {
     tasks,
     alerts,
+    listAlerts,
 
     getTaskDraft(taskId: string): TaskDraft | null {
       const task = tasks.getRecord(taskId);

@@ -5,19 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { NotificationRequest } from '../../../lib/notifications/request';
-import { Banner, Column, Icon, RADIUS, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import {
+  Banner,
+  Column,
+  Icon,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { usePreferences } from '../../preferences';
 import { useSchedulingService } from '../hooks/use-scheduling-service';
+import { SnoozeSheet } from './shared/snooze-sheet';
 
 export function AlertButtons({ request }: { request: NotificationRequest }) {
   const { t } = useTranslation(['scheduling', 'common']);
   const { colors } = useTheme();
   const { snoozeMin } = usePreferences();
   const { respondToNotification } = useSchedulingService();
+  const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
-  function sendResponse(response: 'done' | 'snooze'): void {
-    respondToNotification(request, response).catch(() => setHasFailed(true));
+  function sendResponse(response: 'done' | 'snooze', untilMs?: number): void {
+    respondToNotification(request, response, { untilMs }).catch(() => setHasFailed(true));
   }
 
   return (
@@ -39,6 +51,17 @@ export function AlertButtons({ request }: { request: NotificationRequest }) {
           {t('snoozeAction', { count: snoozeMin })}
         </Text>
       </Touchable>
+      <Touchable onPress={() => setIsSnoozeOpen(true)} style={styles.textButton}>
+        <Text weight="500" color="onGradientSecondary" align="center">
+          {t('snooze.more')}
+        </Text>
+      </Touchable>
+      {isSnoozeOpen && (
+        <SnoozeSheet
+          onSelect={(untilMs) => sendResponse('snooze', untilMs)}
+          onClose={() => setIsSnoozeOpen(false)}
+        />
+      )}
     </Column>
   );
 }
@@ -54,6 +77,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     borderRadius: RADIUS.full,
     backgroundColor: '#FFFFFF24',
+  },
+  textButton: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    marginVertical: -SPACING.xs,
   },
   doneButton: { minHeight: 76 },
   label: { flexShrink: 1 },

@@ -6,7 +6,7 @@ import {
   type Occurrence,
   type OccurrenceKey,
 } from './occurrence.ts';
-import type { NotificationSchedule } from './schedule.ts';
+import type { ScheduleTiming } from './schedule.ts';
 
 // Searching recent windows first keeps the cost independent of how long the app was closed.
 const LOOKBACK_WINDOWS_MS = [2, 16, 128, 1024, Infinity].map((dayCount) => dayCount * MS_PER_DAY);
@@ -42,7 +42,7 @@ export function findLatestFireTime(
 
 /** Returns the first fire time after `afterMs` that has not been delivered or completed. */
 export function findUpcomingFireTime(
-  schedule: NotificationSchedule,
+  schedule: ScheduleTiming,
   afterMs: number,
   { nowMs, getOccurrence }: OccurrenceContext,
 ): FireTime | null {

@@ -19,7 +19,7 @@ export const occurrenceSchema = object({
   dueAt: instantSchema,
   state: string()
     .required()
-    .oneOf(['fired', 'done', 'snoozed', 'missed'] as const),
+    .oneOf(['fired', 'done', 'skipped', 'snoozed', 'missed'] as const),
   snoozeUntil: instantSchema.nullable(),
 });
 
@@ -56,6 +56,11 @@ export function isSnoozePending(occurrence: Occurrence | undefined, nowMs: numbe
   return (getSnoozeUntilMs(occurrence) ?? -Infinity) > nowMs;
 }
 
+/** A settled occurrence never fires again. */
+export function isSettled(occurrence: Occurrence | undefined): boolean {
+  return occurrence?.state === 'done' || occurrence?.state === 'skipped';
+}
+
 /** An open occurrence has fired and still awaits Done. */
 export function isOpen(occurrence: Occurrence): boolean {
   return occurrence.state === 'fired' || occurrence.state === 'snoozed';
@@ -71,7 +76,7 @@ export function isAwaitingDelivery(occurrence: Occurrence | undefined, nowMs: nu
     return true;
   }
   return (
-    occurrence.state !== 'done' &&
+    !isSettled(occurrence) &&
     !isSnoozePending(occurrence, nowMs) &&
     Date.parse(occurrence.dueAt) > nowMs
   );

@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '../../../lib/calendar/index.ts';
 import type { NotificationRequest } from '../../../lib/notifications/request.ts';
 import { LATE_DELIVERY_WINDOW_MS } from './delivery-limits.ts';
 import type { OccurrenceContext } from './find-fire-times.ts';
-import { getSnoozeUntilMs, parseOccurrenceKey } from './occurrence.ts';
+import { getSnoozeUntilMs, isSettled, parseOccurrenceKey } from './occurrence.ts';
 import type { NotificationSchedule } from './schedule.ts';
 
 /** Exceeds the difference between any two time zones. */
@@ -13,7 +13,7 @@ export interface ReviewContext extends OccurrenceContext {
   getActiveSinceMs(scheduleId: string): number | undefined;
 }
 
-/** True when the request's occurrence was done, snoozed, edited, disabled or deleted. */
+/** True when the request's occurrence was done, skipped, snoozed, edited, disabled or deleted. */
 function isObsolete(request: NotificationRequest, context: ReviewContext): boolean {
   const { scheduleId, localDue } = parseOccurrenceKey(request.occurrenceKey);
   const schedule = context.getSchedule(scheduleId);
@@ -22,7 +22,7 @@ function isObsolete(request: NotificationRequest, context: ReviewContext): boole
     schedule === undefined ||
     schedule.revision !== request.revision ||
     request.dueAtMs < (context.getActiveSinceMs(scheduleId) ?? Infinity) ||
-    occurrence?.state === 'done' ||
+    isSettled(occurrence) ||
     request.trigger.instantMs < (getSnoozeUntilMs(occurrence) ?? -Infinity) ||
     schedule.isSatisfied?.(localDue) === true
   );

@@ -24,6 +24,8 @@ export interface NotificationSchedule {
   requestQuota?: { group: string; maxRequestCount: number };
 }
 
+export type ScheduleTiming = Pick<NotificationSchedule, 'id' | 'findNextFireTime' | 'isSatisfied'>;
+
 /** Listeners run whenever the schedules, their content or `isSatisfied` may have changed. */
 export interface NotificationSource extends Subscribable {
   /** Omits whatever is disabled. */

@@ -9,6 +9,12 @@ export const ar: ArabicCatalog<typeof en> = {
   snoozeAction_few: 'غفوة {{count}} دقائق',
   snoozeAction_many: 'غفوة {{count}} دقيقة',
   snoozeAction_other: 'غفوة {{count}} دقيقة',
+  snooze: {
+    title: 'غفوة',
+    more: 'مدد غفوة أخرى',
+    duration: 'لمدة {{duration}}',
+    afterPrayer: 'بعد صلاة {{prayer}}',
+  },
   pauseAll: 'إيقاف الكل',
   resume: 'استئناف',
   paused: {

@@ -2,6 +2,12 @@ export const en = {
   doneAction: 'Done',
   snoozeAction_one: 'Snooze {{count}} min',
   snoozeAction_other: 'Snooze {{count}} min',
+  snooze: {
+    title: 'Snooze',
+    more: 'Other snooze times',
+    duration: 'For {{duration}}',
+    afterPrayer: 'After {{prayer}}',
+  },
   pauseAll: 'Pause all',
   resume: 'Resume',
   paused: {

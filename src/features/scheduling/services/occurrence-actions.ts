@@ -5,6 +5,7 @@ import type { Database } from '../../../storage';
 import type { PreferencesService } from '../../preferences';
 import {
   createOccurrence,
+  isSettled,
   isSnoozePending,
   parseOccurrenceKey,
   type OccurrenceReference,
@@ -27,6 +28,10 @@ export interface ScheduleSnapshot {
   isPaused: boolean;
   schedules: NotificationSchedule[];
   sourcesByScheduleId: Map<string, NotificationSource>;
+}
+
+export interface SnoozeOptions {
+  untilMs?: number;
 }
 
 export type OccurrenceActions = ReturnType<typeof createOccurrenceActions>;
@@ -68,15 +73,21 @@ export function createOccurrenceActions(dependencies: ActionDependencies) {
     }
   }
 
-  function markSnoozed(reference: OccurrenceReference, startMs: number, snoozeMin: number): void {
-    const occurrence = tracker.getOccurrence(reference.key);
+  function markSnoozed(reference: OccurrenceReference, untilMs: number): void {
     const activeSinceMs = tracker.getActiveSinceMs(parseOccurrenceKey(reference.key).scheduleId);
     const isCurrent = reference.dueAtMs >= (activeSinceMs ?? Infinity);
-    if (isCurrent && occurrence?.state !== 'done' && !isSnoozePending(occurrence, startMs)) {
+    if (isCurrent && !isSettled(tracker.getOccurrence(reference.key))) {
       tracker.openOccurrence({
         ...createOccurrence(reference, 'snoozed'),
-        snoozeUntil: new Date(startMs + snoozeMin * MS_PER_MINUTE).toISOString(),
+        snoozeUntil: new Date(untilMs).toISOString(),
       });
+    }
+  }
+
+  /** A notification's Snooze may be reported twice, so it never extends a pending snooze. */
+  function snoozeOnce(reference: OccurrenceReference, startMs: number, snoozeMin: number): void {
+    if (!isSnoozePending(tracker.getOccurrence(reference.key), startMs)) {
+      markSnoozed(reference, startMs + snoozeMin * MS_PER_MINUTE);
     }
   }
 
@@ -92,8 +103,21 @@ export function createOccurrenceActions(dependencies: ActionDependencies) {
       return () => tracker.setOccurrence(reference.key, previousOccurrence);
     },
 
-    snoozeOccurrence(reference: OccurrenceReference): void {
-      markSnoozed(reference, recordDueOccurrences().nowMs, preferences.getValue().snoozeMin);
+    /** Returns a function that undoes the mark. */
+    skipOccurrence(reference: OccurrenceReference): () => void {
+      const previousOccurrence = tracker.getOccurrence(reference.key);
+      tracker.setOccurrence(reference.key, createOccurrence(reference, 'skipped'));
+      return () => tracker.setOccurrence(reference.key, previousOccurrence);
+    },
+
+    /** Without `untilMs`, the snooze has the default length. */
+    snoozeOccurrence(reference: OccurrenceReference, { untilMs }: SnoozeOptions = {}): void {
+      const { nowMs } = recordDueOccurrences();
+      if (untilMs === undefined) {
+        snoozeOnce(reference, nowMs, preferences.getValue().snoozeMin);
+      } else {
+        markSnoozed(reference, untilMs);
+      }
     },
 
     /** Applies the response as of its own time. Applying it twice changes nothing. */
@@ -102,7 +126,7 @@ export function createOccurrenceActions(dependencies: ActionDependencies) {
       if (response.type === 'done') {
         markDone({ key, dueAtMs }, response.respondedAtMs, snapshot);
       } else if (actions !== null) {
-        markSnoozed({ key, dueAtMs }, response.respondedAtMs, actions.snoozeMin);
+        snoozeOnce({ key, dueAtMs }, response.respondedAtMs, actions.snoozeMin);
       }
     },
 

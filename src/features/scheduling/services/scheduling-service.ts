@@ -11,9 +11,10 @@ import type { PreferencesService } from '../../preferences';
 import { findUpcomingFireTime } from '../domain/find-fire-times';
 import type { OccurrenceReference } from '../domain/occurrence';
 import { sortNewestFirst } from '../domain/review-requests';
-import type { NotificationSchedule, NotificationSource } from '../domain/schedule';
+import type { NotificationSource, ScheduleTiming } from '../domain/schedule';
 import { createNotificationTexts } from './notification-texts';
-import { createOccurrenceActions } from './occurrence-actions';
+import { createOccurrenceActions, type SnoozeOptions } from './occurrence-actions';
+import { listOccurrenceHistory, type HistoryQuery } from './occurrence-history';
 import { createOccurrenceTracker } from './occurrence-tracker';
 import { createReconciler } from './reconciler';
 import { createTestReminder } from './test-reminder';
@@ -33,6 +34,8 @@ interface StartOptions {
   afterReconcile(): Promise<void>;
   /** Names the tone in Android's channel settings; the default is the tone's id. */
   getToneName?(tone: string): string;
+  /** Gives the snooze choice "after the next prayer". `name` is in the app's language. */
+  findNextPrayer?(afterMs: number): { name: string; instantMs: number } | null;
 }
 
 export type SchedulingService = ReturnType<typeof createSchedulingService>;
@@ -75,15 +78,27 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     void reconcile();
   }
 
+  /** Reconciles after a change, and again after the returned function undoes it. */
+  function reconcileUndoable(undoChange: () => void): () => void {
+    void reconcile();
+    return () => {
+      undoChange();
+      void reconcile();
+    };
+  }
+
   /** Rejects when the response cannot be stored, which leaves the occurrence overdue. */
   async function respondToNotification(
     { occurrenceKey: key, dueAtMs }: NotificationRequest,
     response: 'done' | 'snooze',
+    snoozeOptions?: SnoozeOptions,
   ): Promise<void> {
     try {
-      const applyResponse =
-        response === 'done' ? actions.completeOccurrence : actions.snoozeOccurrence;
-      applyResponse({ key, dueAtMs });
+      if (response === 'done') {
+        actions.completeOccurrence({ key, dueAtMs });
+      } else {
+        actions.snoozeOccurrence({ key, dueAtMs }, snoozeOptions);
+      }
     } finally {
       await reconcile();
     }
@@ -119,21 +134,21 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     reconcile,
 
     /** Marks one occurrence done, also ahead of time, and returns a function that undoes the mark. */
-    completeOccurrence(reference: OccurrenceReference): () => void {
-      const undoCompletion = actions.completeOccurrence(reference);
-      void reconcile();
-      return () => {
-        undoCompletion();
-        void reconcile();
-      };
-    },
+    completeOccurrence: (reference: OccurrenceReference) =>
+      reconcileUndoable(actions.completeOccurrence(reference)),
+    /** Drops an upcoming occurrence, and returns a function that brings it back. */
+    skipOccurrence: (reference: OccurrenceReference) =>
+      reconcileUndoable(actions.skipOccurrence(reference)),
 
-    snoozeOccurrence(reference: OccurrenceReference): void {
-      actions.snoozeOccurrence(reference);
+    snoozeOccurrence(reference: OccurrenceReference, snoozeOptions?: SnoozeOptions): void {
+      actions.snoozeOccurrence(reference, snoozeOptions);
       void reconcile();
     },
 
-    findUpcomingFireTime(schedule: NotificationSchedule, nowMs: number) {
+    findNextPrayer: (afterMs: number) => options.findNextPrayer?.(afterMs) ?? null,
+    listOccurrenceHistory: (query: HistoryQuery) => listOccurrenceHistory(database, query),
+
+    findUpcomingFireTime(schedule: ScheduleTiming, nowMs: number) {
       return findUpcomingFireTime(schedule, nowMs, { nowMs, getOccurrence: tracker.getOccurrence });
     },
 

@@ -11,7 +11,7 @@ import {
   useCurrentTime,
   useRevision,
 } from '../../../ui';
-import { DeliveryBanners } from '../../reminders/components/delivery-banners';
+import { DeliveryBanners } from '../../scheduling/components/shared/delivery-banners';
 import { VehicleCard } from '../components/vehicle-card';
 import { VEHICLES_ROUTE } from '../domain/vehicle';
 import { useVehiclesService } from '../hooks/use-vehicles-service';

@@ -16,7 +16,7 @@ import {
   useRevision,
 } from '../../../ui';
 import { usePrayerCalendar } from '../../prayer';
-import { DeliveryBanners } from '../../reminders/components/delivery-banners';
+import { DeliveryBanners } from '../../scheduling/components/shared/delivery-banners';
 import { FastingLocationBanner } from '../components/fasting-location-banner';
 import { QuickAddButtons } from '../components/quick-add-buttons';
 import { WaterGauge } from '../components/water-gauge';

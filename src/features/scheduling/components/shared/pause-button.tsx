@@ -2,9 +2,9 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../ui';
-import { usePreferences } from '../../preferences';
-import { useSchedulingService } from '../../scheduling';
+import { Button } from '../../../../ui';
+import { usePreferences } from '../../../preferences';
+import { useSchedulingService } from '../../hooks/use-scheduling-service';
 
 export function PauseButton() {
   const { t } = useTranslation('scheduling');

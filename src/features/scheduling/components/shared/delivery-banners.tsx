@@ -3,9 +3,9 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, useObservableValue } from '../../../ui';
-import { usePreferences } from '../../preferences';
-import { useSchedulingService } from '../../scheduling';
+import { Banner, useObservableValue } from '../../../../ui';
+import { usePreferences } from '../../../preferences';
+import { useSchedulingService } from '../../hooks/use-scheduling-service';
 
 function DeliveryProblemBanner() {
   const { t } = useTranslation(['scheduling', 'common']);
