@@ -24,6 +24,7 @@ export function parsePreviewOptions(search: string) {
     language: readChoice('language', ['en', 'ar']),
     theme: readChoice('theme', ['light', 'dark']),
     platform: readChoice('platform', ['android', 'ios']) ?? 'android',
+    fontScale: Number(parameters.get('fontScale') ?? 1),
     nowMs: now === undefined ? undefined : Date.parse(now),
   };
 }

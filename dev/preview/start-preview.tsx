@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 
 import { createServices, type Services } from '../../src/bootstrap/create-services';
 import { registerRootComponents } from '../../src/bootstrap/register-app';
@@ -23,8 +24,12 @@ declare global {
 }
 
 export async function startPreview(): Promise<void> {
-  const { scenario, language, theme, platform, nowMs } = parsePreviewOptions(location.search);
+  const { scenario, language, theme, platform, nowMs, fontScale } = parsePreviewOptions(
+    location.search,
+  );
   await loadFonts();
+  // react-native-web always reports 1. This changes layout decisions only, not the size of text.
+  Object.assign(Dimensions.get('window'), { fontScale });
 
   const ports = createFakePorts({
     platform,

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useHasRestrictedTools } from '../features/installed-apps';
 import { NotificationPermissionSheet } from '../features/scheduling/components/notification-permission-sheet';
@@ -24,18 +25,23 @@ export default function RootLayout() {
   const hasRestrictedTools = useHasRestrictedTools();
   useRequestedRoute();
   return (
-    <ToastProvider>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Protected guard={hasRestrictedTools}>
-          {RESTRICTED_ROUTE_NAMES.map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
-        </Stack.Protected>
-      </Stack>
-      <NotificationPermissionSheet />
-    </ToastProvider>
+    <SafeAreaProvider>
+      <ToastProvider>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Protected guard={hasRestrictedTools}>
+            {RESTRICTED_ROUTE_NAMES.map((name) => (
+              <Stack.Screen key={name} name={name} />
+            ))}
+          </Stack.Protected>
+        </Stack>
+        <NotificationPermissionSheet />
+      </ToastProvider>
+    </SafeAreaProvider>
   );
 }

@@ -49,27 +49,26 @@ export function createServices(ports: ServicePorts) {
   const core = { ...foundation, scheduling, prayer, reminders };
 
   const currency = createCurrencyService(core);
-  const metals = createMetalsService({ ...core, ...{ currency } });
+  const metals = createMetalsService({ ...core, currency });
   const archives = createArchivesService(core);
-  const files = createFilesService({ ...core, ...{ archives } });
   const features = {
     archives,
     backup: createBackupService(core),
-    cleaner: createCleanerService({ ...core, ...{ files } }),
+    cleaner: createCleanerService(core),
     codes: createCodesService(core),
     currency,
     deviceInfo: createDeviceInfoService(core),
     diagnostics: createDiagnosticsService(core),
-    files,
+    files: createFilesService(core),
     habits: createHabitsService(core),
-    installedApps: createInstalledAppsService({ ...core, ...{ archives, files } }),
+    installedApps: createInstalledAppsService({ ...core, archives }),
     metals,
     tones: createTonesService(core),
     units: createUnitsService(core),
     vehicles: createVehiclesService(core),
     water: createWaterService(core),
     widget: createWidgetService(core),
-    zakat: createZakatService({ ...core, ...{ currency, metals } }),
+    zakat: createZakatService({ ...core, metals }),
   };
 
   scheduling.startScheduling({

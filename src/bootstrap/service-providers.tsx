@@ -20,7 +20,6 @@ import { TonesContext } from '../features/tones';
 import { UnitsContext } from '../features/units';
 import { VehiclesContext } from '../features/vehicles';
 import { WaterContext } from '../features/water';
-import { WidgetContext } from '../features/widget';
 import { ZakatContext } from '../features/zakat';
 import type { Services } from './create-services';
 
@@ -43,7 +42,6 @@ export function ServiceProviders({
   provideValue(RemindersContext, services.reminders);
   provideValue(TonesContext, services.tones);
   provideValue(DiagnosticsContext, services.diagnostics);
-  provideValue(WidgetContext, services.widget);
   provideValue(UnitsContext, services.units);
   provideValue(CurrencyContext, services.currency);
   provideValue(MetalsContext, services.metals);

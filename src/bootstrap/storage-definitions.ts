@@ -1,23 +1,16 @@
-import { archivesStorage } from '../features/archives';
 import { backupStorage } from '../features/backup';
-import { cleanerStorage } from '../features/cleaner';
 import { codesStorage } from '../features/codes';
 import { currencyStorage } from '../features/currency';
-import { deviceInfoStorage } from '../features/device-info';
-import { diagnosticsStorage } from '../features/diagnostics';
 import { filesStorage } from '../features/files';
 import { habitsStorage } from '../features/habits';
-import { installedAppsStorage } from '../features/installed-apps';
 import { metalsStorage } from '../features/metals';
 import { prayerStorage } from '../features/prayer';
 import { preferencesStorage } from '../features/preferences';
 import { remindersStorage } from '../features/reminders';
 import { schedulingStorage } from '../features/scheduling';
-import { tonesStorage } from '../features/tones';
 import { unitsStorage } from '../features/units';
 import { vehiclesStorage } from '../features/vehicles';
 import { waterStorage } from '../features/water';
-import { widgetStorage } from '../features/widget';
 import { zakatStorage } from '../features/zakat';
 import type { StorageDefinition } from '../storage';
 
@@ -27,9 +20,6 @@ export const STORAGE_DEFINITIONS: readonly StorageDefinition[] = [
   ...schedulingStorage,
   ...prayerStorage,
   ...remindersStorage,
-  ...tonesStorage,
-  ...diagnosticsStorage,
-  ...widgetStorage,
   ...unitsStorage,
   ...currencyStorage,
   ...metalsStorage,
@@ -38,10 +28,6 @@ export const STORAGE_DEFINITIONS: readonly StorageDefinition[] = [
   ...waterStorage,
   ...habitsStorage,
   ...codesStorage,
-  ...archivesStorage,
   ...filesStorage,
-  ...cleanerStorage,
-  ...installedAppsStorage,
-  ...deviceInfoStorage,
   ...backupStorage,
 ];

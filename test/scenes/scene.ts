@@ -16,6 +16,8 @@ export interface Scene {
   prepare?(context: SceneContext): Promise<unknown>;
 }
 
+export const FONT_SCALE = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
+
 const SCENE_NOW = '2027-01-10T12:20:00Z';
 
 export async function openScene(page: Page, scene: Scene, language: 'en' | 'ar'): Promise<void> {
@@ -26,6 +28,7 @@ export async function openScene(page: Page, scene: Scene, language: 'en' | 'ar')
     language,
     theme: 'light',
     now: SCENE_NOW,
+    fontScale: String(FONT_SCALE),
   });
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
   await page.getByRole('heading').first().waitFor();

@@ -5,6 +5,9 @@ import { FONT_FAMILY, TEXT_VARIANTS, type FontWeight, type TextVariant } from '.
 import { useTheme } from '../theme/theme';
 import type { TintName } from '../theme/tints';
 
+/** Text that is already large would only be cut off at the system's largest sizes. */
+const MAX_LARGE_TEXT_SCALE = 1.3;
+
 export interface TextAppearance {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -35,5 +38,9 @@ export function useTextStyle(appearance: TextAppearance) {
 export function Text(props: TextAppearance & NativeTextProps) {
   const { variant, weight, color, tint, align, style, ...nativeProps } = props;
   const textStyle = useTextStyle({ variant, weight, color, tint, align });
-  return <NativeText {...nativeProps} style={[textStyle, style]} />;
+  const maxScale =
+    textStyle.fontSize >= TEXT_VARIANTS.largeTitle.size ? MAX_LARGE_TEXT_SCALE : undefined;
+  return (
+    <NativeText maxFontSizeMultiplier={maxScale} {...nativeProps} style={[textStyle, style]} />
+  );
 }

@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +15,8 @@ import { useEntranceStyle } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 
 const COLLAPSE_OFFSET = 48;
+/** With less room than this, the actions move to their own line. */
+const MIN_TITLE_WIDTH = 150;
 
 interface LargeHeaderProps {
   title: string;
@@ -19,9 +26,10 @@ interface LargeHeaderProps {
 
 /** The first item of a tab's scrolling content. */
 export function LargeHeader({ title, subtitle, actions }: LargeHeaderProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row style={styles.largeHeader}>
-      <Column isFlexible>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
         <Text role="heading" variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
@@ -57,7 +65,7 @@ export function useCollapsingHeader(title: string) {
 }
 
 const styles = StyleSheet.create({
-  largeHeader: { paddingStart: SPACING.xs, paddingTop: SPACING.sm },
+  largeHeader: { flexWrap: 'wrap', paddingStart: SPACING.xs, paddingTop: SPACING.sm },
   collapsedHeader: {
     position: 'absolute',
     start: 0,

@@ -3,7 +3,6 @@ import type { FilePicker } from '../../../ports/file-picker';
 import type { FileSharer } from '../../../ports/file-sharer';
 import type { FileSystem } from '../../../ports/file-system';
 import type { IdGenerator } from '../../../ports/id-generator';
-import type { StorageDefinition } from '../../../storage';
 import {
   summarizeFiles,
   type ArchiveEntry,
@@ -18,8 +17,6 @@ import type { PreviewOptions } from './engine/read-preview';
 import type { SmallEntryOptions } from './engine/read-small-zip-entry';
 import type { OpenedArchive } from './engine/types';
 import { listZipInputs } from './list-zip-inputs';
-
-export const archivesStorage: StorageDefinition[] = [];
 
 export type ArchivesService = ReturnType<typeof createArchivesService>;
 

@@ -1,11 +1,8 @@
 import type { Clock } from '../../../ports/clock';
 import type { FileSystem } from '../../../ports/file-system';
 import type { SharedStorage } from '../../../ports/shared-storage';
-import type { StorageDefinition } from '../../../storage';
 import { deleteSelection, type DeleteSelectionOptions } from './delete-selection';
 import { scanStorage, type ScanOptions } from './scan-storage';
-
-export const cleanerStorage: StorageDefinition[] = [];
 
 export type CleanerService = ReturnType<typeof createCleanerService>;
 

@@ -1,7 +1,4 @@
 import type { DevicePorts } from '../../../ports/device-ports';
-import type { StorageDefinition } from '../../../storage';
-
-export const deviceInfoStorage: StorageDefinition[] = [];
 
 export type DeviceInfoService = ReturnType<typeof createDeviceInfoService>;
 

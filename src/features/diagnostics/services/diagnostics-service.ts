@@ -1,7 +1,6 @@
 import type { PlatformName } from '../../../ports/core-ports';
 import type { DeliveryPorts } from '../../../ports/delivery-ports';
 import type { SpecialAccess } from '../../../ports/special-access';
-import type { StorageDefinition } from '../../../storage';
 import type { PreferencesService } from '../../preferences';
 import type { SchedulingService } from '../../scheduling';
 import type { HealthCheck, HealthCheckId } from '../domain/health-check';
@@ -11,8 +10,6 @@ interface DiagnosticsDependencies extends DeliveryPorts {
   preferences: PreferencesService;
   scheduling: SchedulingService;
 }
-
-export const diagnosticsStorage: StorageDefinition[] = [];
 
 export type DiagnosticsService = ReturnType<typeof createDiagnosticsService>;
 

@@ -4,7 +4,6 @@ import type { InstalledApp } from '../../../lib/packages/installed-app';
 import type { DevicePorts } from '../../../ports/device-ports';
 import type { FileSharer } from '../../../ports/file-sharer';
 import type { PackageManager } from '../../../ports/package-manager';
-import type { StorageDefinition } from '../../../storage';
 import { createAppCatalog } from './app-catalog';
 import { exportApk, type ExportDependencies, type ExportFailure } from './export-apk';
 import { createExtractionQueue } from './extraction-queue';
@@ -12,8 +11,6 @@ import { createExtractionQueue } from './extraction-queue';
 const APK_MIME_TYPE = 'application/vnd.android.package-archive';
 /** `.apks` has no registered type, and a receiver may rename a ZIP type's file to `.zip`. */
 const APKS_MIME_TYPE = 'application/octet-stream';
-
-export const installedAppsStorage: StorageDefinition[] = [];
 
 export interface ExtractionFailure {
   app: InstalledApp;

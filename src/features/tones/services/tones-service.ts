@@ -1,9 +1,6 @@
 import { createMutableValue } from '../../../lib/events';
 import type { TonePorts } from '../../../ports/tone-ports';
-import type { StorageDefinition } from '../../../storage';
 import { isBundledTone, type ToneId } from '../domain/tones';
-
-export const tonesStorage: StorageDefinition[] = [];
 
 interface TonePreview {
   toneId: ToneId;

@@ -2,15 +2,12 @@ import type { Localizer } from '../../../i18n';
 import type { Clock } from '../../../ports/clock';
 import type { WidgetPorts } from '../../../ports/widget-ports';
 import type { WidgetContent, WidgetEntry, WidgetNoticeKind } from '../../../ports/widget-updater';
-import type { StorageDefinition } from '../../../storage';
 import type { PreferencesService } from '../../preferences';
 import { planTimeline } from '../domain/plan-timeline';
 import { createListFormatter } from './list-formatter';
 import { iterateUpcomingReminders, type ReminderServices } from './upcoming-reminders';
 
 const NEW_TASK_ROUTE = '/reminder/new';
-
-export const widgetStorage: StorageDefinition[] = [];
 
 interface WidgetDependencies extends ReminderServices, WidgetPorts {
   clock: Clock;
