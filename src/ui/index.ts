@@ -12,6 +12,7 @@ export * from './feedback/progress';
 export * from './feedback/prompts';
 export * from './feedback/skeleton';
 export * from './fields/field-error';
+export * from './fields/password-field';
 export * from './fields/search-field';
 export * from './fields/text-field';
 export * from './fields/use-input-props';

@@ -28,6 +28,7 @@ export const ar: ArabicCatalog<typeof en> = {
   noSearchResults: 'لا نتائج لـ«{{query}}»',
   integerRange: 'أدخل عددًا صحيحًا من {{min}} إلى {{max}}.',
   saveFailed: 'تعذّر الحفظ. وفّر مساحة تخزين ثم حاول مجددًا.',
+  password: { label: 'كلمة المرور', show: 'إظهار كلمة المرور', hide: 'إخفاء كلمة المرور' },
   discard: {
     title: 'هل تريد تجاهل التعديلات؟',
     message: 'لم يُحفظ ما أدخلته بعد.',

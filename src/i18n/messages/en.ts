@@ -25,6 +25,7 @@ export const en = {
   noSearchResults: 'Nothing matches “{{query}}”',
   integerRange: 'Enter a whole number from {{min}} to {{max}}.',
   saveFailed: 'Couldn’t save. Free some storage space and try again.',
+  password: { label: 'Password', show: 'Show password', hide: 'Hide password' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered hasn’t been saved.',

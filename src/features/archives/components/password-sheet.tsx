@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isolateLeftToRight } from '../../../lib/text';
-import { BottomSheet, Button, Column, IconTile, Row, SPACING, Text } from '../../../ui';
-import { PasswordField } from './password-field';
+import {
+  BottomSheet,
+  Button,
+  Column,
+  IconTile,
+  PasswordField,
+  Row,
+  SPACING,
+  Text,
+} from '../../../ui';
 
 interface PasswordSheetProps {
   archiveName: string;
@@ -20,6 +28,8 @@ export function PasswordSheet({ archiveName, isRetry, onSubmit, onCancel }: Pass
   const [submittedPassword, setSubmittedPassword] = useState('');
   const [isChecking, setIsChecking] = useState(false);
   const canSubmit = password !== '' && !isChecking;
+  // Hiding the error during a check remounts it, so that every wrong attempt shakes.
+  const isRejected = isRetry && !isChecking && password === submittedPassword;
 
   async function submitPassword() {
     if (canSubmit) {
@@ -47,7 +57,7 @@ export function PasswordSheet({ archiveName, isRetry, onSubmit, onCancel }: Pass
         onSubmitEditing={submitPassword}
         submitBehavior="submit"
         autoFocus
-        error={isRetry && password === submittedPassword ? t('password.wrong') : null}
+        error={isRejected ? t('password.wrong') : null}
       />
       <Row>
         <Button

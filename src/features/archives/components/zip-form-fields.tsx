@@ -9,6 +9,7 @@ import {
   FieldError,
   ListGroup,
   ListRow,
+  PasswordField,
   SPACING,
   Stepper,
   SwitchRow,
@@ -20,7 +21,6 @@ import {
   type ZipForm,
   type ZipNameError,
 } from '../domain/zip-form';
-import { PasswordField } from './password-field';
 
 const ZIP_EXTENSION = isolateLeftToRight('.zip');
 const ENCRYPTION_NAME = 'AES-256';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useUiPorts } from '../../../ui/hooks';
 import { hasFailureCode } from '../domain/archive-error';
 import type { ArchiveEntry } from '../domain/archive-listing';
 import type { OpenedArchive } from '../services/engine/types';
@@ -16,7 +15,6 @@ interface PasswordRequest {
 
 /** Asks for the password until it fits, and keeps it in memory while the viewer is open. */
 export function useArchivePassword(archive: OpenedArchive) {
-  const { haptics } = useUiPorts();
   const [password, setPassword] = useState<string>();
   const [request, setRequest] = useState<PasswordRequest | null>(null);
 
@@ -29,7 +27,6 @@ export function useArchivePassword(archive: OpenedArchive) {
   }
 
   function askAgain(failedRequest: PasswordRequest) {
-    haptics.playEffect('error');
     setRequest({ ...failedRequest, isRetry: true });
   }
 

@@ -43,9 +43,6 @@ export const ar: ArabicCatalog<typeof en> = {
   password: {
     title: 'أدخل كلمة المرور',
     message: 'الملف {{name}} محمي.',
-    label: 'كلمة المرور',
-    show: 'إظهار كلمة المرور',
-    hide: 'إخفاء كلمة المرور',
     wrong: 'كلمة المرور غير صحيحة. حاول مرة أخرى.',
     unlock: 'فتح القفل',
   },

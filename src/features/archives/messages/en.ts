@@ -36,9 +36,6 @@ export const en = {
   password: {
     title: 'Enter the password',
     message: '{{name}} is protected.',
-    label: 'Password',
-    show: 'Show password',
-    hide: 'Hide password',
     wrong: 'That password didn’t work. Try again.',
     unlock: 'Unlock',
   },

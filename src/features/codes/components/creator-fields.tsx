@@ -1,11 +1,10 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ComponentProps } from 'react';
+import type { TFunction } from 'i18next';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  IconButton,
+  PasswordField,
   Row,
   SPACING,
   SegmentedControl,
@@ -35,47 +34,36 @@ interface FormFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'>
   isOptional?: boolean;
 }
 
+function getInputProps(form: CodeFormState, name: TextFieldName, t: TFunction<'codes'>) {
+  const error = form.getVisibleError(name);
+  return {
+    label: t(`creator.fields.${name}`),
+    value: form.values[name],
+    error: error && t(`creator.errors.${error}`),
+    onChangeText: (text: string) => form.updateValues(getTextChanges(form.values, name, text)),
+    onBlur: () => form.markBlurred(name),
+  };
+}
+
 function FormField({ form, name, isOptional, ...fieldProps }: FormFieldProps) {
   const { t } = useTranslation('codes');
-  const label = t(`creator.fields.${name}`);
-  const error = form.getVisibleError(name);
+  const { label, ...inputProps } = getInputProps(form, name, t);
   return (
     <TextField
       {...fieldProps}
+      {...inputProps}
       label={isOptional ? t('creator.optional', { label }) : label}
-      value={form.values[name]}
-      error={error && t(`creator.errors.${error}`)}
-      onChangeText={(text) => form.updateValues(getTextChanges(form.values, name, text))}
-      onBlur={() => form.markBlurred(name)}
     />
   );
 }
 
 function WifiFields({ form }: { form: CodeFormState }) {
   const { t } = useTranslation('codes');
-  const [isPasswordVisible, setIsPasswordVisible] = useState(true);
-  const visibilityButton = (
-    <IconButton
-      variant="plain"
-      tint="neutral"
-      icon={isPasswordVisible ? EyeOff : Eye}
-      label={isPasswordVisible ? t('creator.hidePassword') : t('creator.showPassword')}
-      onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-      style={styles.visibilityButton}
-    />
-  );
   return (
     <>
       <FormField form={form} name="ssid" {...VERBATIM_INPUT} />
       {form.values.security !== 'none' && (
-        <FormField
-          form={form}
-          name="password"
-          {...LATIN_INPUT}
-          autoComplete="off"
-          secureTextEntry={!isPasswordVisible}
-          trailing={visibilityButton}
-        />
+        <PasswordField {...getInputProps(form, 'password', t)} isInitiallyVisible isLeftToRight />
       )}
       <SegmentedControl
         label={t('result.fields.security')}
@@ -156,6 +144,5 @@ export function CreatorFields({ form }: { form: CodeFormState }) {
 }
 
 const styles = StyleSheet.create({
-  visibilityButton: { marginEnd: -SPACING.md },
   switchRow: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -SPACING.xs },
 });

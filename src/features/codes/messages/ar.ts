@@ -116,8 +116,6 @@ export const ar: ArabicCatalog<typeof en> = {
     removeFavorite: 'إزالة من المفضلة',
     checkFields: 'راجع البيانات المشار إليها في النموذج',
     tooLong: 'المحتوى أطول مما يتسع له رمز QR. اختصره.',
-    showPassword: 'إظهار كلمة المرور',
-    hidePassword: 'إخفاء كلمة المرور',
     hidden: 'شبكة مخفية',
     optional: '{{label}} (اختياري)',
     coordinatesHint: 'يمكنك لصق الرقمين معًا من تطبيق الخرائط.',

@@ -116,8 +116,6 @@ export const en = {
     removeFavorite: 'Remove from favorites',
     checkFields: 'Check the details marked in the form',
     tooLong: 'This is too long for a QR code.',
-    showPassword: 'Show password',
-    hidePassword: 'Hide password',
     hidden: 'Hidden network',
     optional: '{{label}} (optional)',
     coordinatesHint: 'You can paste both numbers from a map app.',

@@ -4,15 +4,23 @@ import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, SPACING, TextField, TOUCH_TARGET_SIZE, Touchable } from '../../../ui';
+import { Icon } from '../primitives/icon';
+import { Touchable } from '../primitives/touchable';
+import { SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { TextField } from './text-field';
 
-export function PasswordField(props: Omit<ComponentProps<typeof TextField>, 'label'>) {
-  const { t } = useTranslation('archives');
-  const [isVisible, setIsVisible] = useState(false);
+interface PasswordFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {
+  label?: string;
+  isInitiallyVisible?: boolean;
+}
+
+export function PasswordField({ label, isInitiallyVisible = false, ...props }: PasswordFieldProps) {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(isInitiallyVisible);
   return (
     <TextField
       {...props}
-      label={t('password.label')}
+      label={label ?? t('password.label')}
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoComplete="off"
