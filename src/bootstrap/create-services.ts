@@ -68,7 +68,7 @@ export function createServices(ports: ServicePorts) {
     vehicles: createVehiclesService(core),
     water: createWaterService(core),
     widget: createWidgetService(core),
-    zakat: createZakatService({ ...core, metals }),
+    zakat: createZakatService(core),
   };
 
   scheduling.startScheduling({
