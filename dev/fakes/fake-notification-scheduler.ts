@@ -1,5 +1,9 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/lib/calendar';
-import { getSnoozeId, type NotificationRequest } from '../../src/lib/notifications/request';
+import {
+  getSnoozeId,
+  listFollowUpIds,
+  type NotificationRequest,
+} from '../../src/lib/notifications/request';
 import type { NotificationEvent, StoredResponse } from '../../src/ports/notification-scheduler';
 import type { FakeCorePorts } from './create-fake-core-ports';
 import {
@@ -70,6 +74,12 @@ export function createFakeNotificationScheduler(
     const id = idGenerator.createId();
     const respondedAtMs = clock.getNowMs();
     storedResponses.set(id, { id, type, request, respondedAtMs });
+    listFollowUpIds(request.occurrenceKey).forEach((followUpId) => alarms.delete(followUpId));
+    for (const other of displayed.values()) {
+      if (other.occurrenceKey === request.occurrenceKey) {
+        displayed.delete(other.id);
+      }
+    }
     const snoozeId = getSnoozeId(request.id);
     if (type === 'snooze' && request.actions !== null) {
       const instantMs = respondedAtMs + request.actions.snoozeMin * MS_PER_MINUTE;

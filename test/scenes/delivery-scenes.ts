@@ -49,7 +49,62 @@ async function openImportantTask(context: SceneContext) {
   await page.getByRole('button', { name: selectText('Mum’s medicine', 'دواء الوالدة') }).click();
 }
 
+function pauseUntil({ page }: SceneContext, end: string) {
+  return page.evaluate(
+    (endMs) => window.preview.services.scheduling.pauseUntil(endMs),
+    Date.parse(`${end}+03:00`),
+  );
+}
+
+async function openPauseEndSheet(context: SceneContext) {
+  const { page, selectText } = context;
+  await pauseUntil(context, '2027-01-17T00:00');
+  await page.getByRole('button', { name: selectText('Change', 'تغيير'), exact: true }).click();
+}
+
+async function openFollowUpSheet(context: SceneContext) {
+  const { page, selectText } = context;
+  await openImportantTask(context);
+  await page
+    .getByRole('button', { name: selectText('Repeat until done', 'التكرار حتى الإنجاز') })
+    .click();
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'timed-pause-list',
+    path: '/',
+    prepare: (context) => pauseUntil(context, '2027-01-11T00:00'),
+  },
+  { name: 'timed-pause-choices', path: '/', prepare: openPauseEndSheet },
+  {
+    name: 'timed-pause-date',
+    path: '/',
+    prepare: async (context) => {
+      await openPauseEndSheet(context);
+      const name = context.selectText('On a date', 'في تاريخ محدد');
+      await context.page.getByRole('button', { name }).click();
+    },
+  },
+  {
+    name: 'timed-pause-settings',
+    path: '/settings',
+    prepare: (context) => pauseUntil(context, '2027-01-17T00:00'),
+  },
+  { name: 'follow-up-choices', path: '/', prepare: openFollowUpSheet },
+  {
+    name: 'follow-up-ios',
+    path: '/',
+    platform: 'ios',
+    prepare: async (context) => {
+      await openFollowUpSheet(context);
+      const { page, selectText } = context;
+      await page.getByRole('radio', { name: selectText('Every 15', 'كل 15') }).click();
+      await page
+        .getByText(selectText('sets up the repeats', 'يُجهَّز التكرار'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'full-screen-alert', path: '/', scenario: 'empty', prepare: openMedicineAlert },
   {
     name: 'full-screen-alert-long-text',

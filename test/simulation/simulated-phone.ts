@@ -12,6 +12,8 @@ export function createSimulatedPhone({ now, ...options }: FakeDeviceOptions & { 
   const ports = createFakePorts({ ...options, nowMs: Date.parse(now) });
   const { clock, notificationScheduler: scheduler } = ports;
   ports.notificationPermission.status = 'granted';
+  // No simulation reads the widget, whose full timeline would take a quarter of the run time.
+  ports.widgetUpdater.maxEntryCount = 1;
   let services: Services;
 
   function startProcess(): void {

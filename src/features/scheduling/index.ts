@@ -1,6 +1,7 @@
 import { ar } from './messages/ar';
 import { en } from './messages/en';
 
+export { getPlanStartMs } from './domain/candidate-queue';
 export {
   createOccurrenceKey,
   getSnoozeUntilMs,

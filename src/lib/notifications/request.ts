@@ -46,9 +46,24 @@ export interface NotificationRequest {
   actions: NotificationActions | null;
 }
 
-/** Returns the id of the request that repeats the request `id`, which may itself be a snooze. */
+/** The most follow-ups of one occurrence. NotificationResponseHandler.swift has the same value. */
+export const FOLLOW_UP_COUNT = 4;
+
+/** Returns the id of each follow-up of an occurrence, in the order in which they fire. */
+export function listFollowUpIds(occurrenceKey: string): string[] {
+  return Array.from(
+    { length: FOLLOW_UP_COUNT },
+    (_, index) => `${occurrenceKey}#followUp${index + 1}`,
+  );
+}
+
+export function isFollowUp({ id }: NotificationRequest): boolean {
+  return /#followUp\d+$/.test(id);
+}
+
+/** Returns the id of the request that repeats the request `id`, which may be a snooze or follow-up. */
 export function getSnoozeId(id: string): string {
-  return id.endsWith('#snooze') ? id : `${id}#snooze`;
+  return `${id.replace(/#(snooze|followUp\d+)$/, '')}#snooze`;
 }
 
 /** The time zone may have changed since the delivery, which moves the match by up to this much. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '../../../lib/calendar';
 import { GroupedList, useCurrentTime, useFormatter, type ListSection } from '../../../ui';
-import { usePreferences } from '../../preferences';
+import { getPauseEndMs, usePreferences } from '../../preferences';
 import { groupTaskList, type TaskListItem } from '../domain/task-list';
 import { useCategories } from '../hooks/use-categories';
 import { ReminderRow } from './reminder-row';
@@ -17,7 +17,7 @@ export function TaskList({ items, ...listProps }: TaskListProps) {
   const { t } = useTranslation('reminders');
   const formatter = useFormatter();
   const currentTime = useCurrentTime();
-  const { paused } = usePreferences();
+  const pauseEndMs = getPauseEndMs(usePreferences());
   const categories = useCategories();
   const tomorrow = formatter.formatDate(addDays(currentTime.today, 1), { hasWeekday: true });
   const sections = groupTaskList(items, currentTime).map((section): ListSection<TaskListItem> => ({
@@ -40,7 +40,7 @@ export function TaskList({ items, ...listProps }: TaskListProps) {
           color={categories.find(({ id }) => id === item.task.categoryId)?.color ?? 'deviceInfo'}
           today={currentTime.today}
           timeZone={currentTime.timeZone}
-          isPaused={paused}
+          isPaused={(item.occurrence?.fireAtMs ?? currentTime.nowMs) < pauseEndMs}
         />
       )}
     />

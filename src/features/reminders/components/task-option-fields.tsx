@@ -3,19 +3,22 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ColorDot, ListGroup, OptionRow, SwitchRow } from '../../../ui';
+import { ColorDot, Footnote, ListGroup, OptionRow, SwitchRow, useUiPorts } from '../../../ui';
 import type { TaskDraft } from '../domain/task';
 import { useCategories } from '../hooks/use-categories';
+import { FollowUpRow } from './follow-up-row';
 import { ImportanceField } from './importance-field';
 import { ToneRow } from './tone-row';
 
 export function TaskOptionFields({ control }: { control: Control<TaskDraft> }) {
-  const { t } = useTranslation('reminders');
+  const { t } = useTranslation(['reminders', 'scheduling']);
+  const isIos = useUiPorts().platform === 'ios';
   const categories = useCategories();
   const important = useController({ control, name: 'important' }).field;
   const categoryId = useController({ control, name: 'categoryId' }).field;
   const tone = useController({ control, name: 'tone' }).field;
   const vibrate = useController({ control, name: 'vibrate' }).field;
+  const followUpMin = useController({ control, name: 'followUpMin' }).field;
   const category = categories.find(({ id }) => id === categoryId.value);
 
   return (
@@ -41,7 +44,11 @@ export function TaskOptionFields({ control }: { control: Control<TaskDraft> }) {
           isOn={vibrate.value}
           onChange={vibrate.onChange}
         />
+        <FollowUpRow followUpMin={followUpMin.value ?? null} onChange={followUpMin.onChange} />
       </ListGroup>
+      {isIos && Boolean(followUpMin.value) && (
+        <Footnote>{t('scheduling:followUp.iosHint')}</Footnote>
+      )}
     </>
   );
 }

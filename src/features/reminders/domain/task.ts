@@ -1,4 +1,4 @@
-import { boolean, mixed, object, string, type InferType } from 'yup';
+import { boolean, mixed, number, object, string, type InferType } from 'yup';
 
 import { instantSchema } from '../../../lib/calendar/schemas.ts';
 import type { AlertRule } from './alert.ts';
@@ -6,6 +6,7 @@ import { GENERAL_CATEGORY_ID } from './category.ts';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 2000;
+export const FOLLOW_UP_INTERVALS_MIN = [5, 15, 30];
 
 const taskFieldsSchema = object({
   title: string().trim().required().max(MAX_TITLE_LENGTH),
@@ -14,6 +15,8 @@ const taskFieldsSchema = object({
   important: boolean().required(),
   tone: string().required(),
   vibrate: boolean().required(),
+  /** The minutes between follow-ups. Without it, each occurrence alerts once. */
+  followUpMin: number().oneOf(FOLLOW_UP_INTERVALS_MIN).nullable(),
 });
 
 export const taskSchema = taskFieldsSchema.shape({

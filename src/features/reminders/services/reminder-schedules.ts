@@ -49,6 +49,7 @@ export function createReminderSchedules(dependencies: ReminderScheduleDependenci
         hijriAdjustmentDays: localizer.getFormatter().hijriAdjustmentDays,
         prayerCalendar: prayer.getCalendar(),
       }),
+      followUpMin: task.followUpMin ?? undefined,
       getContent: () => ({
         title: task.title,
         body: task.notes.trim() || describeRepetition(alert, localizer),

@@ -54,12 +54,12 @@ export function createTaskService({ clock, database, idGenerator }: TaskDependen
       if (task === undefined) {
         return null;
       }
-      const { title, notes, categoryId, important, tone, vibrate } = task;
+      const { title, notes, categoryId, important, tone, vibrate, followUpMin } = task;
       const drafts = listAlerts(taskId).map((alert) => ({
         id: alert.id,
         rule: getAlertRule(alert),
       }));
-      return { title, notes, categoryId, important, tone, vibrate, alerts: drafts };
+      return { title, notes, categoryId, important, tone, vibrate, followUpMin, alerts: drafts };
     },
 
     /** Creates a task when `taskId` is null or no longer exists. Returns the task's id. */

@@ -1,39 +1,73 @@
+import { MS_PER_MINUTE } from '../../../lib/calendar/index.ts';
 import {
   findNextPatternTime,
   type CalendarPattern,
 } from '../../../lib/notifications/calendar-pattern.ts';
+import { listFollowUpIds } from '../../../lib/notifications/request.ts';
 import type { FireTime } from '../../../lib/recurrence/index.ts';
 import { findExactPatterns } from './find-exact-patterns.ts';
 import { findUpcomingFireTime, type OccurrenceContext } from './find-fire-times.ts';
-import { getSnoozeUntilMs, parseOccurrenceKey, type Occurrence } from './occurrence.ts';
+import {
+  createOccurrenceKey,
+  getSnoozeUntilMs,
+  parseOccurrenceKey,
+  type Occurrence,
+} from './occurrence.ts';
 import type { NotificationSchedule, PlanningContext } from './schedule.ts';
 
-/** A notification that could be requested. `fireAtMs` differs from `fireTime` only in a snooze. */
+/** A notification that could be requested. A snooze or a follow-up fires after its `fireTime`. */
 export type Candidate = { schedule: NotificationSchedule; fireTime: FireTime; fireAtMs: number } & (
-  { kind: 'first' | 'later' | 'snooze' } | { kind: 'repeating'; pattern: CalendarPattern }
+  | { kind: 'first' | 'later' | 'snooze' }
+  | { kind: 'repeating'; pattern: CalendarPattern }
+  | { kind: 'followUp'; id: string }
 );
 
 export interface QueueInput extends OccurrenceContext, PlanningContext {
   schedules: readonly NotificationSchedule[];
+  /** Nothing fires before this instant, which is -Infinity without a pause. */
+  pauseEndMs: number;
   listOpenOccurrences(schedule: NotificationSchedule): Occurrence[];
 }
 
 export type CandidateQueue = ReturnType<typeof createCandidateQueue>;
 
-function listSnoozes(schedule: NotificationSchedule, input: QueueInput): Candidate[] {
-  return input.listOpenOccurrences(schedule).flatMap((occurrence): Candidate[] => {
-    const fireAtMs = getSnoozeUntilMs(occurrence);
-    if (fireAtMs === null || fireAtMs <= input.nowMs) {
-      return [];
-    }
-    const { localDue } = parseOccurrenceKey(occurrence.id);
-    const fireTime = { instantMs: Date.parse(occurrence.dueAt), localDue };
-    return [{ kind: 'snooze', schedule, fireTime, fireAtMs }];
+/** Returns the instant after which notifications may fire. One due as a pause ends does fire. */
+export function getPlanStartMs(input: { nowMs: number; pauseEndMs: number }): number {
+  return Math.max(input.nowMs, input.pauseEndMs - 1);
+}
+
+function listFollowUps(schedule: NotificationSchedule, fireTime: FireTime): Candidate[] {
+  const { followUpMin } = schedule;
+  if (followUpMin === undefined) {
+    return [];
+  }
+  return listFollowUpIds(createOccurrenceKey(schedule.id, fireTime.localDue)).map((id, index) => {
+    const fireAtMs = fireTime.instantMs + (index + 1) * followUpMin * MS_PER_MINUTE;
+    return { kind: 'followUp', id, schedule, fireTime, fireAtMs };
   });
 }
 
+/** Returns the snooze or the remaining follow-ups of each open occurrence. */
+function listOpenCandidates(schedule: NotificationSchedule, input: QueueInput): Candidate[] {
+  return input
+    .listOpenOccurrences(schedule)
+    .flatMap((occurrence): Candidate[] => {
+      const { localDue } = parseOccurrenceKey(occurrence.id);
+      const fireTime = { instantMs: Date.parse(occurrence.dueAt), localDue };
+      const snoozeUntilMs = getSnoozeUntilMs(occurrence);
+      if (snoozeUntilMs !== null) {
+        return [{ kind: 'snooze', schedule, fireTime, fireAtMs: snoozeUntilMs }];
+      }
+      // After the clock is set back, the occurrence is the next one and gets its follow-ups as such.
+      return fireTime.instantMs <= input.nowMs ? listFollowUps(schedule, fireTime) : [];
+    })
+    .filter(({ fireAtMs }) => fireAtMs > getPlanStartMs(input));
+}
+
 function listRepeating(schedule: NotificationSchedule, input: QueueInput): Candidate[] {
-  const findNext = (afterMs: number) => findUpcomingFireTime(schedule, afterMs, input);
+  const startMs = getPlanStartMs(input);
+  const findNext = (afterMs: number) =>
+    findUpcomingFireTime(schedule, Math.max(afterMs, startMs), input);
   const patterns = schedule.rule === null ? null : findExactPatterns(findNext, input);
   return (patterns ?? []).map((pattern) => {
     const fireTime = findNextPatternTime(pattern, input.nowMs, input.timeZone);
@@ -57,8 +91,8 @@ export function createCandidateQueue(
 
   const candidates = input.schedules
     .flatMap((schedule) => [
-      ...listSnoozes(schedule, input),
-      ...findDated(schedule, input.nowMs, 'first'),
+      ...listOpenCandidates(schedule, input),
+      ...findDated(schedule, getPlanStartMs(input), 'first'),
     ])
     .sort((first, second) => first.fireAtMs - second.fireAtMs);
 
@@ -80,8 +114,11 @@ export function createCandidateQueue(
      * request, which is a repeating one where that is exact.
      */
     takeCandidate(candidate: Candidate): Candidate {
-      const { kind, schedule, fireAtMs } = candidate;
+      const { kind, schedule, fireTime, fireAtMs } = candidate;
       removeCandidate(candidate);
+      if (kind === 'first') {
+        listFollowUps(schedule, fireTime).forEach(insertCandidate);
+      }
       const [firstRepeating, ...otherRepeating] =
         kind === 'first' && hasRepeatingTriggers ? listRepeating(schedule, input) : [];
       if (firstRepeating !== undefined) {

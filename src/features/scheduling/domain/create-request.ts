@@ -7,7 +7,7 @@ import {
   type NotificationTrigger,
 } from '../../../lib/notifications/request.ts';
 import { findNextFireTime } from '../../../lib/recurrence/index.ts';
-import type { Candidate } from './candidate-queue.ts';
+import { getPlanStartMs, type Candidate } from './candidate-queue.ts';
 import { findLatestFireTime } from './find-fire-times.ts';
 import { createOccurrenceKey } from './occurrence.ts';
 import type { PlanningContext } from './schedule.ts';
@@ -35,19 +35,25 @@ function getRequestId(candidate: Candidate, occurrenceKey: string): string {
       return `${candidate.schedule.id}#repeat${candidate.pattern.weekday ?? ''}`;
     case 'snooze':
       return getSnoozeId(occurrenceKey);
+    case 'followUp':
+      return candidate.id;
     default:
       return occurrenceKey;
   }
 }
 
-function getTrigger(candidate: Candidate): NotificationTrigger {
+function getTrigger(candidate: Candidate, timeZone: string): NotificationTrigger {
   const { schedule, fireTime, fireAtMs: instantMs } = candidate;
   if (candidate.kind === 'repeating') {
     return { kind: 'repeating', instantMs, pattern: candidate.pattern };
   }
-  return candidate.kind === 'snooze' || schedule.rule === null
-    ? { kind: 'instant', instantMs }
-    : { kind: 'wallClock', instantMs, dateTime: fireTime.localDue };
+  if (candidate.kind === 'snooze' || schedule.rule === null) {
+    return { kind: 'instant', instantMs };
+  }
+  // A follow-up keeps to the wall clock too, so that on iOS it travels with its occurrence.
+  const dateTime =
+    candidate.kind === 'followUp' ? getLocalDateTime(instantMs, timeZone) : fireTime.localDue;
+  return { kind: 'wallClock', instantMs, dateTime };
 }
 
 export function createRequest(
@@ -69,7 +75,7 @@ export function createRequest(
     occurrenceKey,
     revision: schedule.revision,
     dueAtMs: fireTime.instantMs,
-    trigger: getTrigger(candidate),
+    trigger: getTrigger(candidate, timeZone),
     content,
     dueTimeText: texts.formatTime(getTimePart(dueDateTime)),
     channelName: texts.getChannelName(content),
@@ -77,13 +83,15 @@ export function createRequest(
   };
 }
 
-/** Fires at the last 20:00 before `firstUnscheduledMs`, or at that instant if 20:00 has passed. */
+/** Fires at the last 20:00 before `firstUnscheduledMs`, or at that instant if 20:00 has passed or is paused. */
 export function createNoticeRequest(
   firstUnscheduledMs: number,
-  { nowMs, texts, timeZone }: RequestContext,
+  context: RequestContext & { pauseEndMs: number },
 ): NotificationRequest {
+  const { texts, timeZone } = context;
+  const startMs = getPlanStartMs(context);
   const findNextEvening = (afterMs: number) => findNextFireTime(NOTICE_RULE, afterMs, timeZone);
-  const lastEvening = findLatestFireTime(findNextEvening, nowMs, firstUnscheduledMs - 1);
+  const lastEvening = findLatestFireTime(findNextEvening, startMs, firstUnscheduledMs - 1);
   const instantMs = lastEvening?.instantMs ?? firstUnscheduledMs;
   const dateTime = getLocalDateTime(instantMs, timeZone);
   return {

@@ -14,6 +14,8 @@ const IOS_NOTICE_COUNT = 1;
 export interface DeliveryLimits {
   /** Bounds the requests for occurrences, which excludes the notice. */
   maxRequestCount: number;
+  /** Bounds the follow-ups among them, so that they leave room for other occurrences. */
+  maxFollowUpCount: number;
   /** Whatever is due this soon is scheduled even beyond the budget. */
   extensionMs: number;
   hasRepeatingTriggers: boolean;
@@ -26,6 +28,7 @@ export interface DeliveryLimits {
 export const DELIVERY_LIMITS: Record<'android' | 'ios', DeliveryLimits> = {
   android: {
     maxRequestCount: 200,
+    maxFollowUpCount: 100,
     extensionMs: MS_PER_DAY,
     hasRepeatingTriggers: false,
     isRunOnDelivery: true,
@@ -34,6 +37,7 @@ export const DELIVERY_LIMITS: Record<'android' | 'ios', DeliveryLimits> = {
   },
   ios: {
     maxRequestCount: IOS_MAX_PENDING_COUNT - IOS_NATIVE_SNOOZE_COUNT - IOS_NOTICE_COUNT,
+    maxFollowUpCount: 20,
     extensionMs: 0,
     hasRepeatingTriggers: true,
     isRunOnDelivery: false,

@@ -1,4 +1,5 @@
 import { MS_PER_DAY, toLocalTime } from '../../../lib/calendar';
+import { isFollowUp } from '../../../lib/notifications/request';
 import { findNextFireTime } from '../../../lib/recurrence';
 import { buildContent } from '../../../../test/builders/notifications';
 import { DELIVERY_LIMITS } from './delivery-limits';
@@ -33,6 +34,7 @@ function createPlan(platform: 'android' | 'ios', schedules, fields = {}) {
     timeZone: TIME_ZONE,
     limits: DELIVERY_LIMITS[platform],
     lateRequestCount: 0,
+    pauseEndMs: -Infinity,
     getOccurrence: () => undefined,
     listOpenOccurrences: () => [],
     reusableRequests: new Map(),
@@ -195,5 +197,91 @@ describe('the notice', () => {
 
   it('is not planned on Android', () => {
     expect(listTitles(createPlan('android', [schedule]))).not.toContain('notice');
+  });
+});
+
+describe('follow-ups', () => {
+  const listFollowUps = ({ requests }) => requests.filter(isFollowUp);
+
+  it('are planned for the next occurrence only', () => {
+    const plan = createPlan('android', buildDailySchedules(1, 0, { followUpMin: 15 }));
+
+    expect(listFollowUps(plan).map(({ trigger }) => trigger.dateTime)).toEqual([
+      '2027-01-10T08:15',
+      '2027-01-10T08:30',
+      '2027-01-10T08:45',
+      '2027-01-10T09:00',
+    ]);
+  });
+
+  it('leave the repeating trigger in place on iOS', () => {
+    const plan = createPlan('ios', buildDailySchedules(1, 0, { followUpMin: 15 }));
+
+    expect(listPatterns(plan)).toEqual([{ time: '08:00' }]);
+  });
+
+  it('take at most 20 requests on iOS', () => {
+    const plan = createPlan('ios', buildDailySchedules(12, 60, { followUpMin: 5 }));
+
+    expect(listFollowUps(plan)).toHaveLength(20);
+  });
+
+  it('cause no notice when only they are beyond the budget', () => {
+    const plan = createPlan('ios', buildDailySchedules(50, 1, { followUpMin: 60 }));
+
+    expect(plan.firstUnscheduledMs).toBeNull();
+  });
+});
+
+describe('a timed pause', () => {
+  const toPause = (end: string) => ({ pauseEndMs: Date.parse(`${end}+03:00`) });
+
+  it('starts the plan with an occurrence that is due at its end', () => {
+    const plan = createPlan('android', buildDailySchedules(1, 0), toPause('2027-01-20T08:00'));
+
+    expect(plan.nextFireMs).toBe(Date.parse('2027-01-20T08:00+03:00'));
+  });
+
+  it('keeps a repeating trigger on iOS only for a schedule that loses nothing to it', () => {
+    const plan = createPlan('ios', buildDailySchedules(2, 60), toPause('2027-01-10T08:30'));
+
+    expect(listPatterns(plan)).toEqual([{ time: '09:00' }]);
+  });
+
+  it('keeps the notice out of the pause', () => {
+    const plan = createPlan('ios', buildDailySchedules(80, 10), toPause('2027-01-20T00:00'));
+
+    expect(plan.requests.at(-1).trigger.instantMs).toBe(Date.parse('2027-01-20T16:20+03:00'));
+  });
+});
+
+describe('fuller repeats on iOS', () => {
+  const planRule = (fields) =>
+    createPlan('ios', [buildSchedule('task', { startAt: '2027-01-10T09:00', ...fields })]);
+
+  it('repeat with one trigger for each selected weekday', () => {
+    const plan = planRule({ repeat: 'weekly', days: [0, 1, 2, 3, 4] });
+
+    expect(listPatterns(plan).map(({ weekday }) => weekday)).toEqual([0, 1, 2, 3, 4]);
+  });
+
+  it.each([
+    { repeat: 'weekly', days: [0, 1, 2, 3, 4], interval: 2 },
+    { repeat: 'monthly', interval: 3 },
+    { repeat: 'monthly', isLastDay: true },
+    { repeat: 'monthly', isLastDay: true, interval: 12, startAt: '2027-02-28T09:00' },
+    { repeat: 'daily', endDate: '2030-01-01' },
+    { repeat: 'hijriMonthly', hijriDays: [13, 14, 15] },
+    { repeat: 'hijriYearly', hijriMonth: 9, hijriDay: 1 },
+  ])('get no repeating trigger for %j', (fields) => {
+    expect(listPatterns(planRule(fields))).toEqual([]);
+  });
+
+  it('get a request beyond the budget for consecutive Hijri days', () => {
+    const rule = { repeat: 'hijriMonthly', hijriDays: [13, 14, 15], startAt: '2027-01-10T09:00' };
+
+    const plan = createPlan('ios', [...buildDailySchedules(80, 10), buildSchedule('fast', rule)]);
+
+    expect(listTitles(plan)).toContain('fast');
   });
 });

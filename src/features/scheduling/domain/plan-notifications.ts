@@ -31,6 +31,7 @@ function takeSoonest(queue: CandidateQueue, { limits, lateRequestCount, nowMs }:
   const selected: Candidate[] = [];
   const overQuota: Candidate[] = [];
   const countsByGroup = new Map<string | undefined, number>();
+  let followUpCount = 0;
   while (selected.length < maxCount) {
     const candidate = queue.candidates[0];
     if (candidate === undefined) {
@@ -38,6 +39,13 @@ function takeSoonest(queue: CandidateQueue, { limits, lateRequestCount, nowMs }:
     }
     if (selected.length >= REQUEST_BUDGET && candidate.fireAtMs > nowMs + limits.extensionMs) {
       break;
+    }
+    if (candidate.kind === 'followUp') {
+      followUpCount += 1;
+      if (followUpCount > limits.maxFollowUpCount) {
+        queue.removeCandidate(candidate);
+        continue;
+      }
     }
     const quota = candidate.schedule.requestQuota;
     const groupCount = countsByGroup.get(quota?.group) ?? 0;
@@ -54,6 +62,10 @@ function takeSoonest(queue: CandidateQueue, { limits, lateRequestCount, nowMs }:
 
 /** True for one-time, monthly and yearly schedules, and for a document's warning and expiry. */
 function isInfrequent({ schedule, fireAtMs }: Candidate): boolean {
+  // Consecutive days, such as the 13th to the 15th, would make this one look frequent.
+  if (schedule.rule?.repeat === 'hijriMonthly') {
+    return true;
+  }
   const thirdFireTime = listFireTimes(schedule.findNextFireTime, fireAtMs, 2)[1];
   return thirdFireTime === undefined || thirdFireTime.instantMs - fireAtMs > SHORTEST_MONTH_MS;
 }
@@ -81,7 +93,8 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   );
 
   // A candidate over its quota left the queue before everything that takeSoonest left in it.
-  const firstUnscheduledMs = (overQuota[0] ?? queue.candidates[0])?.fireAtMs ?? null;
+  const firstUnscheduled = overQuota[0] ?? queue.candidates.find(({ kind }) => kind !== 'followUp');
+  const firstUnscheduledMs = firstUnscheduled?.fireAtMs ?? null;
   if (firstUnscheduledMs !== null && !input.limits.isRunOnDelivery) {
     requests.push(createNoticeRequest(firstUnscheduledMs, input));
   }

@@ -1,5 +1,5 @@
-import { MS_PER_DAY } from '../../../lib/calendar/index.ts';
-import type { NotificationRequest } from '../../../lib/notifications/request.ts';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../lib/calendar/index.ts';
+import { isFollowUp, type NotificationRequest } from '../../../lib/notifications/request.ts';
 import { LATE_DELIVERY_WINDOW_MS } from './delivery-limits.ts';
 import type { OccurrenceContext } from './find-fire-times.ts';
 import { getSnoozeUntilMs, isSettled, parseOccurrenceKey } from './occurrence.ts';
@@ -43,6 +43,16 @@ function isRecentlyDue(instantMs: number | null, nowMs: number): boolean {
   return instantMs !== null && instantMs <= nowMs && nowMs - instantMs <= LATE_DELIVERY_WINDOW_MS;
 }
 
+/** A late follow-up lapses after its interval, so that missed ones don't all fire together. */
+function isLapsedFollowUp(request: NotificationRequest, context: ReviewContext): boolean {
+  if (!isFollowUp(request)) {
+    return false;
+  }
+  const { scheduleId } = parseOccurrenceKey(request.occurrenceKey);
+  const followUpMin = context.getSchedule(scheduleId)?.followUpMin ?? 0;
+  return context.nowMs >= request.trigger.instantMs + followUpMin * MS_PER_MINUTE;
+}
+
 /** Returns `request` as it must stay pending although it is already due, or else null. */
 function getLateRequest(
   request: NotificationRequest,
@@ -54,11 +64,13 @@ function getLateRequest(
     return null;
   }
   if (trigger.instantMs <= nowMs) {
-    return isRecentlyDue(trigger.instantMs, nowMs) ? request : null;
+    const isAwaited =
+      isRecentlyDue(trigger.instantMs, nowMs) && !isLapsedFollowUp(request, context);
+    return isAwaited ? request : null;
   }
   // Eastward travel can move an occurrence into the past while its trigger still lies ahead.
-  const isSnooze = trigger.instantMs !== dueAtMs;
-  return !isSnooze && isRecentlyDue(findCurrentDueAtMs(request, context), nowMs)
+  const isFirstDelivery = trigger.instantMs === dueAtMs;
+  return isFirstDelivery && isRecentlyDue(findCurrentDueAtMs(request, context), nowMs)
     ? { ...request, dueAtMs: nowMs, trigger: { kind: 'instant', instantMs: nowMs } }
     : null;
 }

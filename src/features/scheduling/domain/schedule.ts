@@ -20,6 +20,8 @@ export interface NotificationSchedule {
   getContent(fireTime: FireTime): NotificationContent;
   /** True when the source's own data makes the occurrence done, such as a habit's check-in. */
   isSatisfied?(localDue: string): boolean;
+  /** The minutes between the follow-ups that repeat an occurrence until it is handled. */
+  followUpMin?: number;
   /** Schedules with the same `group` hold at most `maxRequestCount` pending requests together. */
   requestQuota?: { group: string; maxRequestCount: number };
 }

@@ -20,6 +20,24 @@ export const ar: ArabicCatalog<typeof en> = {
   paused: {
     title: 'جميع التذكيرات متوقفة مؤقتًا',
     message: 'لن يصلك أي تنبيه حتى تستأنفها.',
+    timedMessage: 'تُستأنف تلقائيًا: {{end}}',
+    setEnd: 'تحديد المدة',
+    changeEnd: 'تغيير',
+  },
+  pauseEnd: {
+    title: 'استئناف التذكيرات',
+    rowTitle: 'موعد الاستئناف',
+    inOneHour: 'بعد ساعة',
+    tomorrow: 'غدًا',
+    onDate: 'في تاريخ محدد',
+    manually: 'عندما أختار',
+  },
+  followUp: {
+    title: 'التكرار حتى الإنجاز',
+    off: 'متوقف',
+    interval: 'كل {{duration}}',
+    limit: 'حتى {{repeatCount}} مرات خلال {{duration}}',
+    iosHint: 'على iPhone يُجهَّز التكرار للتنبيه التالي فقط كلما فتحت التطبيق.',
   },
   denied: {
     title: 'الإشعارات غير مفعّلة',

@@ -13,6 +13,24 @@ export const en = {
   paused: {
     title: 'All reminders paused',
     message: 'Nothing will alert you until you resume.',
+    timedMessage: 'Resumes: {{end}}',
+    setEnd: 'Set an end',
+    changeEnd: 'Change',
+  },
+  pauseEnd: {
+    title: 'Resume reminders',
+    rowTitle: 'Resumes',
+    inOneHour: 'In 1 hour',
+    tomorrow: 'Tomorrow',
+    onDate: 'On a date',
+    manually: 'When I choose',
+  },
+  followUp: {
+    title: 'Repeat until done',
+    off: 'Off',
+    interval: 'Every {{duration}}',
+    limit: 'Up to {{repeatCount}} times, over {{duration}}',
+    iosHint: 'On iPhone, opening the app sets up the repeats for the next alert only.',
   },
   denied: {
     title: 'Notifications are off',

@@ -1,7 +1,7 @@
 import type { RequestContext } from '../domain/create-request';
 import type { DeliveryLimits } from '../domain/delivery-limits';
 import { createOccurrence } from '../domain/occurrence';
-import { planNotifications } from '../domain/plan-notifications';
+import { planNotifications, type NotificationPlan } from '../domain/plan-notifications';
 import {
   listDismissedRequests,
   listEarlyDeliveries,
@@ -11,11 +11,13 @@ import type { NotificationSchedule } from '../domain/schedule';
 import type { OccurrenceTracker } from './occurrence-tracker';
 import type { SchedulePlan, SchedulerState } from './reconcile-schedule';
 
+const EMPTY_PLAN: NotificationPlan = { requests: [], nextFireMs: null, firstUnscheduledMs: null };
+
 interface SchedulePlanInput extends RequestContext, SchedulerState {
   schedules: NotificationSchedule[];
   tracker: OccurrenceTracker;
   limits: DeliveryLimits;
-  isPaused: boolean;
+  pauseEndMs: number;
 }
 
 /** Combines the planner's requests with those that are late, and selects what to dismiss. */
@@ -27,9 +29,14 @@ export function createSchedulePlan(input: SchedulePlanInput): SchedulePlan {
   for (const { occurrenceKey: key, dueAtMs } of listEarlyDeliveries(displayed, context)) {
     tracker.openOccurrence(createOccurrence({ key, dueAtMs }, 'fired'));
   }
-  if (input.isPaused) {
+  if (input.nowMs < input.pauseEndMs) {
+    // The requests after a timed pause are pending throughout it, so resuming needs no code to run.
+    const plan =
+      input.pauseEndMs === Infinity
+        ? EMPTY_PLAN
+        : planNotifications({ ...context, lateRequestCount: 0 });
     // A displayed notification could still loop its tone, or be snoozed natively into the pause.
-    return { requests: [], dismissed: displayed, nextFireMs: null, firstUnscheduledMs: null };
+    return { ...plan, dismissed: displayed };
   }
 
   const dismissed = listDismissedRequests(displayed, limits.maxDisplayedCount, context);

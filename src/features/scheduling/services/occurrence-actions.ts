@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '../../../lib/calendar';
 import type { Clock } from '../../../ports/clock';
 import type { StoredResponse } from '../../../ports/notification-scheduler';
 import type { Database } from '../../../storage';
-import type { PreferencesService } from '../../preferences';
+import { getPauseEndMs, type PreferencesService } from '../../preferences';
 import {
   createOccurrence,
   isSettled,
@@ -25,7 +25,7 @@ interface ActionDependencies {
 export interface ScheduleSnapshot {
   nowMs: number;
   timeZone: string;
-  isPaused: boolean;
+  pauseEndMs: number;
   schedules: NotificationSchedule[];
   sourcesByScheduleId: Map<string, NotificationSource>;
 }
@@ -51,11 +51,24 @@ export function createOccurrenceActions(dependencies: ActionDependencies) {
         sourcesByScheduleId.set(schedule.id, source);
       }
     }
-    return { ...context, isPaused: preferences.getValue().paused, schedules, sourcesByScheduleId };
+    const pauseEndMs = getPauseEndMs(preferences.getValue());
+    return { ...context, pauseEndMs, schedules, sourcesByScheduleId };
   }
 
+  function endPause(lastPausedMs: number): void {
+    database.runTransaction(() => {
+      tracker.markSnoozesMissed(pause.getValue()?.startedAtMs ?? lastPausedMs, lastPausedMs);
+      pause.setValue(null);
+      preferences.updatePreferences({ paused: false, pausedUntil: undefined });
+    });
+  }
+
+  /** Also ends a timed pause whose end has passed. */
   function recordDueOccurrences(snapshot = takeSnapshot()): ScheduleSnapshot {
     tracker.recordDueOccurrences(snapshot.schedules, snapshot);
+    if (preferences.getValue().paused && snapshot.pauseEndMs <= snapshot.nowMs) {
+      endPause(snapshot.pauseEndMs - 1);
+    }
     return snapshot;
   }
 
@@ -89,6 +102,16 @@ export function createOccurrenceActions(dependencies: ActionDependencies) {
     if (!isSnoozePending(tracker.getOccurrence(reference.key), startMs)) {
       markSnoozed(reference, startMs + snoozeMin * MS_PER_MINUTE);
     }
+  }
+
+  /** Starts a pause or changes its end. With an `endMs` of null, only `resumeAll` ends it. */
+  function pauseUntil(endMs: number | null): void {
+    database.runTransaction(() => {
+      const { nowMs } = recordDueOccurrences();
+      const pausedUntil = endMs === null ? undefined : new Date(endMs).toISOString();
+      pause.setValue(pause.getValue() ?? { startedAtMs: nowMs });
+      preferences.updatePreferences({ paused: true, pausedUntil });
+    });
   }
 
   return {
@@ -130,21 +153,8 @@ export function createOccurrenceActions(dependencies: ActionDependencies) {
       }
     },
 
-    pauseAll(): void {
-      database.runTransaction(() => {
-        const { nowMs } = recordDueOccurrences();
-        pause.setValue(pause.getValue() ?? { startedAtMs: nowMs });
-        preferences.updatePreferences({ paused: true });
-      });
-    },
-
-    resumeAll(): void {
-      database.runTransaction(() => {
-        const { nowMs } = recordDueOccurrences();
-        tracker.markSnoozesMissed(pause.getValue()?.startedAtMs ?? nowMs, nowMs);
-        pause.setValue(null);
-        preferences.updatePreferences({ paused: false });
-      });
-    },
+    pauseUntil,
+    pauseAll: () => pauseUntil(null),
+    resumeAll: () => database.runTransaction(() => endPause(recordDueOccurrences().nowMs)),
   };
 }

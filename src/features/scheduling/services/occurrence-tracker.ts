@@ -20,7 +20,8 @@ import {
 
 interface RecordingContext {
   nowMs: number;
-  isPaused: boolean;
+  /** An unrecorded occurrence before this instant was due during the pause. */
+  pauseEndMs: number;
 }
 
 export type OccurrenceTracker = ReturnType<typeof createOccurrenceTracker>;
@@ -67,7 +68,7 @@ export function createOccurrenceTracker(database: Database) {
   function recordLatestOccurrence(
     schedule: NotificationSchedule,
     state: ScheduleState,
-    { nowMs, isPaused }: RecordingContext,
+    { nowMs, pauseEndMs }: RecordingContext,
   ): ScheduleState {
     const fireTime = findLatestFireTime(schedule.findNextFireTime, state.recordedUntilMs, nowMs);
     if (fireTime === null) {
@@ -84,7 +85,8 @@ export function createOccurrenceTracker(database: Database) {
     }
     if (getOccurrence(key) === undefined && !schedule.isSatisfied?.(fireTime.localDue)) {
       const reference = { key, dueAtMs: fireTime.instantMs };
-      setOccurrence(key, createOccurrence(reference, isPaused ? 'missed' : 'fired'));
+      const wasPaused = fireTime.instantMs < pauseEndMs;
+      setOccurrence(key, createOccurrence(reference, wasPaused ? 'missed' : 'fired'));
     }
     return { ...state, recordedUntilMs: fireTime.instantMs, openKeys };
   }

@@ -124,6 +124,7 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     getOccurrence: tracker.getOccurrence,
     listOpenOccurrences: tracker.listOpenOccurrences,
     pauseAll: actions.pauseAll,
+    pauseUntil: actions.pauseUntil,
     resumeAll: actions.resumeAll,
     respondToNotification,
     scheduleTestReminder: testReminder.scheduleTestReminder,

@@ -9,6 +9,7 @@ import { usePrayerLocationName } from '../../prayer';
 import { usePreferences } from '../../preferences';
 import { useRemindersService } from '../../reminders';
 import { useSchedulingService } from '../../scheduling';
+import { PauseEndRow } from '../../scheduling/components/shared/pause-end-row';
 import { HijriAdjustmentRow } from './hijri-adjustment-row';
 import { SnoozeRow } from './snooze-row';
 
@@ -28,6 +29,7 @@ export function ReminderSettingsSection() {
           isOn={paused}
           onChange={paused ? resumeAll : pauseAll}
         />
+        {paused && <PauseEndRow />}
         <SnoozeRow />
         <ListRow
           icon={MapPin}

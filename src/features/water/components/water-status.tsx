@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getLocalDate } from '../../../lib/calendar';
 import { formatDecimal } from '../../../lib/numbers';
 import { Text, useCurrentTime, useFormatter } from '../../../ui';
-import { usePreferences } from '../../preferences';
+import { getPauseEndMs, usePreferences } from '../../preferences';
+import { getPlanStartMs } from '../../scheduling';
 import { useWaterService } from '../hooks/use-water-service';
 
 /** What is left to drink, and the time of today's next reminder. */
@@ -11,9 +12,11 @@ export function WaterStatus({ remainingMl }: { remainingMl: number }) {
   const { t } = useTranslation(['water', 'common']);
   const formatter = useFormatter();
   const water = useWaterService();
-  const { paused } = usePreferences();
+  const pauseEndMs = getPauseEndMs(usePreferences());
   const currentTime = useCurrentTime();
-  const nextReminderMs = paused ? null : water.findNextReminderMs(currentTime);
+  const nowMs = getPlanStartMs({ ...currentTime, pauseEndMs });
+  const nextReminderMs =
+    pauseEndMs === Infinity ? null : water.findNextReminderMs({ ...currentTime, nowMs });
   const hasReminderToday =
     nextReminderMs !== null &&
     getLocalDate(nextReminderMs, currentTime.timeZone) === currentTime.today;

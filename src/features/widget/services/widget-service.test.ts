@@ -147,6 +147,23 @@ describe('widget notices', () => {
 });
 
 describe('widget timeline without the app running', () => {
+  it('names the end of a timed pause', async () => {
+    const app = createApp();
+
+    app.services.scheduling.pauseUntil(Date.parse('2027-01-12T00:00+03:00'));
+
+    expect(await getContent(app)).toMatchObject({ description: 'Until Tue 12 Jan, 12:00 AM' });
+  });
+
+  it('returns to the list when a timed pause ends', async () => {
+    const app = createApp();
+    addDailyTask(app, 'Medicine', '20:00');
+
+    app.services.scheduling.pauseUntil(Date.parse('2027-01-12T00:00+03:00'));
+
+    expect((await listRowTexts(app, '2027-01-12T00:00+03:00'))[0]).toBe('Medicine: 8:00 PM');
+  });
+
   it('drops a reminder at its fire time and keeps five rows', async () => {
     const app = createApp();
     addDailyTask(app, 'Medicine', '20:00');

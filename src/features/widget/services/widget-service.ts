@@ -1,8 +1,10 @@
 import type { Localizer } from '../../../i18n';
+import { getLocalDate } from '../../../lib/calendar';
 import type { Clock } from '../../../ports/clock';
 import type { WidgetPorts } from '../../../ports/widget-ports';
 import type { WidgetContent, WidgetEntry, WidgetNoticeKind } from '../../../ports/widget-updater';
-import type { PreferencesService } from '../../preferences';
+import { getPauseEndMs, type PreferencesService } from '../../preferences';
+import type { PlanningContext } from '../../scheduling';
 import { planTimeline } from '../domain/plan-timeline';
 import { createListFormatter } from './list-formatter';
 import { iterateUpcomingReminders, type ReminderServices } from './upcoming-reminders';
@@ -25,14 +27,20 @@ export function createWidgetService(dependencies: WidgetDependencies) {
     return { kind, headline: t(`${kind}.headline`), description: t(`${kind}.description`) };
   }
 
-  function listEntries(): WidgetEntry[] {
-    const context = { nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
-    if (preferences.getValue().paused) {
-      return [{ startsAtMs: context.nowMs, content: createNotice('paused') }];
-    }
+  /** Names the date of the end, because the entry may stay on screen for days. */
+  function createTimedPauseNotice(pauseEndMs: number, timeZone: string): WidgetContent {
+    const { formatDate, formatInstantTime } = localizer.getFormatter();
+    const description = t('pausedUntil', {
+      date: formatDate(getLocalDate(pauseEndMs, timeZone), { hasWeekday: true }),
+      time: formatInstantTime(pauseEndMs),
+    });
+    return { kind: 'paused', headline: t('paused.headline'), description };
+  }
+
+  function listReminderEntries(context: PlanningContext, maxStepCount: number): WidgetEntry[] {
     const steps = planTimeline(iterateUpcomingReminders(dependencies, context), {
       ...context,
-      maxStepCount: widgetUpdater.maxEntryCount,
+      maxStepCount,
     });
     const formatList = createListFormatter(localizer.getFormatter(), context.timeZone);
     return steps.map((step, index) => {
@@ -44,6 +52,23 @@ export function createWidgetService(dependencies: WidgetDependencies) {
       const isLast = index === steps.length - 1;
       return { startsAtMs, content: isLast ? createNotice('outdated') : formatList(step) };
     });
+  }
+
+  function listEntries(): WidgetEntry[] {
+    const nowMs = clock.getNowMs();
+    const timeZone = clock.getTimeZone();
+    const { maxEntryCount } = widgetUpdater;
+    const pauseEndMs = getPauseEndMs(preferences.getValue());
+    if (pauseEndMs <= nowMs) {
+      return listReminderEntries({ nowMs, timeZone }, maxEntryCount);
+    }
+    if (pauseEndMs === Infinity) {
+      return [{ startsAtMs: nowMs, content: createNotice('paused') }];
+    }
+    return [
+      { startsAtMs: nowMs, content: createTimedPauseNotice(pauseEndMs, timeZone) },
+      ...listReminderEntries({ nowMs: pauseEndMs, timeZone }, maxEntryCount - 1),
+    ];
   }
 
   async function updateWidget(): Promise<void> {

@@ -1,11 +1,11 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, useObservableValue } from '../../../../ui';
 import { usePreferences } from '../../../preferences';
 import { useSchedulingService } from '../../hooks/use-scheduling-service';
+import { PauseBanner } from '../pause-banner';
 
 function DeliveryProblemBanner() {
   const { t } = useTranslation(['scheduling', 'common']);
@@ -49,18 +49,10 @@ function DeliveryProblemBanner() {
 
 /** Shows whatever currently keeps notifications from arriving, or from arriving on time. */
 export function DeliveryBanners() {
-  const { t } = useTranslation('scheduling');
   const { paused } = usePreferences();
   return (
     <>
-      {paused && (
-        <Banner
-          tint="accent"
-          icon={CirclePause}
-          title={t('paused.title')}
-          message={t('paused.message')}
-        />
-      )}
+      {paused && <PauseBanner />}
       <DeliveryProblemBanner />
     </>
   );
