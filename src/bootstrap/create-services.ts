@@ -53,7 +53,7 @@ export function createServices(ports: ServicePorts) {
   const archives = createArchivesService(core);
   const features = {
     archives,
-    backup: createBackupService(core),
+    backup: createBackupService({ ...core, archives }),
     cleaner: createCleanerService(core),
     codes: createCodesService(core),
     currency,

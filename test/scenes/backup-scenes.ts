@@ -19,6 +19,17 @@ export const scenes: Scene[] = [
         .getByRole('button', { name: selectText('Back up to a file', 'حفظ نسخة احتياطية') })
         .click(),
   },
+  {
+    name: 'backup-notice-password',
+    path: '/settings',
+    prepare: async ({ page, selectText }) => {
+      await page.evaluate(() => window.preview.ports.clock.advanceTime(31 * 86_400_000));
+      await page
+        .getByRole('button', { name: selectText('Back up', 'حفظ نسخة'), exact: true })
+        .click();
+      await page.getByRole('switch').last().click();
+    },
+  },
   { name: 'backup-restore-confirmation', path: '/settings', prepare: restoreOwnBackup },
   {
     name: 'backup-restored',

@@ -34,7 +34,10 @@ async function openAlert({ page, selectText }: SceneContext, text: { title; note
     ports.clock.setNowMs(ports.notificationScheduler.getNextFireMs());
     ports.alertWindow.isOpen.setValue(true);
   }, text);
-  await page.getByRole('button', { name: selectText('Snooze', 'غفوة') }).waitFor();
+  await page
+    .getByRole('button', { name: selectText('Snooze', 'غفوة') })
+    .first()
+    .waitFor();
 }
 
 function openMedicineAlert(context: SceneContext) {

@@ -11,6 +11,25 @@ async function openNewPrayerAlert(context: SceneContext) {
     .click();
 }
 
+function openOverdueTask({ page, selectText }: SceneContext) {
+  return page
+    .getByRole('button', { name: selectText('Pay the Kahramaa bill', 'دفع فاتورة كهرماء') })
+    .click();
+}
+
+function createRepeatScene(name: string, english: string, arabic: string): Scene {
+  return {
+    name,
+    path: '/reminder/new',
+    prepare: async (context) => {
+      await openNewAlert(context);
+      await context.page
+        .getByRole('radio', { name: context.selectText(english, arabic), exact: true })
+        .click();
+    },
+  };
+}
+
 export const scenes: Scene[] = [
   { name: 'reminders-list', path: '/' },
   { name: 'reminders-first-run', path: '/', scenario: 'empty' },
@@ -98,7 +117,75 @@ export const scenes: Scene[] = [
     scenario: 'empty',
     prepare: openNewPrayerAlert,
   },
-  { name: 'prayer-location', path: '/prayer-location' },
+  createRepeatScene('alert-weekly', 'Weekly', 'أسبوعيًا'),
+  createRepeatScene('alert-monthly', 'Monthly', 'شهريًا'),
+  createRepeatScene('alert-hijri-monthly', 'Hijri monthly', 'شهريًا بالهجري'),
+  {
+    name: 'task-templates',
+    path: '/reminder/new',
+    prepare: ({ page, selectText }) =>
+      page
+        .getByRole('button', { name: selectText('Use a template', 'استخدام نموذج جاهز') })
+        .click(),
+  },
+  { name: 'task-overdue', path: '/', prepare: openOverdueTask },
+  {
+    name: 'task-snooze',
+    path: '/',
+    prepare: async (context) => {
+      await openOverdueTask(context);
+      await context.page
+        .getByRole('button', { name: context.selectText('Snooze', 'غفوة'), exact: true })
+        .click();
+    },
+  },
+  {
+    name: 'task-history',
+    path: '/',
+    prepare: async ({ page, selectText }) => {
+      await page.evaluate(async () => {
+        const { clock, notificationScheduler } = window.preview.ports;
+        for (const response of ['done', null, 'done', 'done', null, 'done', 'done', 'snooze']) {
+          await window.preview.services.scheduling.reconcile();
+          const request = notificationScheduler
+            .getPending()
+            .find(({ content }) => content.important);
+          clock.setNowMs(request.trigger.instantMs);
+          await (response && notificationScheduler.pressNotification(request.id, response));
+        }
+      });
+      await page
+        .getByRole('button', { name: selectText('Mum’s medicine', 'دواء الوالدة') })
+        .click();
+      await page.getByRole('button', { name: selectText('History', 'السجل') }).click();
+    },
+  },
+  { name: 'task-history-empty', path: '/reminder/history' },
+  {
+    name: 'reminders-search',
+    path: '/reminder/search',
+    prepare: ({ page, selectText }) =>
+      page.getByRole('searchbox').fill(selectText('family', 'العائله')),
+  },
+  {
+    name: 'reminders-long-text',
+    path: '/',
+    prepare: ({ page, selectText }) =>
+      page.evaluate(
+        (title) => {
+          const { reminders } = window.preview.services;
+          reminders.tasks
+            .listRecords()
+            .forEach((task) => reminders.tasks.putRecord({ ...task, title }));
+        },
+        selectText(
+          'Take the registration papers to the traffic department before the office closes at noon',
+          'خذ أوراق الاستمارة إلى إدارة المرور قبل أن يغلق المكتب أبوابه عند الظهر يوم الخميس',
+        ),
+      ),
+  },
+  { name: 'reminders-large', path: '/', scenario: 'large' },
+  { name: 'not-found', path: '/unknown' },
   { name: 'categories', path: '/categories' },
   {
     name: 'categories-edit',

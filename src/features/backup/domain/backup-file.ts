@@ -1,4 +1,6 @@
 export const BACKUP_FORMAT = 'reminders-toolbox-backup';
+/** The name of the JSON file inside a password-protected ZIP. */
+export const ZIP_ENTRY_NAME = 'reminders-toolbox.json';
 export const MAX_BACKUP_BYTES = 100_000_000;
 
 export interface BackupFile {
@@ -23,6 +25,7 @@ export type RowProblem = RowLocation &
 
 export type BackupProblem =
   | { cause: 'empty' | 'tooLarge' | 'notUtf8' | 'incomplete' | 'notBackup' | 'newerVersion' }
+  | { cause: 'passwordRequired' | 'wrongPassword' }
   | { cause: 'missingCollection' | 'unknownCollection'; collection: string }
   | RowProblem;
 

@@ -260,3 +260,40 @@ describe('backup', () => {
     expect(app.services.backup.lastBackup.getValue()).toBeNull();
   });
 });
+
+describe('a backup with a password', () => {
+  async function createProtectedBackup(destination = 'file') {
+    const app = createAppWithTasks('Renew passport');
+    await app.services.backup.createBackup({ destination, password: 'كلمة سر' });
+    return app;
+  }
+
+  it('restores with that password', async () => {
+    const { backup } = (await createProtectedBackup()).services;
+
+    const { data } = await backup.readBackup(await backup.pickBackupFile(), {
+      password: 'كلمة سر',
+    });
+
+    expect(data.tasks).toMatchObject([{ title: 'Renew passport' }]);
+  });
+
+  it.each([
+    [undefined, 'passwordRequired'],
+    ['other', 'wrongPassword'],
+  ])('refuses the password %s as %s', async (password, cause) => {
+    const { backup } = (await createProtectedBackup()).services;
+
+    await expect(
+      backup.readBackup(await backup.pickBackupFile(), { password }),
+    ).rejects.toMatchObject({ problem: { cause } });
+  });
+
+  it('leaves no unencrypted copy beside the shared file', async () => {
+    const { fileSystem } = (await createProtectedBackup('share')).ports;
+
+    expect(fileSystem.listFilePaths(fileSystem.cacheDirectory)).toEqual([
+      expect.stringMatching(/\.zip$/),
+    ]);
+  });
+});

@@ -3,14 +3,17 @@ import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PickedFile } from '../../../ports/file-picker';
 import { BottomSheet, ConfirmDialog, ListRow, ProgressPanel, useShowToast } from '../../../ui';
-import { useBackupService, type BackupFile } from '../../backup';
+import { InvalidBackupError, useBackupService, type BackupFile } from '../../backup';
 import { useDescribeBackupError } from '../hooks/use-describe-backup-error';
+import { BackupPasswordSheet } from './backup-password-sheet';
 import { RestoreConfirmation } from './restore-confirmation';
 
 type RestoreState =
   | { step: 'idle' }
   | { step: 'checking' | 'progress'; fraction: number }
+  | { step: 'locked'; file: PickedFile; wasRejected: boolean }
   | { step: 'confirming'; backup: BackupFile }
   | { step: 'refused'; error: unknown };
 
@@ -24,12 +27,32 @@ export function RestoreRow({ onUndo }: { onUndo: () => void }) {
   const [state, setState] = useState(IDLE_STATE);
   const returnToIdle = () => setState(IDLE_STATE);
 
+  async function checkBackup(file: PickedFile, password?: string) {
+    const onProgress = (fraction: number) => setState({ step: 'checking', fraction });
+    if (password !== undefined) {
+      onProgress(0);
+    }
+    try {
+      setState({
+        step: 'confirming',
+        backup: await service.readBackup(file, { onProgress, password }),
+      });
+    } catch (error) {
+      const cause = error instanceof InvalidBackupError ? error.problem.cause : null;
+      const isLocked = cause === 'passwordRequired' || cause === 'wrongPassword';
+      setState(
+        isLocked
+          ? { step: 'locked', file, wasRejected: cause === 'wrongPassword' }
+          : { step: 'refused', error },
+      );
+    }
+  }
+
   async function chooseBackup() {
     try {
       const file = await service.pickBackupFile();
       if (file !== null) {
-        const onProgress = (fraction: number) => setState({ step: 'checking', fraction });
-        setState({ step: 'confirming', backup: await service.readBackup(file, { onProgress }) });
+        await checkBackup(file);
       }
     } catch (error) {
       setState({ step: 'refused', error });
@@ -56,6 +79,13 @@ export function RestoreRow({ onUndo }: { onUndo: () => void }) {
         <BottomSheet title={t('restore.title')} onClose={() => undefined}>
           <ProgressPanel label={t(`restore.${state.step}`)} fraction={state.fraction} />
         </BottomSheet>
+      )}
+      {state.step === 'locked' && (
+        <BackupPasswordSheet
+          wasRejected={state.wasRejected}
+          onSubmit={(password) => checkBackup(state.file, password)}
+          onClose={returnToIdle}
+        />
       )}
       {state.step === 'confirming' && (
         <RestoreConfirmation

@@ -1,8 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
+import { MS_PER_DAY } from '../../../lib/calendar';
 import { createBackupText, offerBackupFile } from '../../../../test/builders/backup';
 import { addTask } from '../../../../test/builders/reminders';
-import { createPlatformApp, pressButton, renderApp } from '../../../../test/render-app';
+import {
+  createPlatformApp,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../../test/render-app';
 
 async function renderWithBackupOfTwoTasks() {
   const source = createPlatformApp();
@@ -67,6 +74,47 @@ describe('backup in Settings', () => {
 
     await screen.findByText('Restore undone');
     expect(app.services.reminders.tasks.listRecords()).toEqual([]);
+  });
+
+  it('refuses two different passwords', async () => {
+    await renderApp(createPlatformApp(), '/settings');
+    await pressButton(/^Back up to a file/);
+    await pressControl('switch', 'Protect with a password');
+    await enterText('Password', 'dhow-1448');
+    await enterText('Password again', 'dhow-1484');
+
+    await pressButton('Save file');
+
+    expect(screen.getByText('The two passwords differ.')).toBeOnTheScreen();
+  });
+
+  it('asks again after a wrong password', async () => {
+    jest.useRealTimers();
+    const app = createPlatformApp();
+    await app.services.backup.createBackup({ destination: 'file', password: 'dhow-1448' });
+    await renderApp(app, '/settings');
+    await pressButton('Restore from a file');
+    await enterText('Password', 'dhow');
+    await pressButton('Continue');
+    await screen.findByText('That password didn’t work. Try again.');
+
+    await enterText('Password', 'dhow-1448');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Replace all your data?')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [30, 0],
+    [31, 1],
+  ])('%i days after a backup shows %i notices', async (dayCount, expectedCount) => {
+    const app = createPlatformApp();
+    await createBackupText(app);
+    app.ports.clock.advanceTime(dayCount * MS_PER_DAY);
+
+    await renderApp(app, '/settings');
+
+    expect(screen.queryAllByText('Your backup is over 30 days old')).toHaveLength(expectedCount);
   });
 
   it('names the cause of a refusal', async () => {

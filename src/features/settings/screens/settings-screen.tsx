@@ -11,6 +11,7 @@ import {
   useCollapsingHeader,
 } from '../../../ui';
 import { AppearanceSection } from '../components/appearance-section';
+import { BackupNotice } from '../components/backup-notice';
 import { DataSection } from '../components/data-section';
 import { DiagnosticsRow } from '../components/diagnostics-row';
 import { QuarantineBanner } from '../components/quarantine-banner';
@@ -24,6 +25,7 @@ export function SettingsScreen() {
     <Screen hasTabBar {...useCollapsingHeader(title)}>
       <LargeHeader title={title} />
       <QuarantineBanner />
+      <BackupNotice />
       <DiagnosticsRow />
       <ReminderSettingsSection />
       <AppearanceSection />

@@ -53,6 +53,16 @@ describe('settings', () => {
     expect(screen.getByText('Enter a whole number from 1 to 60.')).toBeOnTheScreen();
   });
 
+  it('applies the Hijri adjustment to the date on the reminders tab', async () => {
+    await renderSettings();
+    await pressButton(/^Hijri date/);
+    await pressControl('radio', /^1 day ahead/);
+
+    await pressControl('tab', 'Reminders');
+
+    expect(await screen.findByText(/ 3 Sha’ban 1448/)).toBeOnTheScreen();
+  });
+
   it('pauses all reminders', async () => {
     const app = await renderSettings();
 

@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
+import { advanceClockTo, listDeliveryTimes } from '../../../../test/builders/create-test-app';
 import { selectCity } from '../../../../test/builders/reminders';
 import {
   createPlatformApp,
@@ -91,5 +92,81 @@ describe('prayer location', () => {
     await renderApp(app);
 
     expect(screen.getByText(/Tromsø · Estimated/)).toBeOnTheScreen();
+  });
+});
+
+describe('prayer times', () => {
+  async function renderInDoha(route, now = '2027-01-15T09:00+03:00') {
+    const app = createPlatformApp({ now });
+    selectCity(app, 'qa-doha');
+    await renderApp(app, route);
+    return app;
+  }
+
+  async function travelToLondon({ ports }) {
+    ports.clock.setTimeZone('Europe/London');
+    await act(async () => ports.appLifecycle.enterForeground());
+  }
+
+  it('opens from the next-prayer banner, with sunrise', async () => {
+    await renderInDoha('/');
+
+    await pressButton(/^Jumu’ah 11:43 AM/);
+
+    expect(await screen.findByText('6:21 AM')).toBeOnTheScreen();
+  });
+
+  it('lists every day of the month', async () => {
+    await renderInDoha('/prayer-times');
+
+    await pressButton('Next month');
+
+    expect(screen.getAllByLabelText(/ Feb · Fajr /)).toHaveLength(28);
+  });
+
+  it('applies a minute adjustment', async () => {
+    await renderInDoha('/prayer-times');
+
+    await pressButton('Adjust times');
+    await enterText('Maghrib', '-٢');
+    await pressButton('Save');
+
+    expect(screen.getByText('5:05 PM')).toBeOnTheScreen();
+  });
+
+  it('schedules all five prayers with one tap', async () => {
+    const app = await renderInDoha('/prayer-times', '2027-01-15T01:00+03:00');
+
+    await pressButton('Add alerts for all five');
+    await act(() => advanceClockTo(app, '2027-01-16T01:00+03:00'));
+
+    const expectedTimes = ['05:00', '11:43', '14:45', '17:07', '18:37'];
+    expect(listDeliveryTimes(app)).toEqual(
+      expectedTimes.map((time) => new Date(`2027-01-15T${time}+03:00`)),
+    );
+  });
+
+  it('keeps the city’s instant and name after travel', async () => {
+    const app = await renderInDoha('/', '2027-01-15T13:00Z');
+
+    await travelToLondon(app);
+
+    expect(screen.getByRole('button', { name: /^Maghrib 2:07 PM.*Doha$/ })).toBeOnTheScreen();
+  });
+
+  it('offers to change the city after travel', async () => {
+    await travelToLondon(await renderInDoha('/'));
+
+    await pressButton('Change city');
+
+    expect(await screen.findByRole('heading', { name: 'Prayer location' })).toBeOnTheScreen();
+  });
+
+  it('withdraws the offer once the city is kept', async () => {
+    await travelToLondon(await renderInDoha('/'));
+
+    await pressButton('Keep');
+
+    expect(screen.queryByText('You’re in another time zone')).not.toBeOnTheScreen();
   });
 });
