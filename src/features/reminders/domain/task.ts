@@ -15,7 +15,7 @@ const taskFieldsSchema = object({
   important: boolean().required(),
   tone: string().required(),
   vibrate: boolean().required(),
-  /** The minutes between follow-ups. Without it, each occurrence alerts once. */
+  /** The minutes between follow-ups. When null or absent, each occurrence alerts once. */
   followUpMin: number().oneOf(FOLLOW_UP_INTERVALS_MIN).nullable(),
 });
 
@@ -45,6 +45,7 @@ export const EMPTY_TASK_DRAFT: TaskDraft = {
   important: false,
   tone: 'default',
   vibrate: true,
+  followUpMin: null,
   alerts: [],
 };
 

@@ -54,7 +54,7 @@ export function createTaskService({ clock, database, idGenerator }: TaskDependen
       if (task === undefined) {
         return null;
       }
-      const { title, notes, categoryId, important, tone, vibrate, followUpMin } = task;
+      const { title, notes, categoryId, important, tone, vibrate, followUpMin = null } = task;
       const drafts = listAlerts(taskId).map((alert) => ({
         id: alert.id,
         rule: getAlertRule(alert),

@@ -12,7 +12,7 @@ export const en = {
   resume: 'Resume',
   paused: {
     title: 'All reminders paused',
-    message: 'Nothing will alert you until you resume.',
+    message: 'No alerts until you resume.',
     timedMessage: 'Resumes: {{end}}',
     setEnd: 'Set an end',
     changeEnd: 'Change',
