@@ -20,6 +20,7 @@ export const MINUTES_PER_DAY = 1440;
 export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 
 const EPOCH_WEEKDAY = 4;
+const MIN_MONTH_DAYS = 28;
 
 function padNumber(value: number): string {
   return value < 10 ? `0${value}` : String(value);
@@ -77,7 +78,8 @@ export function getDaysInMonth(year: number, month: number): number {
 
 /** Like `getEpochDay`, but a `day` past the end of the month gives the month's last day. */
 export function getClampedEpochDay(year: number, month: number, day: number): number {
-  return Math.min(getEpochDay(year, month, day), getEpochDay(year, month + 1, 0));
+  const epochDay = getEpochDay(year, month, day);
+  return day <= MIN_MONTH_DAYS ? epochDay : Math.min(epochDay, getEpochDay(year, month + 1, 0));
 }
 
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {

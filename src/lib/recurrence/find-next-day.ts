@@ -6,6 +6,7 @@ import {
   getHijriFields,
   getWeekdayOfEpochDay,
   parseDateFields,
+  type DateFields,
 } from '../calendar/index.ts';
 import { LAST_ORDINAL, MAX_INTERVAL_DAYS, type RecurrenceRule } from './rule.ts';
 
@@ -15,7 +16,8 @@ type RuleOf<Repeat> = Extract<RecurrenceRule, { repeat: Repeat }>;
 
 /**
  * Returns the first epoch day on or after `fromDay` that matches the rule, or Infinity. `fromDay`
- * must not precede the rule's start. The cost is independent of the distance between the two.
+ * must not precede the rule's start, and must follow the previous result. The cost is independent
+ * of the distance from the start.
  */
 type DayFinder = (fromDay: number) => number;
 
@@ -50,22 +52,30 @@ function createWeeklyFinder({ days, interval = 1 }: RuleOf<'weekly'>, startDay: 
 
 /** `getDayInMonth` takes a month number that may exceed 12, and counts on from `year`. */
 function createMonthFinder(
-  rule: RecurrenceRule,
+  start: DateFields,
   monthStep: number,
   getDayInMonth: (year: number, month: number) => number,
 ): DayFinder {
-  const start = parseDateFields(rule.startAt);
+  // The first month that an earlier call has not passed.
+  let month: number | undefined;
   return (fromDay) => {
-    const from = getDateFields(fromDay);
-    const fromMonth = (from.year - start.year) * 12 + from.month;
-    const month = roundUpToStep(fromMonth, start.month, monthStep);
-    const day = getDayInMonth(start.year, month);
-    return day >= fromDay ? day : getDayInMonth(start.year, month + monthStep);
+    if (month === undefined) {
+      const from = getDateFields(fromDay);
+      month = roundUpToStep((from.year - start.year) * 12 + from.month, start.month, monthStep);
+    }
+    let day: number;
+    do {
+      day = getDayInMonth(start.year, month);
+      month += monthStep;
+    } while (day < fromDay);
+    return day;
   };
 }
 
-function createDayOfMonthFinder(rule: RecurrenceRule, monthStep: number, day: number): DayFinder {
-  return createMonthFinder(rule, monthStep, (year, month) => getClampedEpochDay(year, month, day));
+function createDayOfMonthFinder(start: DateFields, monthStep: number): DayFinder {
+  return createMonthFinder(start, monthStep, (year, month) =>
+    getClampedEpochDay(year, month, start.day),
+  );
 }
 
 function getNthWeekday({ ordinal, weekday }: RuleOf<'nthWeekday'>, year: number, month: number) {
@@ -109,13 +119,16 @@ export function createDayFinder(rule: RecurrenceRule, startDay: number): DayFind
     case 'weekly':
       return createWeeklyFinder(rule, startDay);
     case 'monthly': {
-      const day = rule.isLastDay ? LAST_DAY_OF_ANY_MONTH : parseDateFields(rule.startAt).day;
-      return createDayOfMonthFinder(rule, rule.interval ?? 1, day);
+      const start = parseDateFields(rule.startAt);
+      const firstDate = rule.isLastDay ? { ...start, day: LAST_DAY_OF_ANY_MONTH } : start;
+      return createDayOfMonthFinder(firstDate, rule.interval ?? 1);
     }
     case 'yearly':
-      return createDayOfMonthFinder(rule, 12, parseDateFields(rule.startAt).day);
+      return createDayOfMonthFinder(parseDateFields(rule.startAt), 12);
     case 'nthWeekday':
-      return createMonthFinder(rule, 1, (year, month) => getNthWeekday(rule, year, month));
+      return createMonthFinder(parseDateFields(rule.startAt), 1, (year, month) =>
+        getNthWeekday(rule, year, month),
+      );
     case 'hijriMonthly':
     case 'hijriYearly':
       return createHijriFinder(rule);

@@ -21,22 +21,19 @@ export interface FireTime {
 /** Returns the first fire time strictly after `afterMs`, or null when there is none. */
 export type FireTimeFinder = (afterMs: number) => FireTime | null;
 
-interface RuleOccurrence {
-  epochDay: number;
-  instantMs: number;
-}
-
-function listOccurrences(
+/** Passes each of the next `occurrenceCount` occurrences to `toResult`, and returns the results. */
+function listOccurrences<Result>(
   rule: RecurrenceRule,
   afterMs: number,
   occurrenceCount: number,
   timeZone: string,
-): RuleOccurrence[] {
+  toResult: (instantMs: number, epochDay: number) => Result,
+): Result[] {
   const startDay = toEpochDay(rule.startAt);
   const endDay = rule.endDate === undefined ? Number.MAX_SAFE_INTEGER : toEpochDay(rule.endDate);
   const findNextDay = createDayFinder(rule, startDay);
   const minuteOfDay = toMinuteOfDay(getTimePart(rule.startAt));
-  const occurrences: RuleOccurrence[] = [];
+  const occurrences: Result[] = [];
   // A daylight-saving gap can move the previous day's occurrence past midnight.
   let fromDay = Math.max(startDay, getLocalEpochDay(afterMs, timeZone) - 1);
   while (occurrences.length < occurrenceCount) {
@@ -46,7 +43,7 @@ function listOccurrences(
     }
     const instantMs = resolveWallClockMs(epochDay, minuteOfDay, timeZone);
     if (instantMs > afterMs) {
-      occurrences.push({ epochDay, instantMs });
+      occurrences.push(toResult(instantMs, epochDay));
     }
     fromDay = epochDay + 1;
   }
@@ -59,9 +56,8 @@ export function getNextFireTimes(
   options: { afterInstant: Date; occurrenceCount: number; timeZone: string },
 ): Date[] {
   const { afterInstant, occurrenceCount, timeZone } = options;
-  return listOccurrences(rule, afterInstant.getTime(), occurrenceCount, timeZone).map(
-    ({ instantMs }) => new Date(instantMs),
-  );
+  const toDate = (instantMs: number) => new Date(instantMs);
+  return listOccurrences(rule, afterInstant.getTime(), occurrenceCount, timeZone, toDate);
 }
 
 export function findNextFireTime(
@@ -69,14 +65,11 @@ export function findNextFireTime(
   afterMs: number,
   timeZone: string,
 ): FireTime | null {
-  const occurrence = listOccurrences(rule, afterMs, 1, timeZone)[0];
-  if (occurrence === undefined) {
-    return null;
-  }
-  return {
-    instantMs: occurrence.instantMs,
-    localDue: `${toLocalDate(occurrence.epochDay)}T${getTimePart(rule.startAt)}`,
-  };
+  const fireTimes = listOccurrences(rule, afterMs, 1, timeZone, (instantMs, epochDay) => ({
+    instantMs,
+    localDue: `${toLocalDate(epochDay)}T${getTimePart(rule.startAt)}`,
+  }));
+  return fireTimes[0] ?? null;
 }
 
 export function listFireTimes(
