@@ -138,7 +138,11 @@ describe('createZip', () => {
   });
 
   it.each([
-    ['an encrypted ZIP', { 'a.txt': 'text', 'd/b.txt': '' }, { password: 'secret' }],
+    [
+      'an encrypted ZIP',
+      { 'a.txt': 'text', 'd/b.txt': '', 'c.jpg': new Uint8Array(140_000) },
+      { password: 'secret' },
+    ],
     ['a split ZIP', { 'a.jpg': new Uint8Array(1_010_000) }, { partSizeBytes: 1_000_000 }],
   ])('leaves no part of %s, whichever write fails', async (_name, files, options) => {
     await createZip(files, options);

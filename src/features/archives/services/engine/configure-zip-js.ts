@@ -16,7 +16,10 @@ import {
   type CompressionFormat,
 } from '../../../../lib/codecs';
 import type { StreamCodecs, ZipPrimitives } from '../../../../ports/stream-codecs';
+import { MAX_BATCH_LENGTH } from './batches';
 
+export const STORED_METHOD = 0;
+export const DEFLATED_METHOD = 8;
 const BZIP2_METHOD = 12;
 const XZ_METHOD = 95;
 
@@ -72,6 +75,8 @@ export function configureZipJs(codecs: StreamCodecs): void {
   );
   configure({
     useWebWorkers: false,
+    // Without web workers, this limits the entries that are decoded at a time.
+    maxWorkers: MAX_BATCH_LENGTH,
     chunkSize: codecs.chunkSizeBytes,
     CompressionStream: createStreamClass(['deflate-raw', 'gzip'], compressStream),
     DecompressionStream,

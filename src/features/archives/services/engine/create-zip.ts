@@ -1,11 +1,12 @@
 import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import { createTimeSlicer } from '../../../../lib/async/time-slicer';
 import { joinPath } from '../../../../lib/files';
 import { summarizeFiles, type NamedFile } from '../../domain/archive-listing';
 import { MIN_PART_SIZE_BYTES } from '../../domain/split-parts';
 import { listZipInputs, type ZipInput } from '../list-zip-inputs';
-import { addZipFile, type EntryOptions } from './add-zip-file';
-import { runReadSession } from './read-session';
+import { splitIntoBatches, waitForAll } from './batches';
+import { assertSourceUnchanged, prepareEntry, type EntryOptions } from './prepare-zip-entry';
 import { replaceErrorPath, runInStagingDirectory } from './staging-directory';
 import { findOwnError } from './translate-error';
 import type { EnginePorts, OperationOptions } from './types';
@@ -27,7 +28,7 @@ export interface CreatedZip {
   partPaths: string[];
 }
 
-function writeEntries(
+async function writeEntries(
   ports: EnginePorts,
   zipWriter: ZipWriter<unknown>,
   inputs: ZipInput[],
@@ -35,24 +36,28 @@ function writeEntries(
 ): Promise<void> {
   const { fileCount: totalCount, sizeBytes: totalBytes } = summarizeFiles(inputs);
   const progress = { completedCount: 0, totalCount, completedBytes: 0, totalBytes };
-  return runReadSession(ports.fileSystem, options.signal, async (readFileRange) => {
-    for (const input of inputs) {
+  const yieldIfDue = createTimeSlicer();
+  const { chunkSizeBytes } = ports.codecs;
+  for (const batch of splitIntoBatches(inputs, chunkSizeBytes, ({ sizeBytes }) => sizeBytes)) {
+    const entries = await waitForAll(
+      batch.map(async (input) => ({ input, addEntry: await prepareEntry(ports, input, options) })),
+    );
+    for (const { input, addEntry } of entries) {
+      await yieldIfDue();
       options.signal?.throwIfAborted();
-      if (input.kind === 'directory') {
-        const lastModDate = new Date(input.modifiedAtMs);
-        await zipWriter.add(`${input.entryName}/`, undefined, { directory: true, lastModDate });
-        continue;
-      }
-      const onRead = (fraction: number) => {
+      await addEntry(zipWriter, (fraction) => {
         const completedBytes = progress.completedBytes + Math.round(fraction * input.sizeBytes);
         options.onProgress?.({ ...progress, completedBytes });
-      };
-      await addZipFile(ports, zipWriter, input, { ...options, readFileRange, onRead });
-      progress.completedCount += 1;
-      progress.completedBytes += input.sizeBytes;
-      options.onProgress?.({ ...progress });
+      });
+      if (input.kind === 'file') {
+        progress.completedCount += 1;
+        progress.completedBytes += input.sizeBytes;
+        options.onProgress?.({ ...progress });
+      }
     }
-  });
+    const files = batch.filter(({ kind }) => kind === 'file');
+    await waitForAll(files.map((file) => assertSourceUnchanged(ports, file)));
+  }
 }
 
 /** Writes the whole ZIP, or nothing. */

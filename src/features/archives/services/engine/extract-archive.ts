@@ -3,6 +3,7 @@ import { createDirectories, getParentPath, type ConflictResolver } from '../../.
 import type { FileSystem } from '../../../../ports/file-system';
 import { ArchiveError } from '../../domain/archive-error';
 import { summarizeFiles, type ArchiveEntry, type EntryProblem } from '../../domain/archive-listing';
+import { splitIntoBatches, waitForAll } from './batches';
 import { planExtraction, type ExtractionTarget } from './plan-extraction';
 import {
   assertFreeSpace,
@@ -76,11 +77,12 @@ async function stageFiles(
 
   await archive.readEntries(entries, { password, signal }, async (entry, copyContents) => {
     const stagedPath = getStagedPath(entry);
-    const bytesAfterEntry = progress.completedBytes + entry.sizeBytes;
+    let remainingBytes = entry.sizeBytes;
     try {
       await writeFile(fileSystem, stagedPath, (writeBytes) =>
         copyContents(async (bytes) => {
           await writeBytes(bytes);
+          remainingBytes -= bytes.length;
           progress.completedBytes += bytes.length;
           onProgress?.({ ...progress });
         }),
@@ -94,11 +96,11 @@ async function stageFiles(
       }
       problemByEntry.set(entry, problem);
     }
-    progress.completedBytes = bytesAfterEntry;
+    progress.completedBytes += remainingBytes;
     progress.completedCount += 1;
     onProgress?.({ ...progress });
   });
-  return problemByEntry;
+  return new Map([...problemByEntry].sort(([first], [second]) => first.index - second.index));
 }
 
 async function moveIntoPlace({ fileSystem, targetByEntry, getStagedPath }: Staging) {
@@ -111,16 +113,20 @@ async function moveIntoPlace({ fileSystem, targetByEntry, getStagedPath }: Stagi
     await createDirectories(fileSystem, directoryPath);
     await yieldIfDue();
   }
-  for (const [entry, { path, replacesExisting }] of targetByEntry) {
-    if (entry.kind === 'file') {
-      const stagedPath = getStagedPath(entry);
-      await fileSystem
-        .renameEntry(stagedPath, path, { overwrite: replacesExisting })
-        .catch((error: unknown) => {
-          throw replaceErrorPath(error, stagedPath, path);
-        });
-      await yieldIfDue();
-    }
+  const fileTargets = [...targetByEntry].filter(([{ kind }]) => kind === 'file');
+  // A rename takes the same time whatever the size of the file.
+  for (const batch of splitIntoBatches(fileTargets, Infinity, () => 0)) {
+    await waitForAll(
+      batch.map(([entry, { path, replacesExisting }]) => {
+        const stagedPath = getStagedPath(entry);
+        return fileSystem
+          .renameEntry(stagedPath, path, { overwrite: replacesExisting })
+          .catch((error: unknown) => {
+            throw replaceErrorPath(error, stagedPath, path);
+          });
+      }),
+    );
+    await yieldIfDue();
   }
 }
 

@@ -2,7 +2,8 @@ import { ERR_BAD_FORMAT, ERR_EOCDR_NOT_FOUND } from '@zip.js/zip.js/lib/zip-core
 
 import { ArchiveError, type ArchiveFailure } from '../../domain/archive-error';
 import type { ArchiveEntry, ArchiveSource, NameEncoding } from '../../domain/archive-listing';
-import { createZipJsReader } from './configure-zip-js';
+import { splitIntoBatches, waitForAll } from './batches';
+import { createZipJsReader, DEFLATED_METHOD, STORED_METHOD } from './configure-zip-js';
 import { findZipParts } from './find-zip-parts';
 import { listZip } from './list-zip';
 import { runReadSession, type ReadFileRange } from './read-session';
@@ -11,13 +12,16 @@ import { createTaskQueue } from './task-queue';
 import { hasErrorMessage, translateReadError } from './translate-error';
 import type { EnginePorts, OpenedArchive, OperationOptions } from './types';
 
+/** Covers the headers and data of many small entries, each of which takes three reads. */
+const READ_AHEAD_BYTES = 256 * 1024;
+
 export interface OpenOptions extends OperationOptions {
   nameEncoding: NameEncoding;
 }
 
 /** `hasZipSignature` tells a truncated ZIP from a file that is no archive. */
 export async function openZip(
-  { fileSystem }: EnginePorts,
+  { fileSystem, codecs }: EnginePorts,
   source: ArchiveSource,
   options: OpenOptions & { hasZipSignature: boolean },
 ): Promise<OpenedArchive> {
@@ -26,10 +30,15 @@ export async function openZip(
   const sessionQueue = createTaskQueue();
   function runSession<Result>(signal: AbortSignal | undefined, runReads: () => Promise<Result>) {
     return sessionQueue.runTask(() =>
-      runReadSession(fileSystem, signal, (sessionReadFileRange) => {
-        readFileRange = sessionReadFileRange;
-        return runReads();
-      }),
+      runReadSession(
+        fileSystem,
+        signal,
+        (sessionReadFileRange) => {
+          readFileRange = sessionReadFileRange;
+          return runReads();
+        },
+        { readAheadBytes: READ_AHEAD_BYTES },
+      ),
     );
   }
 
@@ -58,6 +67,16 @@ export async function openZip(
     return zipEntry;
   }
 
+  /**
+   * An encrypted entry is read alone, because its result decides whether the password is wrong. So
+   * is one in another compression method, whose decoder can take megabytes for a small entry.
+   */
+  function getBatchedBytes(entry: ArchiveEntry): number {
+    const method = zipEntries[entry.index]?.compressionMethod;
+    const isCommonMethod = method === STORED_METHOD || method === DEFLATED_METHOD;
+    return isCommonMethod && entry.encryption === null ? entry.sizeBytes : Infinity;
+  }
+
   return {
     ...listing,
     name: source.name,
@@ -65,9 +84,14 @@ export async function openZip(
     hasLegacyNames,
     readEntries: (entries, readOptions, visit) =>
       runSession(readOptions.signal, async () => {
-        for (const entry of entries.filter(({ kind }) => kind === 'file')) {
-          await visit(entry, (writeBytes) =>
-            copyZipEntry(getZipEntry(entry), entry, readOptions, writeBytes),
+        const files = entries.filter(({ kind }) => kind === 'file');
+        for (const batch of splitIntoBatches(files, codecs.chunkSizeBytes, getBatchedBytes)) {
+          await waitForAll(
+            batch.map((entry) =>
+              visit(entry, (writeBytes) =>
+                copyZipEntry(getZipEntry(entry), entry, readOptions, writeBytes),
+              ),
+            ),
           );
         }
       }),

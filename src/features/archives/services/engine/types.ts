@@ -49,7 +49,10 @@ export interface OpenedArchive extends ArchiveListing {
   format: 'zip' | 'stream';
   /** True when the name encoding affects at least one name. */
   hasLegacyNames: boolean;
-  /** Visits the files among `entries` in archive order. Resolves once every checksum has passed. */
+  /**
+   * Starts a visit of each file among `entries`, in archive order; those of small ZIP entries
+   * overlap. Resolves once every checksum has passed.
+   */
   readEntries(entries: ArchiveEntry[], options: ReadOptions, visit: EntryVisitor): Promise<void>;
   /** Rejects with `passwordRequired` or `wrongPassword` unless an encrypted entry accepts it. */
   verifyPassword(entries: ArchiveEntry[], options: ReadOptions): Promise<void>;

@@ -1,5 +1,6 @@
 import { SplitDataWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import { concatenateBytes } from '../../../../lib/codecs';
 import {
   findAvailablePath,
   getCollisionKey,
@@ -12,6 +13,9 @@ import { listDiskNames } from '../../domain/split-parts';
 import { getStagedFilePath } from './staging-directory';
 import { createTaskQueue } from './task-queue';
 
+/** zip.js emits three small chunks for each entry, and every write is a native call. */
+const MIN_WRITE_BYTES = 64 * 1024;
+
 /** Receives the bytes of a ZIP as one file, or as parts of `partSizeBytes`, in `stagingDirectory`. */
 export function createZipOutput(
   fileSystem: FileSystem,
@@ -21,6 +25,8 @@ export function createZipOutput(
   const queue = createTaskQueue();
   const partPaths: string[] = [];
   let openWriter: FileWriter | null = null;
+  let pendingChunks: Uint8Array[] = [];
+  let pendingBytes = 0;
 
   async function closePart() {
     const writer = openWriter;
@@ -28,7 +34,14 @@ export function createZipOutput(
     await writer?.close();
   }
 
-  async function writeBytes(bytes: Uint8Array) {
+  async function flushChunks() {
+    const [firstChunk, ...otherChunks] = pendingChunks;
+    if (firstChunk === undefined) {
+      return;
+    }
+    const bytes = otherChunks.length === 0 ? firstChunk : concatenateBytes(pendingChunks);
+    pendingChunks = [];
+    pendingBytes = 0;
     if (openWriter === null) {
       const path = getStagedFilePath(stagingDirectory, partPaths.length);
       openWriter = await fileSystem.createWriter(path);
@@ -37,10 +50,18 @@ export function createZipOutput(
     await openWriter.writeBytes(bytes);
   }
 
+  async function writeBytes(bytes: Uint8Array) {
+    pendingChunks.push(bytes);
+    pendingBytes += bytes.length;
+    if (pendingBytes >= MIN_WRITE_BYTES) {
+      await flushChunks();
+    }
+  }
+
   function createPartStream() {
     return new WritableStream<Uint8Array>({
       write: (bytes) => queue.runTask(() => writeBytes(bytes)),
-      close: () => queue.runTask(closePart),
+      close: () => queue.runTask(() => flushChunks().then(closePart)),
     });
   }
 
