@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
 
@@ -19,7 +20,7 @@ const CLOCK_TICK_MS = 1000;
 declare global {
   interface Window {
     /** Lets browser tests and the console put the fakes into any state. */
-    preview: { ports: FakePorts; services: Services };
+    preview: { ports: FakePorts; services: Services; router: typeof router };
   }
 }
 
@@ -59,7 +60,7 @@ export async function startPreview(): Promise<void> {
 
   connectBrowserAudio(ports.tonePlayer);
   registerRootComponents(appPorts, services, createPreviewWrapper(ports));
-  window.preview = { ports, services };
+  window.preview = { ports, services, router };
   const controlsElement = findControlsElement();
   if (controlsElement !== null) {
     createRoot(controlsElement).render(<PreviewControls ports={ports} />);

@@ -92,6 +92,13 @@ describe('records', () => {
     expect(readState(openTestDatabase(ports))).toEqual(SEEDED_STATE);
   });
 
+  it('are readable on a start with a full disk', () => {
+    const { ports, store } = createSeededDatabase();
+    store.maxWriteCount = 0;
+
+    expect(readState(openTestDatabase(ports))).toEqual(SEEDED_STATE);
+  });
+
   it('take one key write each', () => {
     const { store, database } = createSeededDatabase();
     store.writeCount = 0;

@@ -57,7 +57,11 @@ export function readPointer(store: KeyValueStore, reader: JsonReader): Generatio
 }
 
 export function writePointer(store: KeyValueStore, pointer: GenerationPointer): void {
-  store.setString(POINTER_KEY, JSON.stringify(pointer));
+  const text = JSON.stringify(pointer);
+  // Skipping an unchanged pointer lets the app start on a full disk.
+  if (store.getString(POINTER_KEY) !== text) {
+    store.setString(POINTER_KEY, text);
+  }
 }
 
 export function getRetainedPrevious(pointer: GenerationPointer, nowMs: number) {

@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
   row: { minHeight: 32, paddingStart: SPACING.sm, borderRadius: RADIUS.inlineField },
   dayCell: { flex: 1.2 },
   cell: { flex: 1 },
-  columnTitle: { fontSize: 10 },
+  columnTitle: { fontSize: 11 },
 });

@@ -10,6 +10,7 @@ import {
   useShowToast,
   useTheme,
   useTransitionStyle,
+  useTrySave,
   type TintName,
 } from '../../../ui';
 import { useSchedulingService, type OccurrenceReference } from '../../scheduling';
@@ -30,6 +31,7 @@ export function DoneCheck({ taskTitle, tint, occurrence, isFinished }: DoneCheck
   const { colors, tints } = useTheme();
   const scheduling = useSchedulingService();
   const showToast = useShowToast();
+  const trySave = useTrySave();
   const transitionStyle = useTransitionStyle('transform', 200);
   const [completingKey, setCompletingKey] = useState<string | null>(null);
   const isChecked = isFinished || (occurrence !== null && occurrence.key === completingKey);
@@ -41,10 +43,12 @@ export function DoneCheck({ taskTitle, tint, occurrence, isFinished }: DoneCheck
     }
     setCompletingKey(occurrence.key);
     setTimeout(() => {
-      showToast({
-        message: t('list.markedDone'),
-        onUndo: scheduling.completeOccurrence(occurrence),
-      });
+      trySave(() =>
+        showToast({
+          message: t('list.markedDone'),
+          onUndo: scheduling.completeOccurrence(occurrence),
+        }),
+      );
       setCompletingKey(null);
     }, COMPLETION_DELAY_MS);
   }

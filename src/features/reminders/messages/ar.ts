@@ -36,7 +36,11 @@ export const ar: ArabicCatalog<typeof en> = {
     placeholder: 'ابحث في التذكيرات',
     hint: 'يشمل البحث العناوين والملاحظات والفئات.',
   },
-  occurrence: { overdue: 'متأخر: {{time}}', skipNext: 'تخطّي القادم', skipped: 'تم تخطّي التنبيه' },
+  occurrence: {
+    overdue: 'متأخر: {{time}}',
+    skipNext: 'تخطّي القادم',
+    skipped: 'لن يصلك هذا التنبيه',
+  },
   history: {
     title: 'السجل',
     summary: 'أنجزت {{doneCount}} من {{totalCount}}',
@@ -62,7 +66,7 @@ export const ar: ArabicCatalog<typeof en> = {
     moreAlerts_many: '{{repetition}}، مع {{count}} تنبيهًا آخر',
     moreAlerts_other: '{{repetition}}، مع {{count}} تنبيه آخر',
     markDone: 'إنجاز: {{title}}',
-    markedDone: 'تم الإنجاز',
+    markedDone: 'أُنجز التذكير',
     sections: {
       overdue: 'متأخرة',
       today: 'اليوم',

@@ -1,0 +1,21 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+// Phone screen readers scroll a region without keyboard focus.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+/** With Reduce Motion, an entrance is a fade during which contrast is too low. */
+const FADE_SETTLE_MS = 200;
+
+/** Returns one line per offending element. The page must have Reduce Motion on. */
+export async function listAxeViolations(page: Page): Promise<string[]> {
+  await page.waitForTimeout(FADE_SETTLE_MS);
+  const axe = new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES);
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)=".*?"/g, '').slice(0, 160)}`),
+  );
+}
