@@ -35,14 +35,14 @@ async function createProtectedArchive(context: SampleContext): Promise<void> {
     fileSystem.putFile(joinPath(sourceDirectory, selectText(context, { en, ar })), contents, {
       sizeBytes,
     });
-  putFile('Passports/Khalid.pdf', 'الجوازات/خالد.pdf', '%PDF-1.7', 41_000);
-  putFile('Passports/Maryam.pdf', 'الجوازات/مريم.pdf', '%PDF-1.7', 38_000);
-  putFile('Passports/Noora.pdf', 'الجوازات/نورة.pdf', '%PDF-1.7', 39_000);
+  putFile('Passports/Photo page.pdf', 'الجوازات/صفحة البيانات.pdf', '%PDF-1.7', 41_000);
+  putFile('Passports/Residence permit.pdf', 'الجوازات/الإقامة.pdf', '%PDF-1.7', 38_000);
+  putFile('Passports/Visa.pdf', 'الجوازات/التأشيرة.pdf', '%PDF-1.7', 39_000);
   putFile('Birth certificate.pdf', 'شهادة الميلاد.pdf', '%PDF-1.7', 18_000);
   putFile('Family photo.png', 'صورة العائلة.png', drawPhoto());
   const notes = selectText(context, {
-    en: 'Renewals for 2027\n\nKhalid’s passport: 14 March\nMaryam’s ID: 2 June\n\nBring two photos and the old card.\n',
-    ar: 'تجديدات 2027\n\nجواز خالد: 14 مارس\nبطاقة مريم: 2 يونيو\n\nأحضر صورتين والبطاقة القديمة.\n',
+    en: 'Renewals for 2027\n\nPassport: 14 March\nID card: 2 June\n\nBring two photos and the old card.\n',
+    ar: 'تجديدات 2027\n\nجواز السفر: 14 مارس\nالبطاقة الشخصية: 2 يونيو\n\nأحضر صورتين والبطاقة القديمة.\n',
   });
   putFile('Notes.txt', 'ملاحظات.txt', notes);
   await context.services.archives.createZip({

@@ -68,11 +68,11 @@ describe('an encrypted ZIP on real files', () => {
 });
 
 describe('the archive screens', () => {
-  it('open a picked archive whose name has a percent sign', async () => {
+  it('open a picked archive whose name has URL delimiters', async () => {
     const app = createPlatformApp();
     const archivePath = createArchiveApp(app).putArchive(
       buildZip({ 'a.txt': '1' }),
-      '50%25 off.zip',
+      '50%25 off #1?.zip',
     );
     app.ports.filePicker.nextFilePaths = [archivePath];
     await renderApp(app, '/archives');
@@ -109,6 +109,38 @@ describe('the archive screens', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('heading', { name: /a\.zip/ })).toBeOnTheScreen();
+  });
+
+  it('stay open on Back while an extraction runs', async () => {
+    const { fileSystem } = await renderViewer(buildZip({ 'a.txt': '1' }));
+    fileSystem.getFreeBytes = () => new Promise(() => undefined);
+    await pressButton('Extract');
+    await screen.findByRole('button', { name: 'Cancel' });
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+  });
+
+  it('signal every wrong password once, also a repeated one', async () => {
+    const app = createPlatformApp();
+    const { archives, putSources } = createArchiveApp(app);
+    const zip = await archives.createZip({
+      sources: await putSources({ 'a.txt': '1' }),
+      outputDirectory: OUTPUT_DIRECTORY,
+      fileName: 'a.zip',
+      password: 'right',
+    });
+    await renderApp(app, getViewerRoute(zip.path));
+    await pressButton('Extract');
+    await enterText('Password', 'wrong');
+
+    await pressButton('Unlock');
+    await screen.findByText(/password didn’t work/);
+    await pressButton('Unlock');
+    await screen.findByText(/password didn’t work/);
+
+    expect(app.ports.haptics.playedEffects.filter((effect) => effect === 'error')).toHaveLength(2);
   });
 
   it('ask before replacing a file', async () => {

@@ -176,7 +176,7 @@ describe('the creator', () => {
   it('records a code once when it is both saved and shared', async () => {
     const { ports, services } = await renderRoute('/codes/create');
     await enterText('Link', 'example.com');
-    await pressButton('Add to favorites');
+    await pressButton('Add to favourites');
 
     await pressButton('Save PNG');
     await screen.findByText('Saved to your photos');
@@ -196,7 +196,7 @@ describe('the creator', () => {
 
     await pressButton('Save PNG');
 
-    expect(await screen.findByText('Saving to Photos is off')).toBeOnTheScreen();
+    expect(await screen.findByText('Saving to photos is off')).toBeOnTheScreen();
     expect(services.codes.history.listRecords()).toEqual([]);
   });
 
@@ -219,10 +219,10 @@ describe('the creator', () => {
 });
 
 describe('the history', () => {
-  it('shows only the favorites under Favorites', async () => {
+  it('shows only the favorites under Favourites', async () => {
     await renderHistory();
 
-    await pressControl('radio', 'Favorites');
+    await pressControl('radio', 'Favourites');
 
     expect(screen.getByText('Majlis-Guest')).toBeOnTheScreen();
     expect(screen.queryByText('example.com/souq-waqif/menu')).not.toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from './scene';
+import { pressButton } from './scene-actions';
 
 const DOWNLOADS = '/storage/emulated/0/Download';
 const PROTECTED_PATH = `${DOWNLOADS}/Family papers.zip`;
@@ -10,13 +11,6 @@ const createRoute = `/archives/create?${new URLSearchParams({
   paths: JSON.stringify([PROTECTED_PATH, OLD_PATH]),
   directory: DOWNLOADS,
 })}`;
-
-function pressButton({ page, selectText }: SceneContext, english: string, arabic: string) {
-  return page
-    .getByRole('button', { name: selectText(english, arabic) })
-    .last()
-    .click();
-}
 
 async function submitPassword(context: SceneContext, password = 'doha2027') {
   await context.page.locator('input[type=password]').fill(password);
@@ -199,6 +193,25 @@ export const scenes: Scene[] = [
     name: 'archives-create-sources',
     path: createRoute,
     prepare: (context) => pressButton(context, 'Family papers', 'Family papers'),
+  },
+  {
+    name: 'archives-creating',
+    path: createRoute,
+    prepare: async (context) => {
+      await stallFileSystem(context, 'openReader', 1);
+      await pressButton(context, 'Create', 'إنشاء');
+    },
+  },
+  {
+    name: 'archives-create-no-space',
+    path: createRoute,
+    prepare: async (context) => {
+      await context.page.evaluate(
+        (path) => window.preview.ports.fileSystem.setFreeBytes(path, 100),
+        DOWNLOADS,
+      );
+      await pressButton(context, 'Create', 'إنشاء');
+    },
   },
   {
     name: 'archives-created',

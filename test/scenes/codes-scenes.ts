@@ -2,18 +2,12 @@ import { SAMPLE_SCANS } from '../../dev/fakes/codes/sample-scans';
 import type { ScannedCode } from '../../src/lib/codes';
 import type { PermissionStatus } from '../../src/ports/permission-manager';
 import type { Scene, SceneContext } from './scene';
+import { pressButton } from './scene-actions';
 
 const SCANNER = '/codes/scan';
 const CREATOR = '/codes/create';
 const HISTORY = '/codes/history';
 const LONG_TEXT = 'Terms of the tenancy. شروط عقد الإيجار. '.repeat(60);
-
-function pressButton({ page, selectText }: SceneContext, english: string, arabic: string) {
-  return page
-    .getByRole('button', { name: selectText(english, arabic) })
-    .last()
-    .click();
-}
 
 function selectOption({ page, selectText }: SceneContext, english: string, arabic: string) {
   return page.getByRole('radio', { name: selectText(english, arabic), exact: true }).click();
@@ -120,7 +114,7 @@ export const scenes: Scene[] = [
     prepare: async (context) => {
       await selectOption(context, 'Contact', 'جهة اتصال');
       await fillField(context, ['Phone number', 'رقم الهاتف'], '+974 55x');
-      await pressButton(context, 'Save PNG', 'حفظ كصورة');
+      await pressButton(context, 'Save PNG', 'حفظ الصورة');
     },
   },
   {
@@ -141,7 +135,7 @@ export const scenes: Scene[] = [
       );
       await selectOption(context, 'Location', 'موقع');
       await fillField(context, ['Latitude', 'خط العرض'], '24.8575, 51.5136');
-      await pressButton(context, 'Save PNG', 'حفظ كصورة');
+      await pressButton(context, 'Save PNG', 'حفظ الصورة');
     },
   },
   { name: 'codes-history-swiped', path: HISTORY, prepare: (context) => swipeRow(context, 100) },

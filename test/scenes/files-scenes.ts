@@ -1,16 +1,10 @@
 import type { Scene, SceneContext } from './scene';
+import { pressButton } from './scene-actions';
 
 const ROOT = '/storage/emulated/0';
 const getBrowsePath = (relativePath: string) =>
   `/files/browse?path=${encodeURIComponent(`${ROOT}/${relativePath}`)}`;
 const DOCUMENTS = getBrowsePath('Documents');
-
-function pressButton({ page, selectText }: SceneContext, english: string, arabic: string) {
-  return page
-    .getByRole('button', { name: selectText(english, arabic) })
-    .last()
-    .click();
-}
 
 async function selectRows(context: SceneContext, rowPatterns: RegExp[]) {
   await context.page.getByText(rowPatterns[0]).waitFor();
@@ -30,10 +24,10 @@ async function copyToSchool(context: SceneContext) {
     .getByRole('dialog')
     .getByRole('button', { name: /School|المدرسة/ })
     .click();
-  await pressButton(context, 'Copy here', 'انسخ إلى هنا');
+  await pressButton(context, 'Copy here', 'نسخ إلى هنا');
 }
 
-const startScan = (context: SceneContext) => pressButton(context, 'Scan storage', 'ابدأ الفحص');
+const startScan = (context: SceneContext) => pressButton(context, 'Scan storage', 'بدء الفحص');
 
 async function scanStorage(context: SceneContext) {
   await startScan(context);

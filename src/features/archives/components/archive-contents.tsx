@@ -1,8 +1,10 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDecimal } from '../../../lib/numbers';
 import { isolateLeftToRight } from '../../../lib/text';
 import {
   Button,
@@ -15,6 +17,7 @@ import {
   SPACING,
   useFormatter,
 } from '../../../ui';
+import { CollapsibleButton } from '../../../ui/controls/collapsible-button';
 import { summarizeFiles } from '../domain/archive-listing';
 import { collectEntries, type BrowserItem } from '../domain/browse-entries';
 import { useArchiveActions } from '../hooks/use-archive-actions';
@@ -33,8 +36,10 @@ export function ArchiveContents(props: ArchiveNoticesProps) {
   const { t } = useTranslation('archives');
   const { joinDetails } = useFormatter();
   const { describeFiles } = useArchiveLabels();
-  const browser = useArchiveBrowser(archive.entries);
   const { running, outcome, passwordPrompt, ...actions } = useArchiveActions(archive);
+  const browser = useArchiveBrowser(archive.entries, {
+    isExtracting: running?.action === 'extract',
+  });
   const { directoryNames, items, selectedKeys, selectedEntries } = browser;
   const isSelecting = selectedKeys.size > 0;
   const isRoot = directoryNames.length === 0;
@@ -75,14 +80,14 @@ export function ArchiveContents(props: ArchiveNoticesProps) {
     <NavigationHeader
       title={
         isSelecting
-          ? t('viewer.selected', { amount: selectedKeys.size })
+          ? t('viewer.selected', { amount: formatDecimal(selectedKeys.size) })
           : isolateLeftToRight(directoryNames.at(-1) ?? archive.name)
       }
       subtitle={joinDetails(describeFiles(scope.summary), scope.encryption)}
       actions={
         items.length > 0 && (
-          <Button
-            size="small"
+          <CollapsibleButton
+            icon={PackageOpen}
             label={t('viewer.extract')}
             isDisabled={running !== null}
             onPress={() =>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDecimal } from '../../../lib/numbers';
 import { ProgressPanel } from '../../../ui';
 import type { ArchiveProgress } from '../services/engine/types';
 
@@ -22,7 +23,10 @@ export function ArchiveProgressPanel({ action, progress, onCancel }: ArchiveProg
     const position = Math.min(completedCount + 1, totalCount);
     return totalCount === 0
       ? t('progress.preparing')
-      : t(`progress.${action}`, { position, total: totalCount });
+      : t(`progress.${action}`, {
+          position: formatDecimal(position),
+          total: formatDecimal(totalCount),
+        });
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDecimal } from '../../../lib/numbers';
 import { Banner, useFormatter } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import type { EntryProblem } from '../domain/archive-listing';
 import type { ActionOutcome } from '../hooks/use-archive-actions';
 import { useArchiveLabels } from '../hooks/use-archive-labels';
@@ -55,14 +56,11 @@ export function OutcomeBanner({ outcome, onDismiss }: OutcomeBannerProps) {
   }
 
   const { extractedCount, skippedCount, problems } = outcome.result;
-  const title = t('result.extracted', {
-    count: extractedCount,
-    amount: formatDecimal(extractedCount),
-  });
+  const title = t('result.extracted', getCountOptions(extractedCount));
   const message = joinDetails(
     extractedCount > 0 ? t('savedIn', { name: getDirectoryName(outcome.outputDirectory) }) : null,
-    skippedCount > 0 ? t('result.skipped', { amount: skippedCount }) : null,
-    problems.length > 0 ? t('result.leftOut', { amount: problems.length }) : null,
+    skippedCount > 0 ? t('result.skipped', { amount: formatDecimal(skippedCount) }) : null,
+    problems.length > 0 ? t('result.leftOut', { amount: formatDecimal(problems.length) }) : null,
   );
   if (problems.length > 0) {
     return <ProblemsBanner title={title} message={message} problems={problems} />;

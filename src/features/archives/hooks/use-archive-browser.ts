@@ -1,11 +1,15 @@
 import { usePreventRemove } from 'expo-router';
 import { useMemo, useState } from 'react';
 
+import { toggleMember } from '../../../lib/sets/toggle-member';
 import type { ArchiveEntry } from '../domain/archive-listing';
 import { collectEntries, listBrowserItems, type BrowserItem } from '../domain/browse-entries';
 
 /** The open directory of an archive and the selection in it. Back undoes one, then the other. */
-export function useArchiveBrowser(entries: ArchiveEntry[]) {
+export function useArchiveBrowser(
+  entries: ArchiveEntry[],
+  { isExtracting }: { isExtracting: boolean },
+) {
   const [directoryNames, setDirectoryNames] = useState<string[]>([]);
   const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(new Set());
   const items = useMemo(() => listBrowserItems(entries, directoryNames), [entries, directoryNames]);
@@ -20,9 +24,12 @@ export function useArchiveBrowser(entries: ArchiveEntry[]) {
     setDirectoryNames(names);
   }
 
-  usePreventRemove(selectedKeys.size > 0 || directoryNames.length > 0, () =>
-    selectedKeys.size > 0 ? clearSelection() : openDirectory(directoryNames.slice(0, -1)),
-  );
+  // Leaving would abort an extraction, so Back waits until it ends or is cancelled.
+  usePreventRemove(isExtracting || selectedKeys.size > 0 || directoryNames.length > 0, () => {
+    if (!isExtracting) {
+      return selectedKeys.size > 0 ? clearSelection() : openDirectory(directoryNames.slice(0, -1));
+    }
+  });
 
   return {
     directoryNames,
@@ -32,12 +39,6 @@ export function useArchiveBrowser(entries: ArchiveEntry[]) {
     openDirectory,
     clearSelection,
     selectAll: () => setSelectedKeys(new Set(items.map(({ key }) => key))),
-    toggleItem({ key }: BrowserItem) {
-      const keys = new Set(selectedKeys);
-      if (!keys.delete(key)) {
-        keys.add(key);
-      }
-      setSelectedKeys(keys);
-    },
+    toggleItem: ({ key }: BrowserItem) => setSelectedKeys(toggleMember(selectedKeys, key)),
   };
 }

@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
 } from '../../../ui';
+import { escapeRouteParameter } from '../../../ui/files/escape-route-parameter';
 import { isArchiveName } from '../domain/archive-name';
 import { useDescribeArchiveError } from '../hooks/use-describe-archive-error';
 import { usePickFiles } from '../hooks/use-pick-files';
@@ -36,10 +37,9 @@ export function ArchivesScreen() {
     const files = await pickFiles();
     const archive = files.find(({ name }) => isArchiveName(name)) ?? files[0];
     if (archive !== undefined) {
-      // The router decodes a parameter twice, which would change a name that contains `%`.
       const params = {
-        path: encodeURIComponent(archive.path),
-        files: encodeURIComponent(JSON.stringify(files)),
+        path: escapeRouteParameter(archive.path),
+        files: escapeRouteParameter(JSON.stringify(files)),
       };
       router.push({ pathname: '/archives/view', params });
     }

@@ -15,6 +15,7 @@ import {
   Touchable,
   useFormatter,
 } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import type { Category } from '../domain/scan-result';
 import type { CategorySummary } from '../hooks/use-review-selection';
 import { TINT_BY_CATEGORY } from './category-tints';
@@ -41,7 +42,7 @@ export function CategoryRow({ category, summary, isExpanded, ...props }: Categor
         size: formatByteSize(selected.sizeBytes),
       })
     : joinDetails(
-        t('fileCount', { count: removable.fileCount }),
+        t('fileCount', getCountOptions(removable.fileCount)),
         formatByteSize(removable.sizeBytes),
       );
 

@@ -13,6 +13,7 @@ import {
   useFormatter,
   useGoBack,
 } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import { FailureRow } from '../../../ui/files/failure-row';
 
 export function ResultStep({ report, onScan }: { report: OperationReport; onScan: () => void }) {
@@ -22,7 +23,7 @@ export function ResultStep({ report, onScan }: { report: OperationReport; onScan
   const { completed, failures, isCancelled } = report;
   const hasDeleted = completed.fileCount > 0;
   const sentences = [
-    hasDeleted && t('result.deleted', { count: completed.fileCount }),
+    hasDeleted && t('result.deleted', getCountOptions(completed.fileCount)),
     isCancelled && t('result.cancelled'),
   ].filter(Boolean);
 

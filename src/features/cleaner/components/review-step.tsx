@@ -15,6 +15,7 @@ import {
   useFormatter,
   useShowToast,
 } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import { FileProgressPanel } from '../../../ui/files/file-progress-panel';
 import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
 import { useFileOperation } from '../../../ui/files/use-file-operation';
@@ -65,7 +66,7 @@ export function ReviewStep({ result, onDeleted }: ReviewStepProps) {
     <Button
       variant="destructive"
       icon={Trash}
-      label={count === 0 ? t('nothingSelected') : t('deleteButton', { count })}
+      label={count === 0 ? t('nothingSelected') : t('deleteButton', getCountOptions(count))}
       isDisabled={count === 0}
       onPress={() => setIsConfirming(true)}
     />
@@ -82,7 +83,7 @@ export function ReviewStep({ result, onDeleted }: ReviewStepProps) {
       {isConfirming && (
         <ConfirmDialog
           icon={Trash}
-          title={t('confirm.title', { count })}
+          title={t('confirm.title', getCountOptions(count))}
           message={t('confirm.message', { size: formatByteSize(total.sizeBytes) })}
           actions={[
             { label: t('files:delete.confirm'), variant: 'destructive', onPress: deleteSelection },

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDecimal } from '../../../lib/numbers';
@@ -43,7 +43,13 @@ function ScanIndicator({ phase, fileCount, fraction }: ScanProgress) {
   );
 }
 
-export function ScanStep({ onScanned }: { onScanned: (result: ScanResult) => void }) {
+interface ScanStepProps {
+  /** Skips the introduction, which the user has already seen. */
+  isRescan: boolean;
+  onScanned: (result: ScanResult) => void;
+}
+
+export function ScanStep({ isRescan, onScanned }: ScanStepProps) {
   const { t } = useTranslation(['cleaner', 'common']);
   const cleaner = useCleanerService();
   const { progress, runOperation, cancelOperation } = useFileOperation<ScanProgress>();
@@ -56,6 +62,9 @@ export function ScanStep({ onScanned }: { onScanned: (result: ScanResult) => voi
       onScanned(outcome.value);
     }
   }
+
+  const startRescan = useEffectEvent(() => isRescan && startScan());
+  useEffect(() => void startRescan(), []);
 
   const footer = progress ? (
     <Button variant="neutral" label={t('common:cancel')} onPress={cancelOperation} />

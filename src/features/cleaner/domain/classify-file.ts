@@ -1,4 +1,4 @@
-import { isTemporaryName } from '../../../lib/files/index.ts';
+import { getBaseName, getParentPath, isTemporaryName } from '../../../lib/files/index.ts';
 import type { FileEntry } from '../../../ports/file-system.ts';
 
 export const LARGE_FILE_BYTES = 100_000_000;
@@ -19,9 +19,17 @@ export function isAppPrivateDirectory(path: string): boolean {
   return UNREADABLE_DIRECTORY_PATTERN.test(path);
 }
 
+/** An extraction or a new ZIP is written inside a directory that has a temporary name. */
+export function isStagedFile(path: string): boolean {
+  return path.endsWith('.partial') && isTemporaryName(getBaseName(getParentPath(path)));
+}
+
 export function isJunk({ name, path, modifiedAtMs }: FileEntry, nowMs: number): boolean {
   const isAllowlisted =
-    JUNK_NAME_PATTERN.test(name) || JUNK_DIRECTORY_PATTERN.test(path) || isTemporaryName(name);
+    JUNK_NAME_PATTERN.test(name) ||
+    JUNK_DIRECTORY_PATTERN.test(path) ||
+    isTemporaryName(name) ||
+    isStagedFile(path);
   return (
     isAllowlisted &&
     nowMs - modifiedAtMs >= JUNK_MIN_AGE_MS &&

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addTotals, sumFileSizes, ZERO_TOTALS, type FileTotals } from '../../../lib/files';
+import { toggleMember } from '../../../lib/sets/toggle-member';
 import type { FileEntry } from '../../../ports/file-system';
 import { useShowToast } from '../../../ui';
 import {
@@ -40,10 +41,7 @@ export function useReviewSelection(result: ScanResult) {
   };
 
   function toggleFile({ path }: FileEntry, copies?: FileEntry[]) {
-    const newPaths = new Set(selectedPaths);
-    if (!newPaths.delete(path)) {
-      newPaths.add(path);
-    }
+    const newPaths = toggleMember(selectedPaths, path);
     if (copies !== undefined && listRetainedCopies(copies, newPaths).length === 0) {
       showToast({ icon: CircleAlert, message: t('keepOneCopy') });
     } else {

@@ -13,16 +13,21 @@ import { ScanStep } from '../components/scan-step';
 import { CATEGORIES, listCategoryFiles, type ScanResult } from '../domain/scan-result';
 
 type Step =
-  | { name: 'scan' }
+  | { name: 'scan'; isRescan: boolean }
   | { name: 'review'; result: ScanResult }
   | { name: 'result'; report: OperationReport };
 
 function CleanerSteps() {
   const { t } = useTranslation('cleaner');
-  const [step, setStep] = useState<Step>({ name: 'scan' });
-  const restartScan = () => setStep({ name: 'scan' });
+  const [step, setStep] = useState<Step>({ name: 'scan', isRescan: false });
+  const restartScan = () => setStep({ name: 'scan', isRescan: true });
   if (step.name === 'scan') {
-    return <ScanStep onScanned={(result) => setStep({ name: 'review', result })} />;
+    return (
+      <ScanStep
+        isRescan={step.isRescan}
+        onScanned={(result) => setStep({ name: 'review', result })}
+      />
+    );
   }
   if (step.name === 'result') {
     return <ResultStep report={step.report} onScan={restartScan} />;

@@ -45,6 +45,7 @@ describe('junk', () => {
     'a.TMP',
     'Documents/Thumbs.db',
     'Documents/.toolbox-1f2e.partial',
+    'Documents/.toolbox-1f2e.partial/0.toolbox-1f2e.partial',
   ])('includes %s', async (path) => {
     createApp({ [path]: 'x' });
 
@@ -62,6 +63,22 @@ describe('junk', () => {
     createApp({ [path]: 'x' });
 
     expect((await scanStorage()).junkFiles).toEqual([]);
+  });
+
+  it('is deleted together with the staging directory that held it', async () => {
+    const { fileSystem } = createApp({ '.toolbox-1.partial/0.toolbox-1.partial': 'x' });
+
+    await deleteSelection(await scanStorage());
+
+    expect(fileSystem.hasPath(`${ROOT}/.toolbox-1.partial`)).toBe(false);
+  });
+
+  it('keeps an unselected file in a staging directory', async () => {
+    createApp({ '.toolbox-1.partial/0.toolbox-1.partial': 'x', '.toolbox-1.partial/a.txt': 'a' });
+
+    await deleteSelection(await scanStorage());
+
+    expect(readFiles(app)).toEqual({ '.toolbox-1.partial/a.txt': 'a' });
   });
 
   it('excludes a download that is still being written', async () => {

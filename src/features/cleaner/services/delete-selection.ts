@@ -1,4 +1,10 @@
-import { addTotals, sumFileSizes, ZERO_TOTALS, type OperationReport } from '../../../lib/files';
+import {
+  addTotals,
+  getParentPath,
+  sumFileSizes,
+  ZERO_TOTALS,
+  type OperationReport,
+} from '../../../lib/files';
 import type { FileEntry, FileSystem } from '../../../ports/file-system';
 import type { SharedStorage } from '../../../ports/shared-storage';
 import {
@@ -7,6 +13,7 @@ import {
   toFileFailure,
   type OperationOptions,
 } from '../../files';
+import { isStagedFile } from '../domain/classify-file';
 import { listRetainedCopies, type ScanResult } from '../domain/scan-result';
 
 const COMPARED_RANGE_BYTES = 32 * 1024 * 1024;
@@ -80,6 +87,14 @@ async function assertCopyRetained(
   throw new FileRefusedError('unverifiedCopy', file.path);
 }
 
+/** `deleteEntry` refuses a directory that still holds a file, which then stays. */
+async function deleteEmptyStagingDirectories({ fileSystem }: Dependencies, deletions: Deletion[]) {
+  const stagedPaths = deletions.map(({ file }) => file.path).filter(isStagedFile);
+  for (const directoryPath of new Set(stagedPaths.map(getParentPath))) {
+    await fileSystem.deleteEntry(directoryPath).catch(() => undefined);
+  }
+}
+
 /** Deletes the selected files of `result` that are unchanged since the scan. */
 export async function deleteSelection(
   dependencies: Dependencies,
@@ -110,5 +125,6 @@ export async function deleteSelection(
     }
     processed = addTotals(processed, fileTotals);
   }
+  await deleteEmptyStagingDirectories(dependencies, deletions);
   return report;
 }

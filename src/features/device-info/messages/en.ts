@@ -38,7 +38,7 @@ export const en = {
     totalMemory: 'Total memory',
     availableMemory: 'Available memory',
     totalStorage: 'Total storage',
-    availableStorage: 'Free storage',
+    availableStorage: 'Available storage',
     level: 'Level',
     status: 'Status',
     health: 'Health',

@@ -5,6 +5,7 @@ import type { FileTotals } from '../../../lib/files';
 import { isolateLeftToRight } from '../../../lib/text';
 import type { FileEntry } from '../../../ports/file-system';
 import { ConfirmDialog, useFormatter } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 
 interface DeleteDialogProps {
   entries: FileEntry[];
@@ -17,11 +18,11 @@ export function DeleteDialog({ entries, total, onConfirm, onCancel }: DeleteDial
   const { t } = useTranslation(['files', 'common']);
   const { formatByteSize } = useFormatter();
   const name = isolateLeftToRight(entries[0]?.name ?? '');
-  const contents = { count: total.fileCount, size: formatByteSize(total.sizeBytes) };
+  const contents = { ...getCountOptions(total.fileCount), size: formatByteSize(total.sizeBytes) };
   return (
     <ConfirmDialog
       icon={Trash}
-      title={t('delete.title', { count: entries.length, name })}
+      title={t('delete.title', { ...getCountOptions(entries.length), name })}
       message={total.fileCount === 0 ? t('delete.noFiles') : t('delete.message', contents)}
       actions={[{ label: t('delete.confirm'), variant: 'destructive', onPress: onConfirm }]}
       onCancel={onCancel}

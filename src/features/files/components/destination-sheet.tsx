@@ -21,6 +21,7 @@ import {
   Text,
   useObservableValue,
 } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import { arrangeEntries } from '../domain/listing-options';
 import { findEnclosingEntry, findVolume } from '../domain/locations';
 import { useDirectory, useGetDirectoryLabel } from '../hooks/use-directory';
@@ -96,7 +97,7 @@ export function DestinationSheet({ mode, entries, ...props }: DestinationSheetPr
 
   return (
     <BottomSheet
-      title={t(`destination.title.${mode}`, { count: entries.length })}
+      title={t(`destination.title.${mode}`, getCountOptions(entries.length))}
       isScrollable={false}
       onClose={props.onClose}
     >

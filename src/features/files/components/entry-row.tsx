@@ -12,6 +12,7 @@ import {
   useFormatter,
   useTheme,
 } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import { FileLabels } from '../../../ui/files/file-labels';
 import { FileThumbnail } from '../../../ui/files/file-thumbnail';
 import { useAsyncValue } from '../../../ui/hooks/use-async-value';
@@ -39,7 +40,7 @@ function useEntryDetail(entry: FileEntry, directoryPath: string): string {
   );
   const amountByKind = {
     file: formatter.formatByteSize(entry.sizeBytes),
-    directory: childCount === undefined ? null : t('itemCount', { count: childCount }),
+    directory: childCount === undefined ? null : t('itemCount', getCountOptions(childCount)),
     link: t('link'),
   };
   const location = getParentPath(path).slice(directoryPath.length + 1);

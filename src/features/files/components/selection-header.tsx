@@ -1,3 +1,5 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Square from 'lucide-react-native/icons/square';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,7 +7,9 @@ import { StyleSheet } from 'react-native';
 import { sumFileSizes } from '../../../lib/files';
 import { formatDecimal } from '../../../lib/numbers';
 import type { FileEntry } from '../../../ports/file-system';
-import { Button, Column, IconButton, Row, SPACING, Text, useFormatter } from '../../../ui';
+import { Column, IconButton, Row, SPACING, Text, useFormatter } from '../../../ui';
+import { CollapsibleButton } from '../../../ui/controls/collapsible-button';
+import { getCountOptions } from '../../../ui/files/count-options';
 
 interface SelectionHeaderProps {
   selectedEntries: FileEntry[];
@@ -25,7 +29,7 @@ export function SelectionHeader({
   const directoryCount = selectedEntries.length - files.fileCount;
   const subtitle = joinDetails(
     files.fileCount > 0 ? formatByteSize(files.sizeBytes) : null,
-    directoryCount > 0 ? t('directoryCount', { count: directoryCount }) : null,
+    directoryCount > 0 ? t('directoryCount', getCountOptions(directoryCount)) : null,
   );
   return (
     <Row gap={SPACING.md} style={styles.header}>
@@ -40,8 +44,8 @@ export function SelectionHeader({
           </Text>
         )}
       </Column>
-      <Button
-        size="small"
+      <CollapsibleButton
+        icon={isAllSelected ? Square : CheckCheck}
         variant="secondary"
         label={t(isAllSelected ? 'selection.none' : 'selection.all')}
         onPress={props.onToggleAll}

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { FileEntry } from '../../../ports/file-system';
 import { useShowToast } from '../../../ui';
+import { escapeRouteParameter } from '../../../ui/files/escape-route-parameter';
 import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
 import { useOpenFile } from '../../../ui/files/use-open-file';
 import { isArchiveName } from '../../archives';
 import { removeNestedEntries } from '../domain/locations';
 import { useFilesService } from './use-files-service';
-
-/** expo-router decodes a parameter once more than it encodes it, which would alter `a%20b.zip`. */
-const escapeParameter = encodeURIComponent;
 
 /** The actions that lead to another screen or app. */
 export function useEntryNavigation() {
@@ -26,7 +24,7 @@ export function useEntryNavigation() {
 
   /** Returns to the directory's screen if it is in the stack, and otherwise pushes one. */
   function openDirectory(directoryPath: string) {
-    const path = escapeParameter(directoryPath);
+    const path = escapeRouteParameter(directoryPath);
     const routes = navigation.getState()?.routes ?? [];
     const routeIndex = routes.findIndex(
       ({ name, params }) => name === 'files/browse' && (params as { path?: string })?.path === path,
@@ -42,7 +40,10 @@ export function useEntryNavigation() {
     if (entry.kind === 'directory') {
       openDirectory(entry.path);
     } else if (entry.kind === 'file' && isArchiveName(entry.name)) {
-      router.push({ pathname: '/archives/view', params: { path: escapeParameter(entry.path) } });
+      router.push({
+        pathname: '/archives/view',
+        params: { path: escapeRouteParameter(entry.path) },
+      });
     } else {
       await openFile(entry);
     }
@@ -63,7 +64,7 @@ export function useEntryNavigation() {
     const paths = JSON.stringify(removeNestedEntries(entries).map(({ path }) => path));
     router.push({
       pathname: '/archives/create',
-      params: { paths: escapeParameter(paths), directory: escapeParameter(directory) },
+      params: { paths: escapeRouteParameter(paths), directory: escapeRouteParameter(directory) },
     });
   }
 

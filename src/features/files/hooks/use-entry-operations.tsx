@@ -11,6 +11,7 @@ import {
 } from '../../../lib/files';
 import type { FileEntry } from '../../../ports/file-system';
 import { useShowToast } from '../../../ui';
+import { getCountOptions } from '../../../ui/files/count-options';
 import { FileProgressPanel } from '../../../ui/files/file-progress-panel';
 import { useConflictDialog } from '../../../ui/files/use-conflict-dialog';
 import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
@@ -69,7 +70,8 @@ export function useEntryOperations(directoryPath: string, onFilesChanged: () => 
       showToast({ icon: Trash, message: t('result.deleted') });
     } else {
       showToast({
-        message: count === 0 ? t('result.unchanged') : t(`result.${action}`, { count }),
+        message:
+          count === 0 ? t('result.unchanged') : t(`result.${action}`, getCountOptions(count)),
       });
     }
   }

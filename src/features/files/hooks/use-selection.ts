@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { toggleMember } from '../../../lib/sets/toggle-member';
 import type { FileEntry } from '../../../ports/file-system';
 
 /** Only the `visibleEntries` count as selected, so an action never reaches a row that is hidden. */
@@ -13,13 +14,7 @@ export function useSelection(visibleEntries: FileEntry[]) {
     selectedEntries.length > 0 && selectedEntries.length === visibleEntries.length;
 
   function toggleEntry({ path }: FileEntry) {
-    setSelectedPaths((paths) => {
-      const newPaths = new Set(paths);
-      if (!newPaths.delete(path)) {
-        newPaths.add(path);
-      }
-      return newPaths;
-    });
+    setSelectedPaths((paths) => toggleMember(paths ?? [], path));
   }
 
   return {

@@ -6,10 +6,10 @@ export const en = {
   newDirectory: 'New folder',
   link: 'Link',
   openFailed: 'Couldn’t open this folder',
-  itemCount_one: '{{count}} item',
-  itemCount_other: '{{count}} items',
-  directoryCount_one: '{{count}} folder',
-  directoryCount_other: '{{count}} folders',
+  itemCount_one: '{{amount}} item',
+  itemCount_other: '{{amount}} items',
+  directoryCount_one: '{{amount}} folder',
+  directoryCount_other: '{{amount}} folders',
   access: {
     title: 'Allow access to your files',
     message: {
@@ -77,9 +77,9 @@ export const en = {
   destination: {
     title: {
       copy_one: 'Copy 1 item to',
-      copy_other: 'Copy {{count}} items to',
+      copy_other: 'Copy {{amount}} items to',
       move_one: 'Move 1 item to',
-      move_other: 'Move {{count}} items to',
+      move_other: 'Move {{amount}} items to',
     },
     confirm: {
       copy: 'Copy here',
@@ -102,9 +102,9 @@ export const en = {
   },
   delete: {
     title_one: 'Delete “{{name}}”?',
-    title_other: 'Delete {{count}} items?',
+    title_other: 'Delete {{amount}} items?',
     message_one: '1 file ({{size}}) will be deleted. This can’t be undone.',
-    message_other: '{{count}} files ({{size}}) will be deleted. This can’t be undone.',
+    message_other: '{{amount}} files ({{size}}) will be deleted. This can’t be undone.',
     noFiles: 'There are no files inside. This can’t be undone.',
     confirm: 'Delete permanently',
   },
@@ -116,9 +116,9 @@ export const en = {
   },
   result: {
     copy_one: '1 item copied',
-    copy_other: '{{count}} items copied',
+    copy_other: '{{amount}} items copied',
     move_one: '1 item moved',
-    move_other: '{{count}} items moved',
+    move_other: '{{amount}} items moved',
     deleted: 'Deleted',
     unchanged: 'Nothing was changed',
     cancelled: 'Stopped. The remaining items weren’t touched.',

@@ -1,37 +1,15 @@
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { InstalledApp } from '../../../lib/packages/installed-app';
-import {
-  Button,
-  IconButton,
-  ProgressRing,
-  TOUCH_TARGET_SIZE,
-  type IconComponent,
-} from '../../../ui';
+import { IconButton, ProgressRing, TOUCH_TARGET_SIZE } from '../../../ui';
+import { CollapsibleButton } from '../../../ui/controls/collapsible-button';
 import { useExtractApp } from '../hooks/use-extract-app';
 import { useInstalledAppsService } from '../hooks/use-installed-apps-service';
 import type { Extraction } from '../services/extraction-queue';
-
-const MIN_LABELLED_WIDTH = 360;
-
-type RowButtonProps = ComponentProps<typeof Button> & {
-  icon: IconComponent;
-  accessibilityLabel: string;
-};
-
-/** Shrinks to its icon on a narrow screen or with large text, to leave the row's labels room. */
-function RowButton({ icon, ...props }: RowButtonProps) {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_LABELLED_WIDTH) {
-    return <IconButton {...props} icon={icon} label={props.accessibilityLabel} />;
-  }
-  return <Button {...props} size="small" />;
-}
 
 /** Extract, then a progress ring that cancels, then Share. */
 export function ExtractionAction(props: { app: InstalledApp; extraction?: Extraction }) {
@@ -44,7 +22,7 @@ export function ExtractionAction(props: { app: InstalledApp; extraction?: Extrac
   switch (extraction?.status) {
     case undefined:
       return (
-        <RowButton
+        <CollapsibleButton
           icon={Download}
           tint="installedApps"
           label={t('extractor.extract')}
@@ -74,7 +52,7 @@ export function ExtractionAction(props: { app: InstalledApp; extraction?: Extrac
       );
     case 'exported':
       return (
-        <RowButton
+        <CollapsibleButton
           icon={Share2}
           variant="neutral"
           label={t('common:share')}

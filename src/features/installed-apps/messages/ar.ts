@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ar: ArabicCatalog<typeof en> = {
   listFailed: 'تعذّرت قراءة تطبيقاتك',
-  listFailedHint: 'لم يُرجع النظام قائمة التطبيقات.',
+  listFailedHint: 'لم يستجب النظام لطلب قائمة التطبيقات.',
   origins: { user: 'تطبيقاتي', system: 'النظام' },
   extractor: {
     title: 'استخراج APK',
@@ -24,7 +24,7 @@ export const ar: ArabicCatalog<typeof en> = {
     cancelApp: 'إلغاء استخراج {{name}}',
     shareApp: 'مشاركة {{name}}',
     progress: 'جارٍ الاستخراج {{percent}}',
-    extracted: 'تم الاستخراج',
+    extracted: 'اكتمل الاستخراج',
     saved: 'حُفظ تطبيق {{name}} في {{directory}}',
     outputNote: 'تُحفظ الملفات في {{directory}}',
   },
@@ -33,7 +33,7 @@ export const ar: ArabicCatalog<typeof en> = {
     size: 'الحجم',
     parts_zero: '{{count}} جزء',
     parts_one: 'جزء واحد',
-    parts_two: 'جزءان',
+    parts_two: 'جزآن',
     parts_few: '{{count}} أجزاء',
     parts_many: '{{count}} جزءًا',
     parts_other: '{{count}} جزء',
@@ -54,13 +54,13 @@ export const ar: ArabicCatalog<typeof en> = {
     },
     diskFull: {
       title: 'لا توجد مساحة كافية لتطبيق {{name}}',
-      message: 'يحتاج إلى {{size}}. أفرغ بعض المساحة وحاول مرة أخرى.',
+      message: 'يحتاج إلى {{size}}. وفّر بعض المساحة ثم حاول مجددًا.',
     },
     writeFailed: {
       title: 'تعذّر حفظ تطبيق {{name}}',
-      message: 'لم يقبل مجلد التنزيلات الملف. حاول مرة أخرى.',
+      message: 'لم يقبل مجلد التنزيلات الملف. حاول مجددًا.',
     },
-    shareFailed: { title: 'تعذّرت مشاركة تطبيق {{name}}', message: 'حاول مرة أخرى.' },
+    shareFailed: { title: 'تعذّرت مشاركة تطبيق {{name}}', message: 'حاول مجددًا.' },
     settingsFailed: { title: 'تعذّر فتح إعدادات تطبيق {{name}}' },
   },
   permissions: {

@@ -51,7 +51,7 @@ export const en = {
     },
     writeFailed: {
       title: 'Couldn’t save {{name}}',
-      message: 'The Download folder didn’t accept the file. Try again.',
+      message: 'The Downloads folder didn’t accept the file. Try again.',
     },
     shareFailed: { title: 'Couldn’t share {{name}}', message: 'Try again.' },
     settingsFailed: { title: 'Couldn’t open the settings of {{name}}' },

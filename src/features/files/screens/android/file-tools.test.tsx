@@ -38,13 +38,16 @@ describe('the file manager', () => {
     expect(await screen.findByText('37 GB free of 128 GB')).toBeVisible();
   });
 
-  it('opens a directory whose name looks percent-encoded', async () => {
-    await openRoot({ 'My%20Docs #1/right.txt': '', 'My Docs #1/wrong.txt': '' });
+  it.each(['My%20Docs', '100% Docs', 'Docs #1', 'Docs?a=1&b', 'Docs+%2F'])(
+    'opens a directory named %s',
+    async (name) => {
+      await openRoot({ [`${name}/right.txt`]: '' });
 
-    await pressButton(/My%20Docs/);
+      await pressButton(/Docs/);
 
-    expect(await screen.findByText(/right\.txt/)).toBeVisible();
-  });
+      expect(await screen.findByText(/right\.txt/)).toBeVisible();
+    },
+  );
 
   it('returns to an ancestor through its breadcrumb without growing the history', async () => {
     await openRoute('/files', { 'Alpha/Beta/b.txt': '' });
@@ -98,7 +101,7 @@ describe('the file manager', () => {
 
   it('opens an archive in the archive viewer', async () => {
     const app = await openRoot({ 'Other/a.txt': '' });
-    const path = `${ROOT}/Other/My%20papers.zip`;
+    const path = `${ROOT}/Other/My%20 #1? papers.zip`;
     app.ports.fileSystem.putFile(path, zipSync({ 'inside.txt': Uint8Array.of(1) }));
     await pressButton(/Other/);
 
@@ -108,7 +111,7 @@ describe('the file manager', () => {
   });
 
   it('hands the selection to the ZIP form', async () => {
-    await openRoot({ '50%25.txt': 'abc' });
+    await openRoot({ '50%25 #1?.txt': 'abc' });
     await selectRow(/50%25/);
 
     await pressButton('ZIP');
@@ -182,6 +185,14 @@ describe('the file manager', () => {
     expect(await screen.findByRole('button', { name: /Download.*1 item/ })).toBeVisible();
   });
 
+  it('groups the digits of a large item count', async () => {
+    await openRoot(
+      Object.fromEntries(Array.from({ length: 1000 }, (_, index) => [`A/${index}`, ''])),
+    );
+
+    expect(await screen.findByText(/^1,000 items/)).toBeVisible();
+  });
+
   it('names the file that did not fit', async () => {
     const app = await openRoot({ 'a.txt': 'text' });
     app.ports.fileSystem.setFreeBytes(ROOT, 1);
@@ -245,6 +256,16 @@ describe('the cleaner', () => {
 
     expect(screen.getByRole('checkbox', { name: /kept\.jpg/ })).not.toBeChecked();
     expect(screen.getByText(/One copy must stay/)).toBeVisible();
+  });
+
+  it('starts the next scan at once on Scan again', async () => {
+    await scanFiles();
+    await pressButton('Delete 2 files');
+    await pressButton('Delete permanently');
+
+    await pressButton('Scan again');
+
+    expect(await screen.findByText('Nothing to clean')).toBeVisible();
   });
 
   it('lists what it could not delete', async () => {
