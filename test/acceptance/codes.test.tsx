@@ -112,7 +112,7 @@ describe('the scanner', () => {
 
     await pressButton('Turn torch on');
 
-    expect(screen.getByLabelText('Preview camera, lit')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Preview camera.*, lit$/)).toBeOnTheScreen();
   });
 
   it('makes one record of a code that stays in view', async () => {

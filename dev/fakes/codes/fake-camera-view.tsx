@@ -11,6 +11,7 @@ import { SAMPLE_SCANS } from './sample-scans';
 
 /** expo-camera repeats an unchanged detection at this interval. */
 const DETECTION_INTERVAL_MS = 500;
+const HINT = 'Preview camera: tap to hold up a sample code';
 const SAMPLES: ScannedCode[] = Object.values(SAMPLE_SCANS);
 
 function PrintedCode({ code }: { code: ScannedCode }) {
@@ -56,12 +57,12 @@ export function createFakeCameraView(camera: FakeCamera): CameraView {
     return (
       <Pressable
         role="button"
-        aria-label={isTorchOn ? 'Preview camera, lit' : 'Preview camera'}
+        aria-label={isTorchOn ? `${HINT}, lit` : HINT}
         onPress={holdUpNextSample}
         style={[styles.picture, { backgroundColor: isTorchOn ? '#5E4A3D' : '#3B2C27' }]}
       >
         {code === null ? (
-          <Text style={styles.hint}>Preview camera: tap to hold up a sample code</Text>
+          <Text style={styles.hint}>{HINT}</Text>
         ) : (
           <View style={styles.tilted}>
             <PrintedCode code={code} />

@@ -18,6 +18,7 @@ import {
 import { FileLabels } from '../../../ui/files/file-labels';
 import { FileThumbnail } from '../../../ui/files/file-thumbnail';
 import { useOpenFile } from '../../../ui/files/use-open-file';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { useFilesService } from '../../files';
 
 const PRIMARY_VOLUME_PATTERN = /^\/storage\/emulated\/\d+\/?/;
@@ -45,16 +46,28 @@ interface FileRowProps {
 
 export function FileRow({ file, tint, isSelected, isDuplicate, onToggle }: FileRowProps) {
   const { t } = useTranslation('cleaner');
-  const { formatByteSize } = useFormatter();
+  const { formatByteSize, joinDetails } = useFormatter();
+  const isCompact = useIsCompact();
   const files = useFilesService();
   const openFile = useOpenFile(files.openFile);
-  const location = getParentPath(file.path).replace(PRIMARY_VOLUME_PATTERN, '/');
+  const location = isolateLeftToRight(
+    getParentPath(file.path).replace(PRIMARY_VOLUME_PATTERN, '/'),
+  );
+  const isRetained = isDuplicate && !isSelected;
+  const status = isRetained ? t('retainedCopy') : formatByteSize(file.sizeBytes);
 
   const leading = (
     <>
       <SelectionMark shape="checkbox" isSelected={isSelected} />
       <FileThumbnail entry={file} tint={tint} getThumbnailUri={files.getThumbnailUri} />
     </>
+  );
+  const trailing = isRetained ? (
+    <Badge tint="success" label={status} />
+  ) : (
+    <Text variant="footnote" color="textSecondary">
+      {status}
+    </Text>
   );
   return (
     <Touchable
@@ -66,14 +79,11 @@ export function FileRow({ file, tint, isSelected, isDuplicate, onToggle }: FileR
       onLongPress={() => openFile(file)}
     >
       <RowLayout leading={leading} minHeight={60}>
-        <FileLabels name={file.name} detail={isolateLeftToRight(location)} />
-        {isDuplicate && !isSelected ? (
-          <Badge tint="success" label={t('retainedCopy')} />
-        ) : (
-          <Text variant="footnote" color="textSecondary">
-            {formatByteSize(file.sizeBytes)}
-          </Text>
-        )}
+        <FileLabels
+          name={file.name}
+          detail={isCompact ? joinDetails(status, location) : location}
+        />
+        {!isCompact && trailing}
       </RowLayout>
     </Touchable>
   );

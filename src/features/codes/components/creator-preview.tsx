@@ -1,6 +1,6 @@
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Icon, RADIUS, SPACING, Text, useTheme } from '../../../ui';
 import { getPayloadTitle } from '../domain/describe-payload';
@@ -9,7 +9,9 @@ import type { QrCode } from '../domain/qr-code';
 import { useIsolate } from '../hooks/use-isolate';
 import { QrPreview } from './qr-preview';
 
-const PREVIEW_SIZE = 224;
+const MAX_PREVIEW_SIZE = 224;
+/** Leaves a short screen room for the first fields. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.27;
 
 /** Says what a scanner will make of `content`. */
 function Caption({ content }: { content: string | null }) {
@@ -44,14 +46,16 @@ export function CreatorPreview({
 }) {
   const { t } = useTranslation('codes');
   const backgroundColor = useTheme().colors.surfaceMuted;
+  const { height } = useWindowDimensions();
+  const size = Math.min(MAX_PREVIEW_SIZE, Math.round(height * MAX_WINDOW_HEIGHT_FRACTION));
   return (
     <Column gap={SPACING.sm} style={styles.preview}>
       {qrCode === null ? (
-        <View style={[styles.placeholder, { backgroundColor }]}>
+        <View style={[styles.placeholder, { backgroundColor, width: size, height: size }]}>
           <Icon icon={QrCodeIcon} size={72} color="borderStrong" strokeWidth={1.2} />
         </View>
       ) : (
-        <QrPreview qrCode={qrCode} size={PREVIEW_SIZE} label={t('qrCode')} />
+        <QrPreview qrCode={qrCode} size={size} label={t('qrCode')} />
       )}
       <Caption content={qrCode === null ? null : content} />
     </Column>
@@ -61,8 +65,6 @@ export function CreatorPreview({
 const styles = StyleSheet.create({
   preview: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
   placeholder: {
-    width: PREVIEW_SIZE,
-    height: PREVIEW_SIZE,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

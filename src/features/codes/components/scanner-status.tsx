@@ -45,6 +45,8 @@ export function ScanStatus({ state, isCameraOn }: { state: ScannerState; isCamer
           message={t(`scanner.${state.name}Message`)}
         />
       );
+    case 'result':
+      return null;
     default:
       return isCameraOn && <StatusPill text={t('scanner.hint')} />;
   }

@@ -119,7 +119,7 @@ export const ar: ArabicCatalog<typeof en> = {
     problem: {
       empty: 'أدخل اسمًا.',
       reserved: 'لا يمكن استخدام هذا الاسم، ولا أي اسم ينتهي بنقطة.',
-      invalidCharacter: 'لا يمكن أن يحتوي الاسم على هذه الرموز: \u2066/ \\ : * ? " < > |\u2069',
+      invalidCharacter: 'لا يقبل الاسم هذه الرموز: \u2066/ \\ : * ? " < > |\u2069',
       tooLong: 'الاسم طويل جدًا. اختصره.',
     },
   },

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ar: ArabicCatalog<typeof en> = {
   listFailed: 'تعذّرت قراءة تطبيقاتك',
-  listFailedHint: 'لم يستجب النظام لطلب قائمة التطبيقات.',
+  listFailedHint: 'لم يستجب النظام.',
   origins: { user: 'تطبيقاتي', system: 'النظام' },
   extractor: {
     title: 'استخراج APK',
