@@ -45,3 +45,4 @@ export * from './theme/metrics';
 export * from './theme/motion';
 export * from './theme/theme';
 export type * from './theme/tints';
+export * from './theme/use-is-compact';

@@ -12,6 +12,7 @@ import { BottomSheet } from '../overlays/bottom-sheet';
 import type { IconComponent } from '../primitives/icon';
 import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
+import { SPACING } from '../theme/metrics';
 import { MonthGrid, type DateSelection } from './month-grid';
 
 interface DatePickerSheetProps extends DateSelection {
@@ -55,7 +56,7 @@ export function DatePickerSheet({
 
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <Row gap={0}>
+      <Row gap={0} style={{ marginHorizontal: -SPACING.lg }}>
         {renderStepButton(ChevronsLeft, t('calendar.previousYear'), -12)}
         {renderStepButton(ChevronLeft, t('calendar.previousMonth'), -1)}
         <Column isFlexible aria-live="polite">

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native';
 
 import { clampNumber, parseDecimal } from '../../lib/numbers';
 import { useInputProps } from '../fields/use-input-props';
@@ -10,6 +10,8 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+
+const DIGIT_WIDTH = 12;
 
 interface StepperProps {
   label: string;
@@ -39,6 +41,7 @@ function StepButton(props: { icon: IconComponent; label: string; onPress: () => 
 export function Stepper({ label, text, onChangeText, range, step = 1, ...props }: StepperProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const inputProps = useInputProps({ weight: '600', align: 'center' });
   const stepCount = (parseDecimal(text) ?? range.min) / step;
   const setStepCount = (count: number) =>
@@ -60,7 +63,11 @@ export function Stepper({ label, text, onChangeText, range, step = 1, ...props }
         selectTextOnFocus
         value={text}
         onChangeText={onChangeText}
-        style={[inputProps.style, styles.input, { width: clampNumber(text.length, 2, 6) * 11 + 2 }]}
+        style={[
+          inputProps.style,
+          styles.input,
+          { width: clampNumber(text.length, 2, 6) * DIGIT_WIDTH * fontScale },
+        ]}
       />
       {props.unit !== undefined && <Text weight="600">{props.unit}</Text>}
       <StepButton

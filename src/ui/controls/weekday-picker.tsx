@@ -68,7 +68,7 @@ export function WeekdayPicker(props: WeekdayPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', gap: SPACING.xs },
+  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   cell: {
     flexGrow: 1,
     flexBasis: 'auto',

@@ -10,6 +10,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useEntranceStyle } from '../theme/motion';
 import { useTheme } from '../theme/theme';
 import type { TintName } from '../theme/tints';
+import { useIsCompact } from '../theme/use-is-compact';
 
 interface BannerProps {
   title: string;
@@ -28,22 +29,30 @@ export function Banner({
 }: BannerProps) {
   const backgroundColor = useTheme().tints[tint].subtle;
   const entranceStyle = useEntranceStyle('fade');
+  const isCompact = useIsCompact();
+  const actionButton = action && (
+    <Touchable
+      onPress={action.onPress}
+      style={[styles.action, isCompact ? styles.actionBelow : styles.actionBeside]}
+    >
+      <Text variant="subhead" weight="600" tint={tint} align="end" style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Animated.View style={[styles.banner, entranceStyle, { backgroundColor }]}>
       <Icon icon={icon} tint={tint} size={22} />
-      <Column isFlexible role="alert">
-        <Text variant="subhead" weight="600" tint={tint}>
-          {title}
-        </Text>
-        {message !== undefined && <Text variant="footnote">{message}</Text>}
-      </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="subhead" weight="600" tint={tint} align="end" style={styles.actionLabel}>
-            {action.label}
+      <Column isFlexible>
+        <Column role="alert">
+          <Text variant="subhead" weight="600" tint={tint}>
+            {title}
           </Text>
-        </Touchable>
-      )}
+          {message !== undefined && <Text variant="footnote">{message}</Text>}
+        </Column>
+        {isCompact && actionButton}
+      </Column>
+      {!isCompact && actionButton}
     </Animated.View>
   );
 }
@@ -81,9 +90,10 @@ const styles = StyleSheet.create({
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
-    maxWidth: '35%',
     justifyContent: 'center',
   },
+  actionBeside: { maxWidth: '35%' },
+  actionBelow: { alignSelf: 'flex-start', marginVertical: -6 },
   actionLabel: { textDecorationLine: 'underline' },
   badge: { minHeight: 24, paddingHorizontal: 9, borderRadius: RADIUS.full, flexShrink: 1 },
   badgeLabel: { flexShrink: 1 },

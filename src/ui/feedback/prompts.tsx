@@ -65,7 +65,12 @@ export function PermissionPrompt({ onContinue, onDismiss, ...summary }: Permissi
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1 },
-  errorState: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1, minWidth: 200 },
+  errorState: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
   button: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { isolateLeftToRight } from '../../lib/text';
 import { TEXT_VARIANTS } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { Text, type TextAppearance } from './text';
+import { MAX_LARGE_TEXT_SCALE, Text, type TextAppearance } from './text';
 
 /** The advance of a tabular digit, in ems. */
 const DIGIT_WIDTH_EM = 0.6;
@@ -24,7 +24,8 @@ export function FocalAmount({ text, unit, unitColor, hasCaret, ...appearance }: 
   const { fontScale } = useWindowDimensions();
   const [rowWidth, setRowWidth] = useState(Infinity);
   const textWidth = rowWidth - (unit === undefined ? CARET_WIDTH : UNIT_WIDTH * fontScale);
-  const fittingSize = textWidth / (text.length * DIGIT_WIDTH_EM * fontScale);
+  const fittingSize =
+    textWidth / (text.length * DIGIT_WIDTH_EM * Math.min(fontScale, MAX_LARGE_TEXT_SCALE));
   const caret = hasCaret && <View style={[styles.caret, { backgroundColor: colors.accentText }]} />;
   return (
     <View

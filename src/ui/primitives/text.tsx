@@ -6,7 +6,7 @@ import { useTheme } from '../theme/theme';
 import type { TintName } from '../theme/tints';
 
 /** Text that is already large would only be cut off at the system's largest sizes. */
-const MAX_LARGE_TEXT_SCALE = 1.3;
+export const MAX_LARGE_TEXT_SCALE = 1.3;
 
 export interface TextAppearance {
   variant?: TextVariant;

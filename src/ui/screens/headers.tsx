@@ -8,6 +8,7 @@ import { Button, IconButton } from '../controls/button';
 import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { SPACING } from '../theme/metrics';
+import { useIsCompact } from '../theme/use-is-compact';
 import { useGoBack } from './use-go-back';
 
 interface NavigationHeaderProps {
@@ -21,11 +22,16 @@ interface NavigationHeaderProps {
 export function NavigationHeader({ title, subtitle, actions, onBack }: NavigationHeaderProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isCompact = useIsCompact();
   return (
     <Row gap={SPACING.md} style={styles.header}>
       <IconButton icon={ChevronLeft} isIconMirrored label={t('back')} onPress={onBack ?? goBack} />
       <Column isFlexible>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'headline' : 'title'}
+          numberOfLines={isCompact ? 2 : 1}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -58,7 +64,7 @@ export function ModalHeader({ title, onSave, saveLabel, isSaveDisabled }: ModalH
         role="heading"
         variant="headline"
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.modalTitle}
       >
         {title}

@@ -25,7 +25,13 @@ export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer)
   const times = calendar?.getTimes(getLocalEpochDay(nowMs, calendar.timeZone));
 
   return (
-    <Row role="radiogroup" aria-label={t('alert.prayerMode')} gap={6} align="stretch">
+    <Row
+      role="radiogroup"
+      aria-label={t('alert.prayerMode')}
+      gap={6}
+      align="stretch"
+      style={styles.picker}
+    >
       {PRAYERS.map((prayer) => {
         const isSelected = prayer === props.prayer;
         const detailColor = isSelected ? 'onAccent' : 'textSecondary';
@@ -67,8 +73,10 @@ export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer)
 }
 
 const styles = StyleSheet.create({
+  picker: { flexWrap: 'wrap' },
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 48,
     minHeight: 76,
     paddingVertical: SPACING.sm,
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { LargeHeader, Text, useCurrentTime, useFormatter } from '../../../ui';
+import { LargeHeader, Text, useCurrentTime, useFormatter, useIsCompact } from '../../../ui';
 import { NextPrayerBanner } from '../../prayer/components/shared/next-prayer-banner';
 import { TimeZoneBanner } from '../../prayer/components/shared/time-zone-banner';
 import { usePreferences } from '../../preferences';
@@ -11,6 +11,7 @@ import { PauseButton } from '../../scheduling/components/shared/pause-button';
 export function RemindersHeader() {
   const { t } = useTranslation();
   const router = useRouter();
+  const isCompact = useIsCompact();
   const formatter = useFormatter();
   const { today } = useCurrentTime();
   const { paused } = usePreferences();
@@ -22,7 +23,8 @@ export function RemindersHeader() {
           <Text variant="subhead" weight="500">
             {formatter.formatDate(today, { hasWeekday: true, hasLongMonth: true })}
             <Text variant="subhead" color="textSecondary">
-              {t('detailSeparator') + formatter.formatHijriDate(today, { hasYear: true })}
+              {(isCompact ? '\n' : t('detailSeparator')) +
+                formatter.formatHijriDate(today, { hasYear: true })}
             </Text>
           </Text>
         }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MS_PER_MINUTE } from '../../../../lib/calendar';
 import {
@@ -12,6 +12,7 @@ import {
   Touchable,
   useCurrentTime,
   useFormatter,
+  useIsCompact,
 } from '../../../../ui';
 import { findNextPrayer } from '../../domain/prayer-rule';
 import { isHighLatitude } from '../../domain/prayer-settings';
@@ -23,15 +24,13 @@ import {
 } from '../../hooks/use-prayer-service';
 import { SunPath } from '../sun-path';
 
-const MIN_SUN_PATH_SCREEN_WIDTH = 350;
-
 /** Shows the time on the device's clock. Renders nothing until a prayer location is set. */
 export function NextPrayerBanner({ onPress }: { onPress?: () => void }) {
   const { t } = useTranslation('prayer');
   const getPrayerName = usePrayerName();
   const formatter = useFormatter();
   const { nowMs } = useCurrentTime();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const calendar = usePrayerCalendar();
   const locationName = usePrayerLocationName();
   const isEstimate = isHighLatitude(usePrayerService().settings.getValue()?.lat ?? 0);
@@ -59,7 +58,7 @@ export function NextPrayerBanner({ onPress }: { onPress?: () => void }) {
           )}
         </Text>
       </Column>
-      {width / fontScale >= MIN_SUN_PATH_SCREEN_WIDTH && (
+      {!isCompact && (
         <Column style={styles.sunPath}>
           <SunPath
             times={calendar.getTimes(next.epochDay)}
