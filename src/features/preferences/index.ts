@@ -3,7 +3,6 @@ export {
   SNOOZE_MINUTES_RANGE,
   THEME_PREFERENCES,
   getPauseEndMs,
-  type Preferences,
 } from './domain/preferences';
 export * from './hooks/use-preferences';
 export * from './services/preferences-service';
