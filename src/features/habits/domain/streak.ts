@@ -17,6 +17,8 @@ export type StreakCheckpoint = Streak & { date: LocalDate };
 export interface HabitHistory {
   habit: Habit;
   isCheckedIn(date: LocalDate): boolean;
+  /** The dates on which any habit has a check-in, oldest first. Only a recount reads them. */
+  listLogDates(): readonly LocalDate[];
 }
 
 const NO_STREAK: Streak = { currentDayCount: 0, bestDayCount: 0 };
@@ -40,37 +42,51 @@ function advanceStreak(
   return { currentDayCount, bestDayCount };
 }
 
-/** Reads only the days after the checkpoint. An unchecked `today` does not end the streak. */
+/** Counts from the first check-in, without the checkpoint. */
+function recountStreak(history: HabitHistory, untilDate: LocalDate): Streak {
+  const logDates = history.listLogDates();
+  const start = { ...NO_STREAK, date: addDays(logDates[0] ?? untilDate, -1) };
+  return advanceStreak(history, start, { untilDate, lastDate: logDates.at(-1) ?? untilDate });
+}
+
+function advanceFromCheckpoint(
+  history: HabitHistory,
+  checkpoint: StreakCheckpoint,
+  untilDate: LocalDate,
+): Streak {
+  const lastDate = addDays(checkpoint.date, CHECKPOINT_LAG_DAYS);
+  return advanceStreak(history, checkpoint, { untilDate, lastDate });
+}
+
+/**
+ * Reads only the days after the checkpoint, unless that lies in the future because the clock ran
+ * ahead. An unchecked `today` does not end the streak.
+ */
 export function calculateStreak(history: HabitHistory, today: LocalDate): Streak {
   const checkpoint = history.habit.streakCheckpoint;
   if (checkpoint === null) {
     return NO_STREAK;
   }
-  return advanceStreak(history, checkpoint, {
-    untilDate: history.isCheckedIn(today) ? today : addDays(today, -1),
-    lastDate: addDays(checkpoint.date, CHECKPOINT_LAG_DAYS),
-  });
+  const untilDate = history.isCheckedIn(today) ? today : addDays(today, -1);
+  return checkpoint.date > untilDate
+    ? recountStreak(history, untilDate)
+    : advanceFromCheckpoint(history, checkpoint, untilDate);
 }
 
 /**
  * Returns the checkpoint after the check-in of `changedDate` was added or removed. A change on or
- * before the checkpoint, such as Done on an old notification, recounts from `getFirstLogDate()`.
+ * before the checkpoint, such as Done on an old notification, recounts the whole history.
  */
-export function updateCheckpoint(
-  history: HabitHistory,
-  changedDate: LocalDate,
-  getFirstLogDate: () => LocalDate,
-): StreakCheckpoint {
+export function updateCheckpoint(history: HabitHistory, changedDate: LocalDate): StreakCheckpoint {
   const checkpoint = history.habit.streakCheckpoint;
   const trailingDate = addDays(changedDate, -CHECKPOINT_LAG_DAYS);
   if (checkpoint === null) {
     return { ...NO_STREAK, date: trailingDate };
   }
   const date = trailingDate > checkpoint.date ? trailingDate : checkpoint.date;
-  const start =
+  const streak =
     changedDate > checkpoint.date
-      ? checkpoint
-      : { ...NO_STREAK, date: addDays(getFirstLogDate(), -1) };
-  const lastDate = addDays(checkpoint.date, CHECKPOINT_LAG_DAYS);
-  return { ...advanceStreak(history, start, { untilDate: date, lastDate }), date };
+      ? advanceFromCheckpoint(history, checkpoint, date)
+      : recountStreak(history, date);
+  return { ...streak, date };
 }

@@ -17,7 +17,11 @@ export function createCheckInService({ clock, database }: { clock: Clock; databa
   }
 
   function getHistory(habit: Habit): HabitHistory {
-    return { habit, isCheckedIn: (date) => isCheckedIn(habit.id, date) };
+    return {
+      habit,
+      isCheckedIn: (date) => isCheckedIn(habit.id, date),
+      listLogDates: () => checkIns.listDates(),
+    };
   }
 
   function writeCheckIn(habitId: string, date: LocalDate, { isDone }: { isDone: boolean }): void {
@@ -26,10 +30,9 @@ export function createCheckInService({ clock, database }: { clock: Clock; databa
       return;
     }
     const otherCheckIns = checkIns.getEntries(date).filter((entry) => entry.habitId !== habitId);
-    const getFirstLogDate = () => checkIns.listDates()[0] ?? date;
     database.runTransaction(() => {
       checkIns.setEntries(date, isDone ? [...otherCheckIns, { habitId, date }] : otherCheckIns);
-      const streakCheckpoint = updateCheckpoint(getHistory(habit), date, getFirstLogDate);
+      const streakCheckpoint = updateCheckpoint(getHistory(habit), date);
       habits.putRecord({ ...habit, streakCheckpoint });
     });
   }

@@ -276,3 +276,28 @@ describe('habit reminder', () => {
     expect(listDeliveryTimes(app)).toEqual([]);
   });
 });
+
+describe('streak with a checkpoint in the future', () => {
+  it('counts new check-ins after a clock that ran ahead is corrected', () => {
+    const app = createTestApp();
+    const habitId = addHabit(app);
+    addCheckIns(app, habitId, ['2027-01-08', '2028-06-01']);
+
+    addCheckIns(app, habitId, ['2027-01-09', '2027-01-10']);
+
+    expect(getStreak(app, habitId, '2027-01-10')).toEqual({ currentDayCount: 3, bestDayCount: 3 });
+  });
+
+  it('reads no day long after the last check-in when a restore sets it to the year 9999', () => {
+    const app = createTestApp();
+    const { habits, checkIns } = app.services.habits;
+    const habitId = addHabit(app);
+    const streakCheckpoint = { date: '9999-01-01', currentDayCount: 5, bestDayCount: 5 };
+    habits.putRecord({ ...habits.getRecord(habitId), streakCheckpoint });
+    const getEntries = jest.spyOn(checkIns, 'getEntries');
+
+    addCheckIns(app, habitId, ['2027-01-10']);
+
+    expect(getEntries.mock.calls.length).toBeLessThan(20);
+  });
+});
