@@ -7,6 +7,9 @@ import type { VehicleWarning } from '../domain/vehicle-status';
 
 type VehiclesT = TFunction<'vehicles'>;
 
+/** Keeps a badge and a notification title to about two lines. */
+const MAX_DUE_NAME_LENGTH = 48;
+
 export function formatDistance(distanceKm: number, t: VehiclesT): string {
   return t('distance', { amount: formatDecimal(distanceKm) });
 }
@@ -25,9 +28,16 @@ export function getServiceTitle({ type, notes }: ServiceRecord, t: VehiclesT): s
   return type === 'other' && notes !== '' ? notes : t(`serviceTitles.${type}`);
 }
 
+function truncateName(name: string): string {
+  const characters = [...name];
+  return characters.length <= MAX_DUE_NAME_LENGTH
+    ? name
+    : `${characters.slice(0, MAX_DUE_NAME_LENGTH).join('').trimEnd()}…`;
+}
+
 export function describeServiceDue(record: ServiceRecord, t: VehiclesT): string {
   return record.type === 'other' && record.notes !== ''
-    ? t('serviceDue.named', { name: record.notes })
+    ? t('serviceDue.named', { name: truncateName(record.notes) })
     : t(`serviceDue.${record.type}`);
 }
 

@@ -66,8 +66,11 @@ export function createMaintenanceService({
     getVehicle,
     listServiceRecords,
 
+    /** Skips the repeated, unknown and foreign ids that an edited backup can hold. */
     listLatestServiceRecords: (vehicle: Vehicle): ServiceRecord[] =>
-      vehicle.latestServiceIds.flatMap((id) => serviceRecords.getRecord(id) ?? []),
+      [...new Set(vehicle.latestServiceIds)]
+        .flatMap((id) => serviceRecords.getRecord(id) ?? [])
+        .filter(({ vehicleId }) => vehicleId === vehicle.id),
 
     /** Returns what the odometer would be without the service record `recordId`. */
     getOdometerWithout(vehicle: Vehicle, recordId: string | null): number {

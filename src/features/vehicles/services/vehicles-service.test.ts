@@ -242,3 +242,43 @@ describe('service log', () => {
     expect(await countReads(60)).toBe(await countReads(2));
   });
 });
+
+describe('restored latestServiceIds', () => {
+  it('ignores a repeated id, an unknown id and another vehicle’s record', () => {
+    const { app, vehicles, vehicleId } = createAppWithVehicle();
+    const ownId = addServiceRecord(app, vehicleId, { nextDueKm: 55_000 });
+    const foreignId = addServiceRecord(app, addVehicle(app), { nextDueKm: 60_000 });
+    const latestServiceIds = [ownId, ownId, 'unknown', foreignId];
+
+    vehicles.vehicles.putRecord({ ...vehicles.getVehicle(vehicleId), latestServiceIds });
+
+    expect(getStatus(app).upcomingServices.map(({ record }) => record.id)).toEqual([ownId]);
+  });
+});
+
+describe('restored expiry date', () => {
+  it.each(['1000-01-01', '9999-12-31'])('of %s does not stop other reminders', async (date) => {
+    const { app } = createAppWithVehicle({
+      insuranceExpiry: date,
+      registrationExpiry: '2027-01-11',
+    });
+
+    await advanceClockTo(app, '2027-01-11T10:00+03:00');
+
+    expect(listDeliveredTitles(app)).toEqual(['Registration (Istimara) expires today']);
+  });
+});
+
+describe('notification of other work', () => {
+  it('truncates long notes in its title', async () => {
+    const { app, vehicleId } = createAppWithVehicle();
+    const notes = 'Replaced the front brake pads and both discs and flushed the brake fluid';
+    addServiceRecord(app, vehicleId, { type: 'other', notes, nextDueDate: '2027-01-11' });
+
+    await advanceClockTo(app, '2027-01-11T10:00+03:00');
+
+    expect(listDeliveredTitles(app)).toEqual([
+      'Due: Replaced the front brake pads and both discs and…',
+    ]);
+  });
+});

@@ -31,3 +31,11 @@ describe('water goal', () => {
     expect(waterSettingsSchema.validateSync(settings, { strict: true }).goalMl).toBe(3000);
   });
 });
+
+describe('restored water settings', () => {
+  it('are refused without quick-add amounts', () => {
+    const settings = { ...DEFAULT_WATER_SETTINGS, quickAddAmountsMl: undefined };
+
+    expect(waterSettingsSchema.isValidSync(settings, { strict: true })).toBe(false);
+  });
+});

@@ -21,7 +21,11 @@ const amountSchema = number()
 
 export const waterSettingsSchema = object({
   goalMl: number().required().integer().min(GOAL_ML_RANGE.min).max(GOAL_ML_RANGE.max),
-  quickAddAmountsMl: object({ cup: amountSchema, glass: amountSchema, bottle: amountSchema }),
+  quickAddAmountsMl: object({
+    cup: amountSchema,
+    glass: amountSchema,
+    bottle: amountSchema,
+  }).required(),
   remindersEnabled: boolean().required(),
   /** Replaces `startTime` and `endTime` with Maghrib and Fajr. */
   isFasting: boolean().required(),

@@ -2,7 +2,8 @@ import { number, object, string, type InferType } from 'yup';
 
 import { instantSchema, localDateSchema } from '../../../lib/calendar/schemas.ts';
 
-const qarSchema = number().required().min(0);
+// JSON.parse reads 1e999 as Infinity, which no screen can format.
+const qarSchema = number().required().min(0).lessThan(Infinity);
 
 export const zakatEntrySchema = object({
   id: string().required(),

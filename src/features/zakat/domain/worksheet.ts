@@ -30,10 +30,17 @@ const lineSchema = object({
   amountText: amountTextSchema,
 });
 
-/** The calculator's fields as typed. No two lines share both `kind` and `assetCode`. */
+// yup runs this even when an element fails `lineSchema`, so one may be null.
+function hasUniqueLines(lines: (LineKey | null)[]): boolean {
+  return new Set(lines.map((line) => line && getLineId(line))).size === lines.length;
+}
+
+/** The calculator's fields as typed. */
 export const worksheetSchema = object({
   nisabMetal: string().required().oneOf(NISAB_METALS),
-  lines: array(lineSchema).required(),
+  lines: array(lineSchema)
+    .required()
+    .test('unique', '${path} must not repeat a kind and assetCode', hasUniqueLines),
   /** Null until the user chooses, because the schools differ. */
   includesJewellery: boolean().nullable().defined(),
   /** QAR per gram of 24K gold and of silver, used while no price has been downloaded. */

@@ -2,6 +2,7 @@ import type { Localizer } from '../../../i18n';
 import {
   addDays,
   getLocalDate,
+  getTimePart,
   toHijriDate,
   toInstantMs,
   type LocalDate,
@@ -84,7 +85,8 @@ export function createHawlService(dependencies: HawlDependencies) {
     // Starting tomorrow makes a hawl picked for today complete next year, and lets a later Hijri
     // adjustment move an upcoming one earlier without skipping it.
     const startDate = date < getToday() ? date : addDays(getToday(), 1);
-    const startAt = `${startDate}T${previousAlert?.rule.startAt.slice(11) ?? REMINDER_TIME}`;
+    const time = previousAlert === null ? REMINDER_TIME : getTimePart(previousAlert.rule.startAt);
+    const startAt = `${startDate}T${time}`;
     const rule = { mode: 'time', repeat: 'hijriYearly', hijriMonth, hijriDay, startAt } as const;
     const otherAlerts = draft?.alerts.filter(({ id }) => id !== previousAlert?.id) ?? [];
     const newDraft = {

@@ -6,7 +6,7 @@ import {
 import { loadSampleMoney } from '../../../../dev/sample-data/sample-money';
 import { currencySelectionSchema } from '../../currency/domain/rates';
 import { hawlSettingSchema, zakatEntrySchema } from '../domain/records';
-import { worksheetSchema } from '../domain/worksheet';
+import { EMPTY_WORKSHEET, worksheetSchema } from '../domain/worksheet';
 
 const RAMADAN_30_1447 = '2026-03-19';
 const RAMADAN_1_1448 = '2027-02-08';
@@ -137,5 +137,23 @@ describe('backed-up money data', () => {
     ];
 
     expect(rows.filter(([schema, row]) => !schema.isValidSync(row, { strict: true }))).toEqual([]);
+  });
+});
+
+describe('restored zakat data', () => {
+  it('is refused when an amount overflows to Infinity', () => {
+    const amounts = { assetsQar: JSON.parse('1e999'), debtsQar: 0, nisabQar: 1, dueQar: 0 };
+    const entry = { id: 'entry', date: '2027-01-10T08:00:00Z', ...amounts };
+
+    expect(() => zakatEntrySchema.validateSync(entry, { strict: true })).toThrow(/^assetsQar/);
+  });
+
+  it('is refused when a worksheet line is repeated, which would count it twice', () => {
+    const worksheet = {
+      ...EMPTY_WORKSHEET,
+      lines: [...EMPTY_WORKSHEET.lines, EMPTY_WORKSHEET.lines[0]],
+    };
+
+    expect(() => worksheetSchema.validateSync(worksheet, { strict: true })).toThrow(/^lines/);
   });
 });
