@@ -76,7 +76,7 @@ describe('currency', () => {
   it('converts to a favorite that was found by its Arabic name', async () => {
     await renderApp(await createAppWithPrices(), '/currency');
 
-    await pressButton('Edit favorites');
+    await pressButton('Edit favourites');
     await enterText('Search by name or code', 'جنيه مصري');
     await pressControl('checkbox', /Egyptian Pound/);
     await pressButton('Done');

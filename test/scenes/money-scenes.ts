@@ -17,6 +17,8 @@ async function pressDigits({ page }: SceneContext, digits: string) {
 
 async function fillAmount(context: SceneContext, labels: [string, string], text: string) {
   const field = context.page.getByRole('textbox', { name: context.selectText(...labels) });
+  // Focus removes the grouping, which would cancel the selection that `fill` replaces.
+  await field.focus();
   await field.fill(text);
   await field.blur();
 }
@@ -56,7 +58,7 @@ async function addCurrencyAndJewellery(context: SceneContext) {
   await pressButton(context, 'Add another currency', 'إضافة عملة أخرى');
   await context.page.getByRole('radio', { name: 'USD' }).click();
   await fillAmount(context, ['US Dollar', 'دولار أمريكي'], '4500');
-  await pressButton(context, 'Add worn jewellery', 'إضافة حليّ ملبوسة');
+  await pressButton(context, 'Add worn jewellery', 'إضافة حليّ الزينة');
   await context.page.getByRole('radio', { name: '22' }).click();
   await fillAmount(context, ['(worn)', '(حليّ)'], '64');
 }
@@ -99,7 +101,7 @@ export const scenes: Scene[] = [
     name: 'currency-picker-no-match',
     path: '/currency',
     async prepare(context) {
-      await pressButton(context, 'Edit favorites', 'تعديل المفضّلة');
+      await pressButton(context, 'Edit favourites', 'تعديل المفضلة');
       await context.page.getByRole('searchbox').fill(context.selectText('bitcoin', 'بتكوين'));
     },
   },

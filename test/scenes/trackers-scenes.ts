@@ -48,6 +48,24 @@ function makeVehicleOverdue({ page, selectText }: SceneContext) {
   }, name);
 }
 
+/** Adds a due record of type `other`, whose notes are its title. */
+function addLongNamedService({ page, selectText }: SceneContext) {
+  const text = selectText(
+    'Replaced the front brake pads and both discs, flushed the brake fluid and rotated the tyres. ',
+    'تغيير فحمات الفرامل الأمامية والقرصين، وتبديل زيت الفرامل، وتدوير الإطارات الأربعة. ',
+  );
+  return page.evaluate((notes) => {
+    const { vehicles } = window.preview.services;
+    const { id, odometerKm } = vehicles.listStatuses('2027-01-10')[1].vehicle;
+    const nextDue = { nextDueDate: '2027-01-09', nextDueKm: null };
+    const draft = { type: 'other', date: '2026-12-01', cost: 987_654.32, ...nextDue } as const;
+    vehicles.saveServiceRecord(id, null, { ...draft, odometerKm, notes });
+  }, text.repeat(5));
+}
+
+const openSecondVehicle = (context: SceneContext) =>
+  pressButton(context, 'Family Patrol', 'باترول العائلة');
+
 const vehicleScenes: Scene[] = [
   { name: 'vehicles-list', path: '/vehicles' },
   { name: 'vehicles-empty', path: '/vehicles', scenario: 'empty' },
@@ -61,7 +79,13 @@ const vehicleScenes: Scene[] = [
   {
     name: 'vehicle-detail-empty',
     path: '/vehicles',
-    prepare: (context) => pressButton(context, 'Family Patrol', 'باترول العائلة'),
+    prepare: openSecondVehicle,
+  },
+  { name: 'vehicles-long-notes', path: '/vehicles', prepare: addLongNamedService },
+  {
+    name: 'vehicle-detail-long-notes',
+    path: '/vehicles',
+    prepare: (context) => addLongNamedService(context).then(() => openSecondVehicle(context)),
   },
   { name: 'vehicle-detail-large', path: '/vehicles', scenario: 'large', prepare: openVehicle },
   { name: 'vehicle-deleted', path: '/vehicles/unknown' },

@@ -20,14 +20,15 @@ export const NO_RESULT_TEXT = '—';
 
 interface UnitChoice {
   title: string;
-  detail: string;
+  detail?: string;
   onPress: () => void;
 }
 
 function UnitButton({ label, title, detail, onPress }: UnitChoice & { label: string }) {
+  const choiceText = detail === undefined ? title : `${title}, ${detail}`;
   return (
     <Touchable
-      aria-label={`${label}: ${title}, ${detail}`}
+      aria-label={`${label}: ${choiceText}`}
       feedback="dim"
       onPress={onPress}
       style={styles.unitButton}
@@ -35,9 +36,11 @@ function UnitButton({ label, title, detail, onPress }: UnitChoice & { label: str
       <Text variant="headline" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.detail}>
-        {detail}
-      </Text>
+      {detail !== undefined && (
+        <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.detail}>
+          {detail}
+        </Text>
+      )}
       <Icon icon={ChevronDown} size={18} />
     </Touchable>
   );

@@ -8,7 +8,7 @@ export const ar: ArabicCatalog<typeof en> = {
   updating: 'جارٍ تحديث الأسعار…',
   ratesAsOf: 'آخر تحديث {{time}}',
   stale: 'غير محدّثة',
-  failed: { title: 'تعذّر تحديث الأسعار', message: 'تحقّق من اتصالك بالإنترنت.' },
+  failed: { title: 'تعذّر تحديث الأسعار', message: 'تحقّق من اتصالك.' },
   neverFetched: {
     title: 'اتصل بالإنترنت مرة واحدة لتنزيل الأسعار',
     message: 'بعدها يعمل المحوّل دون اتصال.',
@@ -16,9 +16,9 @@ export const ar: ArabicCatalog<typeof en> = {
   noRate: 'لا يتوفر سعر صرف {{code}} حاليًا',
   search: 'ابحث بالاسم أو الرمز',
   groups: { gulf: 'الخليج', common: 'الأكثر استخدامًا', other: 'عملات أخرى' },
-  favorites: 'العملات المفضّلة',
-  editFavorites: 'تعديل المفضّلة',
-  disclaimer: 'أسعار السوق اليومية، وتضيف البنوك ومحال الصرافة هامشها.',
+  favorites: 'العملات المفضلة',
+  editFavorites: 'تعديل المفضلة',
+  disclaimer: 'أسعار السوق، دون هامش البنك أو رسومه.',
   tile: {
     label: 'العملات',
     perUnit: 'لكل {{name}}',

@@ -13,8 +13,8 @@ export const en = {
   noRate: 'There’s no rate for {{code}} right now',
   search: 'Search by name or code',
   groups: { gulf: 'Gulf', common: 'Common', other: 'Other currencies' },
-  favorites: 'Favorite currencies',
-  editFavorites: 'Edit favorites',
+  favorites: 'Favourite currencies',
+  editFavorites: 'Edit favourites',
   disclaimer: 'Market rates, before a bank’s margin or fees.',
   tile: {
     label: 'Currency',

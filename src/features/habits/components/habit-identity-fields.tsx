@@ -54,6 +54,10 @@ export function HabitIdentityFields({ control }: { control: Control<HabitDraft> 
   const name = useController({ control, name: 'name' });
   const icon = useController({ control, name: 'icon' }).field;
   const inputProps = useInputProps({ variant: 'title' });
+  const nameError =
+    name.fieldState.error?.type === 'max'
+      ? t('editor.nameTooLong', { max: MAX_HABIT_NAME_LENGTH })
+      : t('editor.nameRequired');
   return (
     <>
       <Card gap={SPACING.sm}>
@@ -69,9 +73,7 @@ export function HabitIdentityFields({ control }: { control: Control<HabitDraft> 
             style={[inputProps.style, styles.input]}
           />
         </Row>
-        {name.fieldState.error && (
-          <FieldError message={t('editor.nameLength', { max: MAX_HABIT_NAME_LENGTH })} />
-        )}
+        {name.fieldState.error && <FieldError message={nameError} />}
       </Card>
       <Section title={t('editor.icon')}>
         <Card role="radiogroup" aria-label={t('editor.icon')} gap={0} style={styles.options}>

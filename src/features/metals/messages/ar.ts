@@ -7,7 +7,7 @@ export const ar: ArabicCatalog<typeof en> = {
   updating: 'جارٍ تحديث الأسعار…',
   updated: 'آخر تحديث {{time}}',
   stale: 'غير محدّثة',
-  failed: { title: 'تعذّر تحديث الأسعار', message: 'تحقّق من اتصالك بالإنترنت.' },
+  failed: { title: 'تعذّر تحديث الأسعار', message: 'تحقّق من اتصالك.' },
   unavailable: {
     title: 'السعر غير متاح دون اتصال',
     message: 'اتصل بالإنترنت مرة واحدة، وسيبقى آخر سعر على هاتفك.',

@@ -50,9 +50,15 @@ export function UnitsScreen() {
 
   const selectUnit = (side: 'from' | 'to', unitId: UnitId) =>
     trySave(() => units.selectUnit(side, unitId));
+  /** A short Arabic name, such as ميل, is its own symbol. */
+  function getDistinctSymbol(unitId: UnitId): string | undefined {
+    const symbol = t(`symbols.${unitId}`);
+    return symbol === t(`names.${unitId}`) ? undefined : symbol;
+  }
+
   const describeChoice = (side: 'from' | 'to', unitId: UnitId) => ({
     title: t(`names.${unitId}`),
-    detail: t(`symbols.${unitId}`),
+    detail: getDistinctSymbol(unitId),
     onPress: () => setPickerSide(side),
   });
 
@@ -91,7 +97,7 @@ export function UnitsScreen() {
           options={unitIds.map((unitId) => ({
             value: unitId,
             label: t(`names.${unitId}`),
-            trailing: <Text color="textSecondary">{t(`symbols.${unitId}`)}</Text>,
+            trailing: <Text color="textSecondary">{getDistinctSymbol(unitId)}</Text>,
           }))}
           value={pickerSide === 'from' ? fromUnitId : toUnitId}
           onSelect={(unitId) => selectUnit(pickerSide, unitId)}

@@ -39,7 +39,7 @@ function TonightRow({ instantsMs }: { instantsMs: number[] }) {
   const formatter = useFormatter();
   const first = formatter.formatInstantTime(Math.min(...instantsMs));
   const last = formatter.formatInstantTime(Math.max(...instantsMs));
-  return <ListRow title={t('fasting.tonight')} value={t('fasting.range', { first, last })} />;
+  return <ListRow title={t('fasting.tonight')} subtitle={t('fasting.range', { first, last })} />;
 }
 
 export function DrinkReminderFields({ control }: { control: Control<WaterForm> }) {
@@ -56,6 +56,7 @@ export function DrinkReminderFields({ control }: { control: Control<WaterForm> }
   const interval = useController({ control, name: 'intervalMinutes' }).field;
 
   const isFasting = enabled.value && fasting.value;
+  const isLocationMissing = isFasting && !hasLocation;
   const hasDailyWindow = enabled.value && !fasting.value;
   const window = { startTime: start.value, endTime: end.value, intervalMinutes: interval.value };
   const tonightInstantsMs = isFasting ? water.listTonightInstantsMs(interval.value, nowMs) : [];
@@ -88,9 +89,11 @@ export function DrinkReminderFields({ control }: { control: Control<WaterForm> }
           <TimeRow title={t('settings.end')} time={end.value} onChange={end.onChange} />
         )}
         {tonightInstantsMs.length > 0 && <TonightRow instantsMs={tonightInstantsMs} />}
-        {enabled.value && <IntervalRow value={interval.value} onSelect={interval.onChange} />}
+        {enabled.value && !isLocationMissing && (
+          <IntervalRow value={interval.value} onSelect={interval.onChange} />
+        )}
       </ListGroup>
-      {isFasting && !hasLocation && <FastingLocationBanner />}
+      {isLocationMissing && <FastingLocationBanner />}
       <Footnote>
         {isFasting ? t('fasting.hint', { duration: suhoorLead }) : t('settings.hint')}
       </Footnote>

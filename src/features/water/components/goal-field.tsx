@@ -20,12 +20,18 @@ import { stepGoalText, type WaterForm } from '../domain/water-form';
 
 /** Fits "6,000" at the default text size. */
 const INPUT_WIDTH = 124;
+/** Any larger, and the goal no longer fits between its buttons. */
+const MAX_FONT_SCALE = 1.3;
 
 export function GoalField({ control }: { control: Control<WaterForm> }) {
   const { t } = useTranslation(['water', 'common']);
   const { haptics } = useUiPorts();
   const { fontScale } = useWindowDimensions();
-  const { field, fieldState } = useController({ control, name: 'goalText' });
+  // A failed save focuses the input through `ref`, which scrolls it into view.
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'goalText' });
   const inputProps = useInputProps({ variant: 'display', align: 'center' });
   const label = t('settings.goal');
   const range = { min: formatDecimal(GOAL_ML_RANGE.min), max: formatDecimal(GOAL_ML_RANGE.max) };
@@ -51,12 +57,18 @@ export function GoalField({ control }: { control: Control<WaterForm> }) {
           <Row justify="center" align="baseline" gap={2}>
             <TextInput
               {...inputProps}
+              ref={ref}
               aria-label={label}
               inputMode="numeric"
               selectTextOnFocus
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               value={field.value}
               onChangeText={field.onChange}
-              style={[inputProps.style, styles.input, { width: INPUT_WIDTH * fontScale }]}
+              style={[
+                inputProps.style,
+                styles.input,
+                { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+              ]}
             />
             <Text variant="headline" weight="500" color="textSecondary">
               {t('unit')}

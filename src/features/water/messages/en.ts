@@ -31,7 +31,7 @@ export const en = {
     emptyTitle: 'Nothing logged today',
     emptyMessage: 'Tap an amount above after you drink.',
     delete: 'Delete {{amount}} ml at {{time}}',
-    deleted: 'Removed {{amount}} ml',
+    deleted: 'Deleted {{amount}} ml',
   },
   fasting: {
     status: 'Fasting',

@@ -12,6 +12,7 @@ import {
   useShowToast,
   useTrySave,
 } from '../../../ui';
+import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { useHawl } from '../hooks/use-hawl';
 import { useZakatService } from '../hooks/use-zakat-service';
 
@@ -22,6 +23,7 @@ export function HawlRow() {
   const hawl = useHawl();
   const showToast = useShowToast();
   const trySave = useTrySave();
+  const saveUndoably = useUndoableSave();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function setHawl(date: LocalDate): void {
@@ -31,7 +33,7 @@ export function HawlRow() {
   }
 
   const clearHawl = () =>
-    trySave(() => showToast({ message: t('hawl.cleared'), onUndo: zakat.clearHawl() }));
+    saveUndoably({ message: t('hawl.cleared'), writeChanges: zakat.clearHawl });
 
   const subtitle =
     hawl === null

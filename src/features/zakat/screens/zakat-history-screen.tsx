@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,11 +18,10 @@ import {
   useFormatter,
   useGoBack,
   useRecords,
-  useShowToast,
-  useTrySave,
 } from '../../../ui';
-import { useTotalsRows } from '../hooks/use-totals-rows';
+import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import type { ZakatEntry } from '../domain/records';
+import { useTotalsRows } from '../hooks/use-totals-rows';
 import { useZakatLabels } from '../hooks/use-zakat-labels';
 import { useZakatService } from '../hooks/use-zakat-service';
 
@@ -58,22 +57,20 @@ function EntryRow({ entry, onPress }: { entry: ZakatEntry; onPress: () => void }
 function EntrySheet({ entry, onClose }: { entry: ZakatEntry; onClose: () => void }) {
   const { t } = useTranslation(['zakat', 'common']);
   const zakat = useZakatService();
-  const showToast = useShowToast();
-  const trySave = useTrySave();
+  const saveUndoably = useUndoableSave();
   const dates = useEntryDates(entry);
   const totalsRows = useTotalsRows(entry);
 
   function deleteEntry(): void {
     onClose();
-    trySave(() =>
-      showToast({ message: t('history.deleted'), onUndo: zakat.deleteEntry(entry.id) }),
-    );
+    const writeChanges = () => zakat.deleteEntry(entry.id);
+    saveUndoably({ icon: Trash, message: t('history.deleted'), writeChanges });
   }
 
   return (
     <BottomSheet title={dates.hijri} onClose={onClose}>
       <SheetRows>{totalsRows}</SheetRows>
-      <Button tint="danger" icon={Trash2} label={t('common:delete')} onPress={deleteEntry} />
+      <Button tint="danger" icon={Trash} label={t('common:delete')} onPress={deleteEntry} />
     </BottomSheet>
   );
 }
