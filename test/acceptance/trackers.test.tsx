@@ -242,6 +242,18 @@ describe('habits', () => {
     expect(app.services.habits.checkIns.listDates()).toEqual(['2027-01-14', '2027-01-15']);
   });
 
+  it.each([
+    ['  ', 'Enter a name.'],
+    ['x'.repeat(81), 'Use at most 80 characters.'],
+  ])('names the cause for the invalid habit name %#', async (name, expectedMessage) => {
+    await renderApp(createPlatformApp(), '/habits/new');
+
+    await enterText('Name', name);
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it('refuses a habit without days', async () => {
     const app = createPlatformApp();
     await renderApp(app, `/habits/${addHabit(app, { days: [5] })}`);

@@ -7,7 +7,12 @@ import { useFormatter } from '../hooks';
 import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
-import { EARLIER_DAY_OPACITY, type CalendarChartProps, type CalendarDay } from './calendar-day';
+import {
+  EARLIER_DAY_OPACITY,
+  MAX_LABEL_FONT_SCALE,
+  type CalendarChartProps,
+  type CalendarDay,
+} from './calendar-day';
 
 const CELL = { width: 13, height: 11, gap: 3, radius: 3.5 };
 const REST_DAY_OPACITY = 0.4;
@@ -38,6 +43,7 @@ function MonthLabels({ days }: Pick<CalendarChartProps, 'days'>) {
                 color="textSecondary"
                 align={align}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               >
                 {shortMonthNames[month - 1]}
               </Text>
@@ -72,7 +78,7 @@ export function HeatMap({ days, tint, summary }: CalendarChartProps) {
   }
 
   return (
-    <Column accessible role="img" aria-label={summary} gap={6}>
+    <Column role="img" aria-label={summary} gap={6}>
       <View style={{ aspectRatio: (width + 2) / (height + 2) }}>
         <Svg
           width="100%"

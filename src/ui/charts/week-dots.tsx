@@ -7,7 +7,7 @@ import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { EARLIER_DAY_OPACITY, type CalendarChartProps } from './calendar-day';
+import { EARLIER_DAY_OPACITY, MAX_LABEL_FONT_SCALE, type CalendarChartProps } from './calendar-day';
 
 /** One dot per day: filled when done, hollow when open or missed, small on a rest day. */
 export function WeekDots({ days, tint, summary }: CalendarChartProps) {
@@ -24,7 +24,7 @@ export function WeekDots({ days, tint, summary }: CalendarChartProps) {
   };
 
   return (
-    <Row accessible role="img" aria-label={summary} gap={0}>
+    <Row role="img" aria-label={summary} gap={0}>
       {days.map(({ date, state }, index) => {
         const isToday = index === days.length - 1;
         return (
@@ -35,6 +35,7 @@ export function WeekDots({ days, tint, summary }: CalendarChartProps) {
               weight={isToday ? '600' : '400'}
               color={isToday ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               adjustsFontSizeToFit
             >
               {isToday ? t('date.today') : formatter.getBareWeekdayName(getWeekday(date))}

@@ -33,7 +33,7 @@ function UnitButton({ label, title, detail, onPress }: UnitChoice & { label: str
       onPress={onPress}
       style={styles.unitButton}
     >
-      <Text variant="headline" numberOfLines={1} style={styles.title}>
+      <Text variant="headline" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {detail !== undefined && (

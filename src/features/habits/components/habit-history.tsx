@@ -34,7 +34,6 @@ export function HabitHistory({ habit, today, isInitiallyExpanded }: HabitHistory
 
   return (
     <Touchable
-      aria-label={summary}
       aria-expanded={isExpanded}
       accessibilityHint={isExpanded ? t('list.hideHistory') : t('list.showHistory')}
       feedback="dim"

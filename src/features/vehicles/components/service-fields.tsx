@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { addDays } from '../../../lib/calendar';
 import { formatDecimal } from '../../../lib/numbers';
@@ -19,6 +19,9 @@ import {
 } from '../domain/service-record';
 import { DUE_MARGIN_KM } from '../domain/upcoming-service';
 import { describeInvalidDistance, formatDistance } from '../services/describe-vehicle';
+
+/** The two next-due fields stack when each would be narrower, at the default text size. */
+const MIN_FIELD_WIDTH = 140;
 
 interface ServiceFieldsProps {
   form: ServiceForm;
@@ -79,6 +82,8 @@ export function ServiceDetailFields(props: ServiceFieldsProps & { context: Servi
 
 export function NextDueFields({ form, errors, onChange }: ServiceFieldsProps) {
   const { t } = useTranslation('vehicles');
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const nextDue = resolveNextDue(form);
   const distanceErrors = {
     invalid: describeInvalidDistance(t),
@@ -87,7 +92,7 @@ export function NextDueFields({ form, errors, onChange }: ServiceFieldsProps) {
   return (
     <Section title={t('service.next')} detail={t('service.nextDetail')}>
       <Card style={styles.fieldPair}>
-        <Column style={styles.field}>
+        <Column style={fieldStyle}>
           <TextField
             label={t('service.nextDueKm')}
             unit={t('distanceUnit')}
@@ -98,7 +103,7 @@ export function NextDueFields({ form, errors, onChange }: ServiceFieldsProps) {
             error={errors.nextDueKm && distanceErrors[errors.nextDueKm]}
           />
         </Column>
-        <Column style={styles.field}>
+        <Column style={fieldStyle}>
           <DateField
             label={t('service.nextDueDate')}
             date={nextDue.nextDueDate}
@@ -116,5 +121,4 @@ export function NextDueFields({ form, errors, onChange }: ServiceFieldsProps) {
 
 const styles = StyleSheet.create({
   fieldPair: { flexDirection: 'row', flexWrap: 'wrap' },
-  field: { flexGrow: 1, flexBasis: 140 },
 });

@@ -7,8 +7,8 @@ import type { VehicleWarning } from '../domain/vehicle-status';
 
 type VehiclesT = TFunction<'vehicles'>;
 
-/** Keeps a badge and a notification title to about two lines. */
-const MAX_DUE_NAME_LENGTH = 48;
+/** Keeps a badge and a notification title to about one line. */
+const MAX_DUE_NAME_LENGTH = 30;
 
 export function formatDistance(distanceKm: number, t: VehiclesT): string {
   return t('distance', { amount: formatDecimal(distanceKm) });
