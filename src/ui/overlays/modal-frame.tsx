@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
 import { useEntranceStyle } from '../theme/motion';
 import { useTheme } from '../theme/theme';
+import { IsInsideModalContext, useCanPresentModal } from './use-can-present-modal';
 
 interface ModalFrameProps {
   label: string;
@@ -15,11 +16,18 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** A scrim over the whole window, with `children` kept above the keyboard. */
+/**
+ * A scrim over the whole window, with `children` kept above the keyboard. Never unmount it together
+ * with a modal inside it: iOS then dismisses only the inner one, and the outer one blocks all input.
+ */
 export function ModalFrame({ label, position, onClose, children }: ModalFrameProps) {
   const { colors, direction } = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.lg;
   const entranceStyle = useEntranceStyle('fade');
+  const canPresent = useCanPresentModal();
+  if (!canPresent) {
+    return null;
+  }
   return (
     <Modal
       transparent
@@ -37,7 +45,7 @@ export function ModalFrame({ label, position, onClose, children }: ModalFramePro
           onAccessibilityEscape={onClose}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          {children}
+          <IsInsideModalContext value>{children}</IsInsideModalContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -16,7 +16,12 @@ import { FileSystemError, type FileSystem } from '../../../ports/file-system';
 /** Where expo-document-picker keeps its copies, below the cache directory. */
 const COPY_DIRECTORY_NAME = 'DocumentPicker';
 
+const SHEET_DISMISSAL_MS = 100;
+
 async function pickDirectory(): Promise<string | null> {
+  // A sheet that the caller has just closed would otherwise present the picker. React Native would
+  // then dismiss the picker in place of the sheet, whose empty window blocks all input.
+  await new Promise((resolve) => setTimeout(resolve, SHEET_DISMISSAL_MS));
   try {
     return fromFileUri((await Directory.pickDirectoryAsync()).uri);
   } catch (cause) {

@@ -36,6 +36,15 @@ describe('the iOS file picker', () => {
     expect(await createIosFilePorts().filePicker.pickDirectory()).toBeNull();
   });
 
+  it('presents the directory picker only after a closing sheet has been dismissed', async () => {
+    pickDirectoryAsync.mockClear().mockResolvedValue({ uri: `file://${DIRECTORY}/` });
+
+    const pickedDirectory = createIosFilePorts().filePicker.pickDirectory();
+
+    expect(pickDirectoryAsync).not.toHaveBeenCalled();
+    expect(await pickedDirectory).toBe(DIRECTORY);
+  });
+
   it('exports beside an earlier export instead of replacing it', async () => {
     const { filePicker, fileSystem } = createIosFilePorts();
     const path = `${fileSystem.cacheDirectory}/backup.json`;

@@ -58,6 +58,16 @@ export function OdometerSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose:
     }
   }
 
+  if (unconfirmedKm !== null) {
+    return (
+      <OdometerJumpDialog
+        lastReadingKm={vehicle.odometerKm}
+        newReadingKm={unconfirmedKm}
+        onConfirm={() => saveReading(unconfirmedKm)}
+        onCancel={() => setUnconfirmedKm(null)}
+      />
+    );
+  }
   return (
     <BottomSheet title={t('odometer.updateTitle')} onClose={onClose}>
       <TextField
@@ -76,14 +86,6 @@ export function OdometerSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose:
         <Button label={t('common:save')} onPress={submitReading} />
         <DeleteReadingButton vehicle={vehicle} />
       </Column>
-      {unconfirmedKm !== null && (
-        <OdometerJumpDialog
-          lastReadingKm={vehicle.odometerKm}
-          newReadingKm={unconfirmedKm}
-          onConfirm={() => saveReading(unconfirmedKm)}
-          onCancel={() => setUnconfirmedKm(null)}
-        />
-      )}
     </BottomSheet>
   );
 }

@@ -29,6 +29,16 @@ export function RenewalSheet({ document, onRenew, onClose }: RenewalSheetProps) 
   const title = t(`documents.names.${document.type}`);
   const date = formatter.formatDate(document.expiryDate, { hasYear: true, hasLongMonth: true });
 
+  if (isPickerOpen) {
+    return (
+      <DatePickerSheet
+        title={title}
+        selectedDate={renewedExpiry}
+        onSelect={onRenew}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    );
+  }
   return (
     <BottomSheet title={title} onClose={onClose}>
       <Text color="textSecondary">
@@ -48,14 +58,6 @@ export function RenewalSheet({ document, onRenew, onClose }: RenewalSheetProps) 
           onPress={() => setIsPickerOpen(true)}
         />
       </Column>
-      {isPickerOpen && (
-        <DatePickerSheet
-          title={title}
-          selectedDate={renewedExpiry}
-          onSelect={onRenew}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </BottomSheet>
   );
 }
