@@ -10,6 +10,11 @@ import {
 const CAMERA_USAGE = 'The camera scans QR codes and barcodes. Nothing is recorded or uploaded.';
 const SAVE_PHOTOS_USAGE = 'The QR codes that you save are added to your photos.';
 
+// The app never requests these two, but App Store Connect rejects a binary that links their APIs
+// without a usage description (ITMS-90683).
+const READ_PHOTOS_USAGE = 'Only the photo that you choose is read, to scan the code in it.';
+const CONTACTS_USAGE = 'A contact that you scan can be added to your contacts. None is read.';
+
 /** The system photo picker, the system contact form and saving a new image need none of these. */
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_CONTACTS',
@@ -62,13 +67,21 @@ const withCodes: ConfigPlugin = (config) =>
     ],
     [
       'expo-image-picker',
-      { cameraPermission: CAMERA_USAGE, microphonePermission: false, photosPermission: false },
+      {
+        cameraPermission: CAMERA_USAGE,
+        microphonePermission: false,
+        photosPermission: READ_PHOTOS_USAGE,
+      },
     ],
     [
       'expo-media-library',
-      { photosPermission: false, savePhotosPermission: SAVE_PHOTOS_USAGE, granularPermissions: [] },
+      {
+        photosPermission: READ_PHOTOS_USAGE,
+        savePhotosPermission: SAVE_PHOTOS_USAGE,
+        granularPermissions: [],
+      },
     ],
-    ['expo-contacts', { contactsPermission: false }],
+    ['expo-contacts', { contactsPermission: CONTACTS_USAGE }],
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_PERMISSIONS],
     withoutMlKitTelemetry,
     withoutDocumentScanner,

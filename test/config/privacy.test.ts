@@ -70,11 +70,13 @@ describe('Android manifest', () => {
 });
 
 describe('Info.plist', () => {
-  it('has exactly the usage descriptions that features need', () => {
+  it('has exactly the usage descriptions that features and App Store Connect need', () => {
     expect(listUsageKeys(config.infoPlist)).toEqual([
       'NSCameraUsageDescription',
+      'NSContactsUsageDescription', // Never requested; expo-contacts links the API
       'NSLocationWhenInUseUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription', // Never requested; the photo libraries link the API
     ]);
   });
 
