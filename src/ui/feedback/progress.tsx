@@ -21,6 +21,7 @@ interface ProgressProps {
 
 function getProgressAccessibility({ fraction, label }: ProgressProps) {
   return {
+    accessible: true,
     role: 'progressbar',
     'aria-label': label,
     'aria-valuemin': 0,

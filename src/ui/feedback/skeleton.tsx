@@ -43,7 +43,7 @@ export function Skeleton({ width, height, radius = height / 2 }: SkeletonProps) 
 export function SkeletonRows({ rowCount }: { rowCount: number }) {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('loading')}>
+    <View accessible role="progressbar" aria-label={t('loading')}>
       <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <RowLayout
