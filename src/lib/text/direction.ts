@@ -2,3 +2,11 @@
 export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
+
+const ISOLATED_RUNS = /[\u2066-\u2068][^\u2069]*\u2069/g;
+const LATIN_BEFORE_ARABIC = /^[^A-Za-z\u0621-\u064A]*[A-Za-z].*[\u0621-\u064A]/;
+
+/** Prefixes a right-to-left mark to Arabic `text` whose first letter outside an isolate is Latin. */
+export function markRightToLeft(text: string): string {
+  return LATIN_BEFORE_ARABIC.test(text.replace(ISOLATED_RUNS, '')) ? `\u200F${text}` : text;
+}

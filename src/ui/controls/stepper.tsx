@@ -63,10 +63,11 @@ export function Stepper({ label, text, onChangeText, range, step = 1, ...props }
         selectTextOnFocus
         value={text}
         onChangeText={onChangeText}
+        // Android ignores `writingDirection`, and would show -5 as 5- in a right-to-left layout.
         style={[
           inputProps.style,
           styles.input,
-          { width: clampNumber(text.length, 2, 6) * DIGIT_WIDTH * fontScale },
+          { direction: 'ltr', width: clampNumber(text.length, 2, 6) * DIGIT_WIDTH * fontScale },
         ]}
       />
       {props.unit !== undefined && <Text weight="600">{props.unit}</Text>}

@@ -1,5 +1,11 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
+import { markRightToLeft } from '../../lib/text';
 import type { ColorName } from '../theme/colors';
 import { FONT_FAMILY, TEXT_VARIANTS, type FontWeight, type TextVariant } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -34,13 +40,28 @@ export function useTextStyle(appearance: TextAppearance) {
   };
 }
 
+/**
+ * Android ignores `writingDirection`, and takes the direction of a paragraph from its first letter.
+ * Selectable text gets no mark, which would be copied with it.
+ */
+function applyWritingDirection({ children, selectable, style }: NativeTextProps) {
+  if (Platform.OS !== 'android' || typeof children !== 'string' || selectable) {
+    return children;
+  }
+  const isRightToLeft = StyleSheet.flatten(style)?.writingDirection === 'rtl';
+  return isRightToLeft ? markRightToLeft(children) : children;
+}
+
 /** A nested `Text` does not inherit `variant`, `weight` or `color`. */
 export function Text(props: TextAppearance & NativeTextProps) {
   const { variant, weight, color, tint, align, style, ...nativeProps } = props;
   const textStyle = useTextStyle({ variant, weight, color, tint, align });
   const maxScale =
     textStyle.fontSize >= TEXT_VARIANTS.largeTitle.size ? MAX_LARGE_TEXT_SCALE : undefined;
+  const styledProps = { ...nativeProps, style: [textStyle, style] };
   return (
-    <NativeText maxFontSizeMultiplier={maxScale} {...nativeProps} style={[textStyle, style]} />
+    <NativeText maxFontSizeMultiplier={maxScale} {...styledProps}>
+      {applyWritingDirection(styledProps)}
+    </NativeText>
   );
 }
