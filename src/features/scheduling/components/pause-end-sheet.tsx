@@ -37,6 +37,17 @@ export function PauseEndSheet({ onClose }: { onClose: () => void }) {
     trySave(() => pauseUntil(endMs));
   }
 
+  if (isPickingDate) {
+    return (
+      <DatePickerSheet
+        title={t('pauseEnd.title')}
+        selectedDate={endDate && endDate >= tomorrow ? endDate : null}
+        minDate={tomorrow}
+        onSelect={(date) => selectEnd(getDatePauseEndMs(date, timeZone))}
+        onClose={() => setIsPickingDate(false)}
+      />
+    );
+  }
   return (
     <BottomSheet title={t('pauseEnd.title')} onClose={onClose}>
       <SheetRows>
@@ -66,15 +77,6 @@ export function PauseEndSheet({ onClose }: { onClose: () => void }) {
           />
         )}
       </SheetRows>
-      {isPickingDate && (
-        <DatePickerSheet
-          title={t('pauseEnd.title')}
-          selectedDate={endDate && endDate >= tomorrow ? endDate : null}
-          minDate={tomorrow}
-          onSelect={(date) => selectEnd(getDatePauseEndMs(date, timeZone))}
-          onClose={() => setIsPickingDate(false)}
-        />
-      )}
     </BottomSheet>
   );
 }
