@@ -1,8 +1,6 @@
 import { MS_PER_MINUTE } from '../../src/lib/calendar';
 import { createEmitter } from '../../src/lib/events';
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 export function createFakeClock(initial: { nowMs: number; timeZone: string }) {
   const minuteEmitter = createEmitter();
   const changeEmitter = createEmitter();

@@ -1,5 +1,3 @@
-export type FakeKeyValueStore = ReturnType<typeof createFakeKeyValueStore>;
-
 export function createFakeKeyValueStore() {
   const values = new Map<string, string>();
 

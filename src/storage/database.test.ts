@@ -156,6 +156,17 @@ describe('runTransaction', () => {
     expect(observedCounts).toEqual([4]);
   });
 
+  it('notifies a subscriber of several changed collections once', () => {
+    const { database } = createSeededDatabase();
+    const listener = jest.fn();
+    database.parents.subscribe(listener);
+    database.children.subscribe(listener);
+
+    database.parents.deleteRecord('a');
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('shows the whole new state in the same process when a write fails after the journal', () => {
     const { store, database } = createSeededDatabase();
     store.maxWriteCount = store.writeCount + 2;

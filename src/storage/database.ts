@@ -1,4 +1,4 @@
-import type { ObservableValue } from '../lib/events';
+import { notifyDistinctListeners, type ObservableValue } from '../lib/events';
 import {
   createCollection,
   createDocument,
@@ -70,7 +70,7 @@ export function openDatabase(options: DatabaseOptions): Database {
   const tables = new Map<string, Table>();
   const generations = createGenerationManager(options, reader, () => {
     tables.forEach((table) => table.clearCache());
-    tables.forEach((table) => table.notifyListeners());
+    notifyDistinctListeners(tables.values());
   });
   const transactions = createTransactionManager(store, reader);
   for (const { name, kind } of definitions) {

@@ -1,10 +1,10 @@
-import { createEmitter, type Subscribable } from '../lib/events';
+import { createEmitter, type Emitter } from '../lib/events';
 import type { KeyValueStore } from '../ports/key-value-store';
 import type { KeyWrite } from './journal';
 import type { JsonReader } from './quarantine';
 
 /** The parsed values under one key prefix, read on demand, with uncommitted writes on top. */
-export interface Table extends Subscribable {
+export interface Table extends Emitter {
   getValue(rowKey: string): object | undefined;
   /** Returns the row keys in ascending order, as the same array until the table changes. */
   listRowKeys(): readonly string[];
@@ -16,7 +16,6 @@ export interface Table extends Subscribable {
   takeStagedWrites(): KeyWrite[];
   /** Drops cached and staged values, so that the next read sees the store. */
   clearCache(): void;
-  notifyListeners(): void;
 }
 
 interface TableOptions {

@@ -1,3 +1,4 @@
+import { notifyDistinctListeners } from '../lib/events';
 import type { KeyValueStore } from '../ports/key-value-store';
 import { commitWrites, replayJournal } from './journal';
 import type { JsonReader } from './quarantine';
@@ -38,7 +39,7 @@ export function createTransactionManager(
     } finally {
       changedTables = null;
     }
-    tables.forEach((table) => table.notifyListeners());
+    notifyDistinctListeners(tables);
     return result;
   }
 

@@ -6,6 +6,7 @@ export interface Subscribable {
 
 export interface Emitter extends Subscribable {
   notifyListeners(): void;
+  listListeners(): (() => void)[];
 }
 
 export function createEmitter(): Emitter {
@@ -15,6 +16,7 @@ export function createEmitter(): Emitter {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    listListeners: () => [...listeners],
     notifyListeners() {
       for (const listener of [...listeners]) {
         listener();
@@ -31,4 +33,11 @@ export function combineSubscribables(...sources: Subscribable[]): Subscribable {
       return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },
   };
+}
+
+/** Runs a listener once, however many of `emitters` it is subscribed to. */
+export function notifyDistinctListeners(emitters: Iterable<Pick<Emitter, 'listListeners'>>): void {
+  for (const listener of new Set([...emitters].flatMap((emitter) => emitter.listListeners()))) {
+    listener();
+  }
 }
