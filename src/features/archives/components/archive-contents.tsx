@@ -68,7 +68,7 @@ export function ArchiveContents(props: ArchiveNoticesProps) {
     const buttonProps = { variant: 'neutral', size: 'small', style: styles.button } as const;
     return (
       isSelecting && (
-        <Row>
+        <Row align="stretch">
           <Button {...buttonProps} label={t('viewer.selectAll')} onPress={browser.selectAll} />
           <Button {...buttonProps} label={t('viewer.clear')} onPress={browser.clearSelection} />
         </Row>

@@ -59,7 +59,7 @@ export function PasswordSheet({ archiveName, isRetry, onSubmit, onCancel }: Pass
         autoFocus
         error={isRejected ? t('password.wrong') : null}
       />
-      <Row>
+      <Row align="stretch">
         <Button
           variant="neutral"
           label={t('common:cancel')}

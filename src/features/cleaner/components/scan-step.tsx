@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDecimal } from '../../../lib/numbers';
@@ -14,13 +13,9 @@ import {
   Text,
   useFormatter,
 } from '../../../ui';
-import { useFileOperation } from '../../../ui/files/use-file-operation';
-import type { ScanResult } from '../domain/scan-result';
-import { useCleanerService } from '../hooks/use-cleaner-service';
+import type { useStorageScan } from '../hooks/use-storage-scan';
 import type { ScanProgress } from '../services/scan-storage';
 import { ScanIntroduction } from './scan-introduction';
-
-const INITIAL_PROGRESS: ScanProgress = { phase: 'listing', fileCount: 0, fraction: 0 };
 
 function ScanIndicator({ phase, fileCount, fraction }: ScanProgress) {
   const { t } = useTranslation('cleaner');
@@ -43,31 +38,11 @@ function ScanIndicator({ phase, fileCount, fraction }: ScanProgress) {
   );
 }
 
-interface ScanStepProps {
-  /** Skips the introduction, which the user has already seen. */
-  isRescan: boolean;
-  onScanned: (result: ScanResult) => void;
-}
-
-export function ScanStep({ isRescan, onScanned }: ScanStepProps) {
+export function ScanStep({ scan }: { scan: ReturnType<typeof useStorageScan> }) {
   const { t } = useTranslation(['cleaner', 'common']);
-  const cleaner = useCleanerService();
-  const { progress, runOperation, cancelOperation } = useFileOperation<ScanProgress>();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  async function startScan() {
-    const outcome = await runOperation(INITIAL_PROGRESS, cleaner.scanStorage);
-    setHasFailed(outcome.status === 'failed');
-    if (outcome.status === 'completed') {
-      onScanned(outcome.value);
-    }
-  }
-
-  const startRescan = useEffectEvent(() => isRescan && startScan());
-  useEffect(() => void startRescan(), []);
-
+  const { progress, hasFailed, startScan, cancelScan } = scan;
   const footer = progress ? (
-    <Button variant="neutral" label={t('common:cancel')} onPress={cancelOperation} />
+    <Button variant="neutral" label={t('common:cancel')} onPress={cancelScan} />
   ) : (
     <Button label={hasFailed ? t('common:retry') : t('start.action')} onPress={startScan} />
   );

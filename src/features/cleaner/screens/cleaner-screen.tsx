@@ -11,23 +11,25 @@ import { ReviewStep } from '../components/review-step';
 import { ScanNotes } from '../components/scan-notes';
 import { ScanStep } from '../components/scan-step';
 import { CATEGORIES, listCategoryFiles, type ScanResult } from '../domain/scan-result';
+import { useStorageScan } from '../hooks/use-storage-scan';
 
 type Step =
-  | { name: 'scan'; isRescan: boolean }
+  | { name: 'scan' }
   | { name: 'review'; result: ScanResult }
   | { name: 'result'; report: OperationReport };
 
 function CleanerSteps() {
   const { t } = useTranslation('cleaner');
-  const [step, setStep] = useState<Step>({ name: 'scan', isRescan: false });
-  const restartScan = () => setStep({ name: 'scan', isRescan: true });
+  const [step, setStep] = useState<Step>({ name: 'scan' });
+  const scan = useStorageScan((result) => setStep({ name: 'review', result }));
+
+  function restartScan() {
+    setStep({ name: 'scan' });
+    return scan.startScan();
+  }
+
   if (step.name === 'scan') {
-    return (
-      <ScanStep
-        isRescan={step.isRescan}
-        onScanned={(result) => setStep({ name: 'review', result })}
-      />
-    );
+    return <ScanStep scan={scan} />;
   }
   if (step.name === 'result') {
     return <ResultStep report={step.report} onScan={restartScan} />;

@@ -5,7 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Icon,
@@ -25,6 +25,8 @@ import type { Payload } from '../domain/payload';
 import type { Notice } from '../hooks/notice';
 import { useCodesService } from '../hooks/use-codes-service';
 
+const MIN_TILE_WIDTH = 62;
+
 interface ActionTileProps {
   icon: IconComponent;
   label: string;
@@ -36,13 +38,15 @@ interface ActionTileProps {
 
 function ActionTile({ icon, label, tint, isChecked, onPress }: ActionTileProps) {
   const { colors, tints } = useTheme();
+  // Larger text widens the tiles, which then wrap instead of breaking a word.
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const backgroundColor = tint === undefined ? colors.surfaceMuted : tints[tint].subtle;
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor }]}
+      style={[styles.tile, { backgroundColor, flexBasis }]}
     >
       <Icon icon={icon} color="textPrimary" tint={tint} isFilled={isChecked} />
       <Text variant="footnote" weight="500" align="center" tint={tint}>
@@ -87,7 +91,7 @@ export function ResultActions({ payload, record, onDelete, showNotice }: ResultA
   }
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" style={styles.row}>
       <ActionTile
         icon={isCopied ? Check : Copy}
         label={isCopied ? t('result.copied') : copyLabel}
@@ -116,8 +120,9 @@ export function ResultActions({ payload, record, onDelete, showNotice }: ResultA
 }
 
 const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 64,
     alignItems: 'center',
     gap: SPACING.xs,

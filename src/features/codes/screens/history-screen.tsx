@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Trash from 'lucide-react-native/icons/trash';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Column,
   EmptyState,
   NavigationHeader,
@@ -17,6 +17,7 @@ import {
   useCurrentTime,
   useFormatter,
 } from '../../../ui';
+import { CollapsibleButton } from '../../../ui/controls/collapsible-button';
 import { ClearHistoryDialog } from '../components/clear-history-dialog';
 import { HistoryList } from '../components/history-list';
 import { ResultSheet } from '../components/result-sheet';
@@ -72,8 +73,8 @@ export function HistoryScreen() {
   }
 
   const clearButton = (
-    <Button
-      size="small"
+    <CollapsibleButton
+      icon={Trash}
       variant="neutral"
       label={t('history.clearAll')}
       onPress={() => setIsConfirmingClear(true)}

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import Image from 'lucide-react-native/icons/image';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -68,20 +68,22 @@ export function ScannerScreen() {
             justify={isCameraOn ? 'flex-start' : 'flex-end'}
             style={styles.statusArea}
           >
-            <ScanStatus state={state} isCameraOn={isCameraOn} />
-            {isCameraOff && (
-              <>
+            <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+              <ScanStatus state={state} isCameraOn={isCameraOn} />
+              {isCameraOff && (
                 <CameraOffNotice
                   permission={permission}
                   onRetry={() => setHasCameraFailed(false)}
                 />
-                <Button
-                  variant="neutral"
-                  icon={Image}
-                  label={t('scanner.pickImage')}
-                  onPress={pickImage}
-                />
-              </>
+              )}
+            </ScrollView>
+            {isCameraOff && (
+              <Button
+                variant="neutral"
+                icon={Image}
+                label={t('scanner.pickImage')}
+                onPress={pickImage}
+              />
             )}
           </Column>
         </View>
@@ -101,6 +103,14 @@ export function ScannerScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlay: { flex: 1, paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
-  frameArea: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  statusArea: { minHeight: SHEET_CLEARANCE, pointerEvents: 'box-none' },
+  frameArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  statusArea: { flexShrink: 1, minHeight: SHEET_CLEARANCE, pointerEvents: 'box-none' },
+  notices: { flexGrow: 0 },
+  noticeList: { gap: SPACING.md },
 });
