@@ -57,7 +57,9 @@ function createPlatformProject(platform, preset, testMatch) {
 
 module.exports = {
   // The first render of a worker transforms React Native when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createNodeProject(
       'unit',

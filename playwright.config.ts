@@ -45,6 +45,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'accessibility', testDir: 'test/accessibility' },
     { name: 'screenshots', testDir: 'test/screenshots' },
   ],
   webServer: {

@@ -8,6 +8,7 @@ import { ALERT_COMPONENT_NAME } from '../ports/alert-window';
 import type { AppPorts } from '../ports/app-ports';
 import { AppProviders } from './app-providers';
 import { createServices, type Services } from './create-services';
+import { StartupFailureScreen } from './startup-failure-screen';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 
@@ -37,5 +38,11 @@ export function registerRootComponents(
 
 /** Builds the services at once, because a background event runs without any component. */
 export function registerApp(ports: AppPorts): void {
-  registerRootComponents(ports, createServices(ports));
+  try {
+    registerRootComponents(ports, createServices(ports));
+  } catch (error) {
+    registerRootComponent(() => (
+      <StartupFailureScreen error={error} deviceLocale={ports.deviceLocale} />
+    ));
+  }
 }

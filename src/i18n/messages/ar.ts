@@ -38,6 +38,9 @@ export const ar: ArabicCatalog<typeof en> = {
   failure: {
     title: 'حدث خطأ',
     message: 'بياناتك محفوظة على هذا الهاتف.',
+    startupTitle: 'تعذّر تشغيل التطبيق',
+    startupMessage: 'لم تتغيّر بياناتك. وفّر مساحة تخزين ثم افتح التطبيق مجددًا.',
+    newerData: 'حُفظت بياناتك بإصدار أحدث. حدّث التطبيق لفتحها.',
   },
   notFound: {
     title: 'هذه الصفحة غير موجودة',

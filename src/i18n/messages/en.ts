@@ -35,6 +35,9 @@ export const en = {
   failure: {
     title: 'Something went wrong',
     message: 'Your data is safe on this phone.',
+    startupTitle: 'The app couldn’t start',
+    startupMessage: 'Your data hasn’t changed. Free some storage space, then open the app again.',
+    newerData: 'A newer version saved your data. Update the app to open it.',
   },
   notFound: {
     title: 'This page doesn’t exist',

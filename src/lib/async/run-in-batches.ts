@@ -1,7 +1,5 @@
+import { TIME_SLICE_MS } from './time-slicer.ts';
 import { yieldToEventLoop } from './yield-to-event-loop.ts';
-
-/** Short enough for a touch to feel immediate, and long enough that yielding costs little. */
-const BATCH_DURATION_MS = 40;
 
 export interface BatchOptions {
   /** Receives the processed fraction, 0 to 1, after each batch. */
@@ -14,13 +12,13 @@ export async function runInBatches<Item>(
   processItem: (item: Item, index: number) => void,
   { onProgress }: BatchOptions = {},
 ): Promise<void> {
-  let batchEndMs = Date.now() + BATCH_DURATION_MS;
+  let batchEndMs = Date.now() + TIME_SLICE_MS;
   for (const [index, item] of items.entries()) {
     processItem(item, index);
     if (Date.now() >= batchEndMs) {
       onProgress?.((index + 1) / items.length);
       await yieldToEventLoop();
-      batchEndMs = Date.now() + BATCH_DURATION_MS;
+      batchEndMs = Date.now() + TIME_SLICE_MS;
     }
   }
   onProgress?.(1);

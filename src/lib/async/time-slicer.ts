@@ -1,6 +1,7 @@
 import { yieldToEventLoop } from './yield-to-event-loop.ts';
 
-const TIME_SLICE_MS = 40;
+/** Short enough for a touch to feel immediate, and long enough that yielding costs little. */
+export const TIME_SLICE_MS = 40;
 
 /**
  * Returns a function for a long loop to await. It yields to the event loop once per time slice,

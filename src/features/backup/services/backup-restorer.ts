@@ -77,7 +77,7 @@ export function createBackupRestorer(dependencies: BackupDependencies) {
 
     /** Replaces all data with a result of `readBackup`. A rejection leaves the old data in place. */
     async restoreBackup(backup: BackupFile, options?: BatchOptions): Promise<void> {
-      await scheduling.reconcile();
+      await scheduling.applyStoredResponses();
       await database.replaceDataset(backup.data, options);
       await scheduling.restartSchedules();
     },

@@ -3,6 +3,7 @@ import {
   advanceClockTo,
   createTestApp,
   listDeliveryTimes,
+  pressNotification,
 } from '../../../../test/builders/create-test-app';
 import { addTask, buildTimeRule } from '../../../../test/builders/reminders';
 import { createServices } from '../../../bootstrap/create-services';
@@ -241,6 +242,18 @@ describe('backup', () => {
     const result = await createServices(ports).backup.createBackup({ destination: 'file' });
 
     expect(result).toEqual({ omittedRowCount: 1 });
+  });
+
+  it('includes a Done that iOS stored while the app was closed', async () => {
+    const app = createTestApp({ platform: 'ios' });
+    addTask(app, { rules: [buildTimeRule('once', '2027-01-10T16:00')] });
+    await advanceClockTo(app, '2027-01-10T16:00+03:00');
+    app.ports.notificationScheduler.setEventHandler(async () => {});
+    await pressNotification(app, 'done');
+
+    const { data } = JSON.parse(await createBackupText(app));
+
+    expect(data.occurrences).toMatchObject([{ state: 'done' }]);
   });
 
   it('leaves no copy in the cache after saving', async () => {

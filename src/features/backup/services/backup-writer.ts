@@ -20,8 +20,7 @@ export function createBackupWriter(dependencies: BackupDependencies) {
 
   /** Leaves out rows that a restore would refuse, such as the alerts of a quarantined task. */
   async function createBackupBytes({ onProgress }: BatchOptions) {
-    // Reconciliation applies the notification actions that iOS stored while the app was closed.
-    await scheduling.reconcile();
+    await scheduling.applyStoredResponses();
     let omittedRowCount = 0;
     const data = await validateDataset(database.exportDataset(), database.backedUpDefinitions, {
       onProgress,

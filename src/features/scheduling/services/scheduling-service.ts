@@ -134,6 +134,13 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
      */
     reconcile,
 
+    /** Resolves once the responses that iOS stored are in the data, and is cheap without any. */
+    async applyStoredResponses(): Promise<void> {
+      if ((await notificationScheduler.listStoredResponses()).length > 0) {
+        await reconcile();
+      }
+    },
+
     /** Marks one occurrence done, also ahead of time, and returns a function that undoes the mark. */
     completeOccurrence: (reference: OccurrenceReference) =>
       reconcileUndoable(actions.completeOccurrence(reference)),

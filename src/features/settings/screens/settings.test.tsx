@@ -79,3 +79,24 @@ describe('settings', () => {
     expect(await screen.findByText(/GeoNames/)).toBeOnTheScreen();
   });
 });
+
+describe('a screen that throws', () => {
+  it('is replaced by a message, and returns on Retry with the data intact', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const app = createPlatformApp();
+    app.services.preferences.updatePreferences({ snoozeMin: 25 });
+    const getRestoredAtMs = jest
+      .spyOn(app.services.backup, 'getRestoredAtMs')
+      .mockImplementation(() => {
+        throw new Error('render failed');
+      });
+    await renderApp(app, '/settings');
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    getRestoredAtMs.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('25 min')).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+});

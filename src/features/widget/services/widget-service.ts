@@ -17,8 +17,6 @@ interface WidgetDependencies extends ReminderServices, WidgetPorts {
   preferences: PreferencesService;
 }
 
-export type WidgetService = ReturnType<typeof createWidgetService>;
-
 export function createWidgetService(dependencies: WidgetDependencies) {
   const { clock, localizer, preferences, reminders, widgetUpdater } = dependencies;
   const t = localizer.i18n.getFixedT(null, 'widget');
