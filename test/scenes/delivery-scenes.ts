@@ -135,7 +135,7 @@ export const scenes: Scene[] = [
       await openMedicineAlert(context);
       const { page, selectText } = context;
       await page.evaluate(() => (window.preview.ports.keyValueStore.maxWriteCount = 0));
-      await page.getByRole('button', { name: selectText('Snooze', 'غفوة') }).click();
+      await page.getByRole('button', { name: selectText('Snooze 10', 'غفوة 10') }).click();
       await page.getByRole('alert').waitFor();
       await page.evaluate(() => (window.preview.ports.keyValueStore.maxWriteCount = Infinity));
     },
