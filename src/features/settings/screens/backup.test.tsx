@@ -93,6 +93,8 @@ describe('backup in Settings', () => {
     const app = createPlatformApp();
     await app.services.backup.createBackup({ destination: 'file', password: 'dhow-1448' });
     await renderApp(app, '/settings');
+    // `renderApp` enables fake timers, whose timeout elapses while WebCrypto is still running.
+    jest.useRealTimers();
     await pressButton('Restore from a file');
     await enterText('Password', 'dhow');
     await pressButton('Continue');
