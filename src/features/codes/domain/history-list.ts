@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../../../lib/cache/memoize-by-identity.ts';
 import { addDays, type LocalDate } from '../../../lib/calendar/index.ts';
 import { createSearchMatcher, normalizeSearchText } from '../../../lib/text/index.ts';
 import type { CodeRecord } from './code-record.ts';
@@ -15,9 +16,6 @@ export interface HistoryGroup {
   records: CodeRecord[];
 }
 
-// Stored records are immutable, so a changed record is a new key.
-const searchTexts = new WeakMap<CodeRecord, string>();
-
 /** A Wi-Fi password and the syntax of a format are not searchable. */
 function getSearchableText({ kind, content, format }: CodeRecord): string {
   if (kind === 'url' || kind === 'text' || kind === 'product') {
@@ -28,14 +26,9 @@ function getSearchableText({ kind, content, format }: CodeRecord): string {
 }
 
 /** Returns the normalized text that a query is matched against, and caches it. */
-export function getSearchText(record: CodeRecord): string {
-  let searchText = searchTexts.get(record);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(getSearchableText(record));
-    searchTexts.set(record, searchText);
-  }
-  return searchText;
-}
+export const getSearchText = memoizeByIdentity((record: CodeRecord) =>
+  normalizeSearchText(getSearchableText(record)),
+);
 
 export function filterRecords(
   records: readonly CodeRecord[],

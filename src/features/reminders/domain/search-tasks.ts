@@ -1,15 +1,12 @@
+import { memoizeByIdentity } from '../../../lib/cache/memoize-by-identity.ts';
 import { createSearchMatcher, normalizeSearchText } from '../../../lib/text/index.ts';
 import type { Category } from './category.ts';
 import type { TaskListItem } from './task-list.ts';
 import type { Task } from './task.ts';
 
-const searchTexts = new WeakMap<Task, string>();
-
-function getSearchText(task: Task): string {
-  const text = searchTexts.get(task) ?? normalizeSearchText(`${task.title} ${task.notes}`);
-  searchTexts.set(task, text);
-  return text;
-}
+const getSearchText = memoizeByIdentity((task: Task) =>
+  normalizeSearchText(`${task.title} ${task.notes}`),
+);
 
 /** Matches the title, the notes and the name of the category. */
 export function searchTaskItems(

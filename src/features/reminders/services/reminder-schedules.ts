@@ -1,4 +1,5 @@
 import type { Localizer } from '../../../i18n';
+import { memoizeByIdentity } from '../../../lib/cache/memoize-by-identity';
 import { combineSubscribables } from '../../../lib/events';
 import type { Database } from '../../../storage';
 import type { PrayerService } from '../../prayer';
@@ -29,13 +30,7 @@ export function createReminderSchedules(dependencies: ReminderScheduleDependenci
   const { database, localizer, prayer, scheduling } = dependencies;
   const tasks = database.getCollection(tasksDefinition);
   const alerts = database.getCollection(alertsDefinition);
-  const ruleRevisions = new WeakMap<Alert, string>();
-
-  function getRevision(alert: Alert): string {
-    const revision = ruleRevisions.get(alert) ?? getRuleRevision(getAlertRule(alert));
-    ruleRevisions.set(alert, revision);
-    return revision;
-  }
+  const getRevision = memoizeByIdentity((alert: Alert) => getRuleRevision(getAlertRule(alert)));
 
   function createSchedule(task: Task, alert: Alert, timeZone: string): NotificationSchedule {
     return {

@@ -1,0 +1,14 @@
+/** Caches the result of `compute` for as long as its `key` object lives. `key` must be immutable. */
+export function memoizeByIdentity<Key extends object, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = values.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      values.set(key, value);
+    }
+    return value;
+  };
+}
