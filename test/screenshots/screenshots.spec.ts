@@ -3,15 +3,19 @@ import { test } from '@playwright/test';
 import { listScenes } from '../scenes/list-scenes';
 import { FONT_SCALE, openScene, setTheme } from '../scenes/scene';
 
-const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
-const HEIGHT = WIDTH < 360 ? 640 : 844;
-const SAFE_AREA_INSETS = WIDTH < 360 ? { top: 20, bottom: 0 } : { top: 47, bottom: 24 };
-const OUTPUT_DIRECTORY = `screenshots/${WIDTH}${FONT_SCALE === 1 ? '' : `-text-${FONT_SCALE}x`}`;
+const PHONES = [
+  { width: 390, height: 844, insets: { top: 47, bottom: 24 } },
+  { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  { width: 320, height: 640, insets: { top: 20, bottom: 0 } },
+];
+const DIRECTORY_SUFFIX = FONT_SCALE === 1 ? '' : `-text-${FONT_SCALE}x`;
 const HIDE_RELOAD_BADGE = '.__expo_fast_refresh { display: none !important }';
 const GAP = 12;
 const ANIMATION_SETTLE_MS = 450;
 
-test.use({ viewport: { width: WIDTH, height: HEIGHT } });
+const selectedPhones = PHONES.filter(({ width }) =>
+  [undefined, String(width)].includes(process.env.SCREENSHOT_WIDTH),
+);
 
 /** Approximates the system text size with the default limit of `Text`, but without shrink-to-fit. */
 function scaleText(fontScale) {
@@ -22,27 +26,42 @@ function scaleText(fontScale) {
   }
 }
 
+async function emulatePhone(page, session, { width, height, insets }) {
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+}
+
+async function saveSideBySide(page, pngs, { width, height }, sceneName) {
+  const images = pngs.map((png) => `<img src="data:image/png;base64,${png.toString('base64')}">`);
+  await page.setViewportSize({ width: images.length * (width + GAP) - GAP, height });
+  await page.setContent(
+    `<body style="margin:0;display:flex;gap:${GAP}px;background:#888">${images.join('')}`,
+  );
+  await page.screenshot({ path: `screenshots/${width}${DIRECTORY_SUFFIX}/${sceneName}.png` });
+}
+
 // Each file shows one scene four times: English and Arabic, each in the light and dark theme.
 for (const scene of listScenes()) {
   test(scene.name, async ({ page }) => {
     const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-    const images = [];
+    const pngsByPhone = new Map(selectedPhones.map((phone) => [phone, []]));
     for (const language of ['en', 'ar'] as const) {
+      await emulatePhone(page, session, selectedPhones[0]);
       await openScene(page, scene, language);
       await page.evaluate(scaleText, FONT_SCALE);
-      for (const theme of ['light', 'dark'] as const) {
-        await setTheme(page, theme);
-        await page.waitForTimeout(ANIMATION_SETTLE_MS);
-        const png = await page.screenshot({ style: HIDE_RELOAD_BADGE });
-        images.push(`<img src="data:image/png;base64,${png.toString('base64')}">`);
+      // One page load serves every width, because loading the app costs more than resizing it.
+      for (const [phone, pngs] of pngsByPhone) {
+        await emulatePhone(page, session, phone);
+        for (const theme of ['light', 'dark'] as const) {
+          await setTheme(page, theme);
+          await page.waitForTimeout(ANIMATION_SETTLE_MS);
+          pngs.push(await page.screenshot({ style: HIDE_RELOAD_BADGE }));
+        }
       }
     }
     await page.goto('about:blank');
-    await page.setViewportSize({ width: images.length * (WIDTH + GAP) - GAP, height: HEIGHT });
-    await page.setContent(
-      `<body style="margin:0;display:flex;gap:${GAP}px;background:#888">${images.join('')}`,
-    );
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${scene.name}.png` });
+    for (const [phone, pngs] of pngsByPhone) {
+      await saveSideBySide(page, pngs, phone, scene.name);
+    }
   });
 }
