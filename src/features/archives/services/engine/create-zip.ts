@@ -1,11 +1,12 @@
 import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import { waitForAll } from '../../../../lib/async';
 import { createTimeSlicer } from '../../../../lib/async/time-slicer';
 import { joinPath } from '../../../../lib/files';
 import { summarizeFiles, type NamedFile } from '../../domain/archive-listing';
 import { MIN_PART_SIZE_BYTES } from '../../domain/split-parts';
 import { listZipInputs, type ZipInput } from '../list-zip-inputs';
-import { splitIntoBatches, waitForAll } from './batches';
+import { batchFiles } from './batches';
 import { assertSourceUnchanged, prepareEntry, type EntryOptions } from './prepare-zip-entry';
 import { replaceErrorPath, runInStagingDirectory } from './staging-directory';
 import { findOwnError } from './translate-error';
@@ -38,7 +39,7 @@ async function writeEntries(
   const progress = { completedCount: 0, totalCount, completedBytes: 0, totalBytes };
   const yieldIfDue = createTimeSlicer();
   const { chunkSizeBytes } = ports.codecs;
-  for (const batch of splitIntoBatches(inputs, chunkSizeBytes, ({ sizeBytes }) => sizeBytes)) {
+  for (const batch of batchFiles(inputs, chunkSizeBytes, ({ sizeBytes }) => sizeBytes)) {
     const entries = await waitForAll(
       batch.map(async (input) => ({ input, addEntry: await prepareEntry(ports, input, options) })),
     );

@@ -1,9 +1,10 @@
+import { waitForAll } from '../../../../lib/async';
 import { createTimeSlicer } from '../../../../lib/async/time-slicer';
 import { createDirectories, getParentPath, type ConflictResolver } from '../../../../lib/files';
 import type { FileSystem } from '../../../../ports/file-system';
 import { ArchiveError } from '../../domain/archive-error';
 import { summarizeFiles, type ArchiveEntry, type EntryProblem } from '../../domain/archive-listing';
-import { splitIntoBatches, waitForAll } from './batches';
+import { batchFiles } from './batches';
 import { planExtraction, type ExtractionTarget } from './plan-extraction';
 import {
   assertFreeSpace,
@@ -115,7 +116,7 @@ async function moveIntoPlace({ fileSystem, targetByEntry, getStagedPath }: Stagi
   }
   const fileTargets = [...targetByEntry].filter(([{ kind }]) => kind === 'file');
   // A rename takes the same time whatever the size of the file.
-  for (const batch of splitIntoBatches(fileTargets, Infinity, () => 0)) {
+  for (const batch of batchFiles(fileTargets, Infinity, () => 0)) {
     await waitForAll(
       batch.map(([entry, { path, replacesExisting }]) => {
         const stagedPath = getStagedPath(entry);

@@ -1,8 +1,9 @@
 import { ERR_BAD_FORMAT, ERR_EOCDR_NOT_FOUND } from '@zip.js/zip.js/lib/zip-core-native.js';
 
+import { waitForAll } from '../../../../lib/async';
 import { ArchiveError, type ArchiveFailure } from '../../domain/archive-error';
 import type { ArchiveEntry, ArchiveSource, NameEncoding } from '../../domain/archive-listing';
-import { splitIntoBatches, waitForAll } from './batches';
+import { batchFiles } from './batches';
 import { createZipJsReader, DEFLATED_METHOD, STORED_METHOD } from './configure-zip-js';
 import { findZipParts } from './find-zip-parts';
 import { listZip } from './list-zip';
@@ -85,7 +86,7 @@ export async function openZip(
     readEntries: (entries, readOptions, visit) =>
       runSession(readOptions.signal, async () => {
         const files = entries.filter(({ kind }) => kind === 'file');
-        for (const batch of splitIntoBatches(files, codecs.chunkSizeBytes, getBatchedBytes)) {
+        for (const batch of batchFiles(files, codecs.chunkSizeBytes, getBatchedBytes)) {
           await waitForAll(
             batch.map((entry) =>
               visit(entry, (writeBytes) =>
