@@ -11,6 +11,12 @@ function createTestFormatter(language, { uses24HourClock = false, hijriAdjustmen
 }
 
 describe('formatter', () => {
+  it('isolates an Arabic detail among English ones', () => {
+    const details = createTestFormatter('en').joinDetails('سيارتي', null, '54,000 km');
+
+    expect(details).toBe('\u2068سيارتي\u2069 · 54,000 km');
+  });
+
   it.each([
     [0, '0 دقيقة'],
     [1, 'دقيقة'],

@@ -13,7 +13,7 @@ import {
   type LocalTime,
 } from '../lib/calendar';
 import { formatDecimal } from '../lib/numbers';
-import { isolateLeftToRight } from '../lib/text';
+import { isolateArabic, isolateLeftToRight } from '../lib/text';
 import { CALENDAR_NAMES } from './calendar-names';
 import type { Language } from './catalog';
 
@@ -142,6 +142,14 @@ export function createFormatter(options: FormatterOptions) {
     });
   }
 
+  /** Joins the non-empty `details` with the language's separator. */
+  function joinDetails(...details: (string | null | undefined)[]): string {
+    return details
+      .map((detail) => (detail && language === 'en' ? isolateArabic(detail) : detail))
+      .filter(Boolean)
+      .join(t('detailSeparator'));
+  }
+
   return {
     language,
     hijriAdjustmentDays,
@@ -160,8 +168,6 @@ export function createFormatter(options: FormatterOptions) {
     formatWeekdays,
     formatByteSize,
     formatPercent: (fraction: number) => isolateLeftToRight(`${Math.round(fraction * 100)}%`),
-    /** Joins the non-empty `details` with the language's separator. */
-    joinDetails: (...details: (string | null | undefined)[]) =>
-      details.filter(Boolean).join(t('detailSeparator')),
+    joinDetails,
   };
 }

@@ -6,6 +6,7 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { createInstance, type i18n as I18n, type Resource } from 'i18next';
 
 import { createEmitter, type Subscribable } from '../lib/events';
+import { isolateArabic } from '../lib/text';
 import type { Clock } from '../ports/clock';
 import type { DeviceLocale } from '../ports/device-locale';
 import { LANGUAGES, type Language, type Messages } from './catalog';
@@ -51,8 +52,9 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
     resources: toResources(options.messagesByNamespace),
     defaultNS: 'common',
     initAsync: false,
-    // React Native renders plain text, and the notification adapter escapes for the OS.
-    interpolation: { escapeValue: false },
+    // This replaces HTML escaping: React Native renders plain text, and the notification adapter
+    // escapes for the OS.
+    interpolation: { escape: (value) => (i18n.language === 'en' ? isolateArabic(value) : value) },
   });
 
   function createSettingsFormatter({ language, hijriAdjustmentDays }: LocaleSettings): Formatter {

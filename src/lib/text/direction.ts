@@ -3,10 +3,22 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+const ARABIC_LETTER = /[\u0621-\u064A]/;
+const ARABIC_BEFORE_LATIN = /^[^A-Za-z\u0621-\u064A]*[\u0621-\u064A].*[A-Za-z]/;
 const ISOLATED_RUNS = /[\u2066-\u2068][^\u2069]*\u2069/g;
 const LATIN_BEFORE_ARABIC = /^[^A-Za-z\u0621-\u064A]*[A-Za-z].*[\u0621-\u064A]/;
 
 /** Prefixes a right-to-left mark to Arabic `text` whose first letter outside an isolate is Latin. */
 export function markRightToLeft(text: string): string {
   return LATIN_BEFORE_ARABIC.test(text.replace(ISOLATED_RUNS, '')) ? `\u200F${text}` : text;
+}
+
+/** Keeps an Arabic `value` from reordering the English words and numbers around it. */
+export function isolateArabic(value: string): string {
+  return ARABIC_LETTER.test(value.replace(ISOLATED_RUNS, '')) ? `\u2068${value}\u2069` : value;
+}
+
+/** Keeps `text` that starts in Arabic and has Latin words in order inside an English screen. */
+export function isolateArabicSentence(text: string): string {
+  return ARABIC_BEFORE_LATIN.test(text.replace(ISOLATED_RUNS, '')) ? isolateArabic(text) : text;
 }

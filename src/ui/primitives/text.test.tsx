@@ -22,6 +22,19 @@ describe('Text', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('isolates an Arabic title with a Latin word in an English screen, on iOS only', async () => {
+    const title = 'تجديد Netflix';
+
+    await render(
+      <ThemeContext value={createTheme('light', 'ltr')}>
+        <Text>{title}</Text>
+      </ThemeContext>,
+    );
+
+    const expectedText = Platform.OS === 'ios' ? `\u2068${title}\u2069` : title;
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it.each([
     ['is selectable', { selectable: true }],
     ['has an automatic direction', { style: { writingDirection: 'auto' } }],

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { markRightToLeft } from '../../lib/text';
+import { isolateArabicSentence, markRightToLeft } from '../../lib/text';
 import type { ColorName } from '../theme/colors';
 import { FONT_FAMILY, TEXT_VARIANTS, type FontWeight, type TextVariant } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -42,14 +42,18 @@ export function useTextStyle(appearance: TextAppearance) {
 
 /**
  * Android ignores `writingDirection`, and takes the direction of a paragraph from its first letter.
+ * iOS applies it even to an Arabic title in an English screen.
  * Selectable text gets no mark, which would be copied with it.
  */
 function applyWritingDirection({ children, selectable, style }: NativeTextProps) {
-  if (Platform.OS !== 'android' || typeof children !== 'string' || selectable) {
+  if (typeof children !== 'string' || selectable) {
     return children;
   }
-  const isRightToLeft = StyleSheet.flatten(style)?.writingDirection === 'rtl';
-  return isRightToLeft ? markRightToLeft(children) : children;
+  const writingDirection = StyleSheet.flatten(style)?.writingDirection;
+  if (Platform.OS === 'android') {
+    return writingDirection === 'rtl' ? markRightToLeft(children) : children;
+  }
+  return writingDirection === 'ltr' ? isolateArabicSentence(children) : children;
 }
 
 /** A nested `Text` does not inherit `variant`, `weight` or `color`. */
