@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,32 +32,34 @@ function Toast({ toast, onHide }: { toast: ToastContent; onHide: () => void }) {
   const entranceStyle = useEntranceStyle('slide');
   const { message, icon = CircleCheck, onUndo } = toast;
   return (
-    <Animated.View
-      role="status"
-      style={[
-        styles.toast,
-        entranceStyle,
-        { bottom, backgroundColor: colors.surfaceInverse, boxShadow: shadow },
-      ]}
-    >
-      <Icon icon={icon} color="onInverse" />
-      <Text variant="subhead" color="onInverse" style={styles.message}>
-        {message}
-      </Text>
-      {onUndo && (
-        <Touchable
-          style={styles.undoButton}
-          onPress={() => {
-            onHide();
-            onUndo();
-          }}
-        >
-          <Text variant="subhead" weight="600" color="accentOnInverse">
-            {t('undo')}
-          </Text>
-        </Touchable>
-      )}
-    </Animated.View>
+    <KeyboardStickyView offset={{ opened: bottom - SPACING.md }} style={[styles.frame, { bottom }]}>
+      <Animated.View
+        role="status"
+        style={[
+          styles.toast,
+          entranceStyle,
+          { backgroundColor: colors.surfaceInverse, boxShadow: shadow },
+        ]}
+      >
+        <Icon icon={icon} color="onInverse" />
+        <Text variant="subhead" color="onInverse" style={styles.message}>
+          {message}
+        </Text>
+        {onUndo && (
+          <Touchable
+            style={styles.undoButton}
+            onPress={() => {
+              onHide();
+              onUndo();
+            }}
+          >
+            <Text variant="subhead" weight="600" color="accentOnInverse">
+              {t('undo')}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
@@ -101,10 +104,8 @@ export function useTrySave(): (writeChanges: () => unknown) => boolean {
 }
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', start: SPACING.lg, end: SPACING.lg },
   toast: {
-    position: 'absolute',
-    start: SPACING.lg,
-    end: SPACING.lg,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, TAB_BAR_CLEARANCE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+
+/** Leaves room for an error message below the focused field. */
+const FOCUSED_FIELD_CLEARANCE = 64;
 
 /** Returns the padding that keeps scrolling content clear of the screen edges and bottom bars. */
 export function useContentPadding({ hasTabBar }: { hasTabBar: boolean }) {
@@ -16,7 +19,7 @@ export function useContentPadding({ hasTabBar }: { hasTabBar: boolean }) {
 interface ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
-  /** Stays below the scrolling content. */
+  /** Stays below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
   /** False gives `children` the whole body without padding, for a list that scrolls itself. */
   isScrollable?: boolean;
@@ -30,13 +33,17 @@ export function Screen(props: ScreenProps) {
   const backgroundColor = useTheme().colors.background;
   const insets = useSafeAreaInsets();
   const contentPadding = useContentPadding({ hasTabBar });
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerPadding = Math.max(insets.bottom, SPACING.lg);
+  // The keyboard covers the home bar, so the footer rises by less than the keyboard's height.
+  const footerOverlap = footerPadding - SPACING.sm;
 
   return (
     <View style={[styles.fill, { backgroundColor, paddingTop: insets.top }]}>
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={SPACING.xxxl * 2}
+          bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight - footerOverlap : 0)}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           onScroll={props.onScroll}
@@ -53,9 +60,13 @@ export function Screen(props: ScreenProps) {
         <View style={styles.fill}>{children}</View>
       )}
       {!!footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+        <KeyboardStickyView
+          offset={{ opened: footerOverlap }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { backgroundColor, paddingBottom: footerPadding }]}
+        >
           {footer}
-        </View>
+        </KeyboardStickyView>
       )}
     </View>
   );
