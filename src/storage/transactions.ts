@@ -3,6 +3,7 @@ import type { KeyValueStore } from '../ports/key-value-store';
 import { commitWrites, replayJournal } from './journal';
 import type { JsonReader } from './quarantine';
 import type { Table } from './table';
+import { StorageWriteError } from './write-error';
 
 export interface TransactionManager {
   runTransaction<Result>(applyChanges: () => Result): Result;
@@ -16,6 +17,17 @@ export function createTransactionManager(
 ): TransactionManager {
   let changedTables: Set<Table> | null = null;
 
+  function commitTables(tables: Set<Table>): void {
+    const writes = [...tables].flatMap((table) => table.takeStagedWrites());
+    try {
+      // An earlier commit may have stopped after writing its journal.
+      replayJournal(store, reader);
+      commitWrites(store, writes);
+    } catch (error) {
+      throw new StorageWriteError(error);
+    }
+  }
+
   function runTransaction<Result>(applyChanges: () => Result): Result {
     if (changedTables !== null) {
       return applyChanges();
@@ -26,12 +38,7 @@ export function createTransactionManager(
     try {
       result = applyChanges();
       if (tables.size > 0) {
-        // An earlier commit may have stopped after writing its journal.
-        replayJournal(store, reader);
-        commitWrites(
-          store,
-          [...tables].flatMap((table) => table.takeStagedWrites()),
-        );
+        commitTables(tables);
       }
     } catch (error) {
       tables.forEach((table) => table.clearCache());

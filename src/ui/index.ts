@@ -36,6 +36,7 @@ export * from './primitives/touchable';
 export * from './screens/failure-screen';
 export * from './screens/headers';
 export * from './screens/large-header';
+export * from './screens/missing-record-screen';
 export * from './screens/screen';
 export * from './screens/tab-bar';
 export * from './screens/use-discard-guard';

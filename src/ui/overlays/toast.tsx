@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -11,6 +11,7 @@ import { useRequiredContext } from '../hooks';
 import { Icon, type IconComponent } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
+import { WriteFailureContext } from '../primitives/write-failure-context';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useEntranceStyle } from '../theme/motion';
 import { useTheme } from '../theme/theme';
@@ -64,7 +65,12 @@ function Toast({ toast, onHide }: { toast: ToastContent; onHide: () => void }) {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const reportWriteFailure = useCallback(
+    () => setToast({ icon: CircleAlert, message: t('saveFailed') }),
+    [t],
+  );
 
   useEffect(() => {
     if (toast === null) {
@@ -77,8 +83,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast key={toast.message} toast={toast} onHide={() => setToast(null)} />}
+      <WriteFailureContext value={reportWriteFailure}>
+        {children}
+        {toast && <Toast key={toast.message} toast={toast} onHide={() => setToast(null)} />}
+      </WriteFailureContext>
     </ToastContext>
   );
 }
@@ -88,16 +96,18 @@ export function useShowToast() {
   return useRequiredContext(ToastContext, 'ToastContext');
 }
 
-/** Returns a function that runs a storage write, shows a toast if it throws, and reports success. */
+/**
+ * Returns a function that runs a storage write, shows a toast if it throws, and reports success.
+ * A write that `Touchable` calls directly needs it only for that result.
+ */
 export function useTrySave(): (writeChanges: () => unknown) => boolean {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
+  const reportWriteFailure = useRequiredContext(WriteFailureContext, 'WriteFailureContext');
   return (writeChanges) => {
     try {
       writeChanges();
       return true;
     } catch {
-      showToast({ icon: CircleAlert, message: t('saveFailed') });
+      reportWriteFailure();
       return false;
     }
   };

@@ -13,8 +13,5 @@ export function useUndoableSave(): (save: UndoableSave) => boolean {
   const showToast = useShowToast();
   const trySave = useTrySave();
   return ({ writeChanges, ...toast }) =>
-    trySave(() => {
-      const undoChanges = writeChanges();
-      showToast({ ...toast, onUndo: () => trySave(undoChanges) });
-    });
+    trySave(() => showToast({ ...toast, onUndo: writeChanges() }));
 }

@@ -3,17 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { parseIntegerInRange } from '../../../lib/numbers';
 import { isolateLeftToRight } from '../../../lib/text';
-import {
-  BottomSheet,
-  Button,
-  Column,
-  FieldError,
-  Row,
-  SPACING,
-  Stepper,
-  Text,
-  useTrySave,
-} from '../../../ui';
+import { BottomSheet, Button, Column, FieldError, Row, SPACING, Stepper, Text } from '../../../ui';
 import { ADJUSTMENT_MINUTES_RANGE } from '../domain/prayer-settings';
 import { PRAYERS, type Prayer } from '../domain/prayer-times';
 import { usePrayerService } from '../hooks/use-prayer-service';
@@ -21,7 +11,6 @@ import { usePrayerService } from '../hooks/use-prayer-service';
 export function AdjustmentsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['prayer', 'common']);
   const service = usePrayerService();
-  const trySave = useTrySave();
   const [editedTexts, setEditedTexts] = useState<Partial<Record<Prayer, string>>>({});
   const getText = (prayer: Prayer) =>
     editedTexts[prayer] ?? String(service.settings.getValue()?.adjustmentsMin?.[prayer] ?? 0);
@@ -33,7 +22,7 @@ export function AdjustmentsSheet({ onClose }: { onClose: () => void }) {
     const adjustmentsMin = Object.fromEntries(
       PRAYERS.map((prayer) => [prayer, parseMinutes(prayer) ?? 0]),
     );
-    trySave(() => service.updateCalculation({ adjustmentsMin }));
+    service.updateCalculation({ adjustmentsMin });
     onClose();
   }
 

@@ -13,9 +13,10 @@ import {
   SelectionMark,
   useObservableValue,
   usePermission,
+  useTrySave,
 } from '../../../ui';
 import { usePrayerLocationName, usePrayerService } from '../hooks/use-prayer-service';
-import type { LocateResult } from '../services/prayer-service';
+import type { LocateFailure } from '../services/prayer-service';
 
 export function ApproximateLocationRow() {
   const { t } = useTranslation(['prayer', 'common']);
@@ -23,11 +24,18 @@ export function ApproximateLocationRow() {
   const permission = usePermission(prayer.locationPermission);
   const isSelected = useObservableValue(prayer.settings)?.cityId === null;
   const locationName = usePrayerLocationName();
-  const [state, setState] = useState<'idle' | 'prompting' | 'locating' | LocateResult>('idle');
+  const trySave = useTrySave();
+  const [state, setState] = useState<'idle' | 'prompting' | 'locating' | LocateFailure>('idle');
 
   async function locateDevice() {
     setState('locating');
-    setState(await prayer.selectApproximateLocation());
+    const result = await prayer.locateDevice();
+    if (typeof result === 'string') {
+      setState(result);
+      return;
+    }
+    setState('idle');
+    trySave(() => prayer.settings.setValue(result));
   }
 
   const restingSubtitle = isSelected && locationName !== null ? locationName : t('locate.privacy');

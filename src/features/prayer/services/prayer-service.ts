@@ -46,7 +46,7 @@ interface PrayerDependencies {
 
 type PrayerLocation = Pick<PrayerSettings, 'cityId' | 'lat' | 'lon' | 'timeZone'>;
 
-export type LocateResult = 'located' | 'denied' | 'unavailable';
+export type LocateFailure = 'denied' | 'unavailable';
 export type PrayerService = ReturnType<typeof createPrayerService>;
 
 /** Two decimals are about 1 km, which moves a prayer time by less than 5 seconds. */
@@ -141,7 +141,7 @@ export function createPrayerService(dependencies: PrayerDependencies) {
       settings.setValue(current && { ...current, ...changes });
     },
 
-    async selectApproximateLocation(): Promise<LocateResult> {
+    async locateDevice(): Promise<PrayerSettings | LocateFailure> {
       if ((await locationPermission.requestPermission()) !== 'granted') {
         return 'denied';
       }
@@ -153,8 +153,7 @@ export function createPrayerService(dependencies: PrayerDependencies) {
       const lon = roundCoordinate(position.lon);
       const countryCode = findNearbyCity(lat, lon)?.countryCode ?? deviceLocale.getCountryCode();
       const location = { cityId: null, lat, lon, timeZone: clock.getTimeZone() };
-      settings.setValue(createSettings(location, countryCode));
-      return 'located';
+      return createSettings(location, countryCode);
     },
   };
 }

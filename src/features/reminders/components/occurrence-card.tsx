@@ -4,16 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Card,
-  Row,
-  Text,
-  useCurrentTime,
-  useFormatter,
-  useShowToast,
-  useTrySave,
-} from '../../../ui';
+import { Button, Card, Row, Text, useCurrentTime, useFormatter, useShowToast } from '../../../ui';
 import { useSchedulingService } from '../../scheduling';
 import { SnoozeSheet } from '../../scheduling/components/shared/snooze-sheet';
 import type { DueOccurrence } from '../domain/task-list';
@@ -23,18 +14,15 @@ export function OccurrenceCard({ occurrence }: { occurrence: DueOccurrence }) {
   const { t } = useTranslation(['reminders', 'scheduling']);
   const scheduling = useSchedulingService();
   const showToast = useShowToast();
-  const trySave = useTrySave();
   const time = useFormatter().formatRelativeInstant(occurrence.fireAtMs, useCurrentTime().today);
   const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
   const isOverdue = occurrence.state === 'overdue';
 
   const completeOccurrence = () =>
-    trySave(() =>
-      showToast({
-        message: t('list.markedDone'),
-        onUndo: scheduling.completeOccurrence(occurrence),
-      }),
-    );
+    showToast({
+      message: t('list.markedDone'),
+      onUndo: scheduling.completeOccurrence(occurrence),
+    });
 
   return (
     <Card>
@@ -61,9 +49,7 @@ export function OccurrenceCard({ occurrence }: { occurrence: DueOccurrence }) {
       </Row>
       {isSnoozeOpen && (
         <SnoozeSheet
-          onSelect={(untilMs) =>
-            trySave(() => scheduling.snoozeOccurrence(occurrence, { untilMs }))
-          }
+          onSelect={(untilMs) => scheduling.snoozeOccurrence(occurrence, { untilMs })}
           onClose={() => setIsSnoozeOpen(false)}
         />
       )}

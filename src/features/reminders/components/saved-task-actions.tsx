@@ -4,14 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ListGroup,
-  ListRow,
-  useCurrentTime,
-  useFormatter,
-  useShowToast,
-  useTrySave,
-} from '../../../ui';
+import { ListGroup, ListRow, useCurrentTime, useFormatter, useShowToast } from '../../../ui';
 import { useSchedulingService } from '../../scheduling';
 import type { DueOccurrence } from '../domain/task-list';
 
@@ -28,7 +21,6 @@ export function SavedTaskActions({ taskId, nextOccurrence, onDelete }: SavedTask
   const { today } = useCurrentTime();
   const { skipOccurrence } = useSchedulingService();
   const showToast = useShowToast();
-  const trySave = useTrySave();
   return (
     <ListGroup>
       {nextOccurrence && (
@@ -37,12 +29,10 @@ export function SavedTaskActions({ taskId, nextOccurrence, onDelete }: SavedTask
           title={t('occurrence.skipNext')}
           value={formatter.formatRelativeInstant(nextOccurrence.fireAtMs, today)}
           onPress={() =>
-            trySave(() =>
-              showToast({
-                message: t('occurrence.skipped'),
-                onUndo: skipOccurrence(nextOccurrence),
-              }),
-            )
+            showToast({
+              message: t('occurrence.skipped'),
+              onUndo: skipOccurrence(nextOccurrence),
+            })
           }
         />
       )}

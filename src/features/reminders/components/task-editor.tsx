@@ -64,14 +64,12 @@ export function TaskEditor({ taskId, initialDraft }: TaskEditorProps) {
   }
 
   function deleteTask(deletedTaskId: string) {
-    trySave(() => {
-      showToast({
-        icon: Trash,
-        message: t('editor.deleted'),
-        onUndo: reminders.deleteTask(deletedTaskId),
-      });
-      closeScreen();
+    showToast({
+      icon: Trash,
+      message: t('editor.deleted'),
+      onUndo: reminders.deleteTask(deletedTaskId),
     });
+    closeScreen();
   }
 
   const title = taskId === null ? t('editor.newTitle') : t('editor.editTitle');

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { clampNumber } from '../../../lib/numbers';
-import { Footnote, IconButton, ListGroup, NavigationHeader, Screen, useRecords } from '../../../ui';
+import {
+  Footnote,
+  IconButton,
+  ListGroup,
+  NavigationHeader,
+  Screen,
+  useRecords,
+  useTrySave,
+} from '../../../ui';
 import { CATEGORY_ROW_HEIGHT, CategoryRow } from '../components/category-row';
 import { CategorySheet } from '../components/category-sheet';
 import type { Category } from '../domain/category';
@@ -15,6 +23,7 @@ export function CategoriesScreen() {
   const reminders = useRemindersService();
   const categories = useCategories();
   const tasks = useRecords(reminders.tasks);
+  const trySave = useTrySave();
   const [sheet, setSheet] = useState<{ category: Category | null } | null>(null);
   const [drag, setDrag] = useState<{ index: number; distance: number } | null>(null);
 
@@ -58,7 +67,7 @@ export function CategoriesScreen() {
             onDrag={(distance) => setDrag({ index, distance })}
             onDrop={(distance) => {
               setDrag(null);
-              reminders.moveCategory(index, getDropIndex(index, distance));
+              trySave(() => reminders.moveCategory(index, getDropIndex(index, distance)));
             }}
           />
         ))}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { advanceClockTo } from '../../../../test/builders/create-test-app';
@@ -61,6 +62,16 @@ describe('reminders list', () => {
 
     expect(screen.getByText('Off · Daily')).toBeOnTheScreen();
     expect(app.ports.notificationScheduler.getPending()).toEqual([]);
+  });
+
+  it('says so when storage refuses to switch a task off', async () => {
+    const app = await renderWithTasks([{ title: 'Medicine' }]);
+    app.ports.keyValueStore.maxWriteCount = 0;
+
+    await pressControl('switch', 'Medicine');
+
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Medicine' })).toBeChecked();
   });
 
   it('re-renders only the row of a toggled task', async () => {
@@ -156,6 +167,15 @@ describe('task editor', () => {
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
 
+  it('asks before the system back action discards edits', async () => {
+    await renderWithTasks([], '/reminder/new');
+    await enterText('Title', 'Renew passport');
+
+    await act(async () => router.back());
+
+    expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
   it('restores a deleted task with its alert on Undo', async () => {
     await renderWithTasks([{ title: 'Medicine' }]);
     await pressButton(/^Medicine/);
@@ -228,6 +248,16 @@ describe('categories', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: /^Work/ })).toBeOnTheScreen();
+  });
+
+  it('renames a category', async () => {
+    await renderWithTasks([], '/categories');
+
+    await pressButton(/^Home/);
+    await enterText('Name', 'Villa');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Villa/ })).toBeOnTheScreen();
   });
 
   it('refuses the name of another category', async () => {
