@@ -14,6 +14,8 @@ describe('parseDecimal', () => {
   it.each([
     ['1,250', 1250],
     ['1,250,000.75', 1250000.75],
+    ['1000,000', 1000000],
+    ['١،٢٥٠', 1250],
   ])('treats the commas of %s as grouping', (text, expectedValue) => {
     expect(parseDecimal(text)).toBe(expectedValue);
   });
@@ -22,6 +24,7 @@ describe('parseDecimal', () => {
     ['12,5', 12.5],
     ['0,125', 0.125],
     ['1,2500', 1.25],
+    ['1 234,567', 1234.567],
   ])('treats the comma of %s as the decimal separator', (text, expectedValue) => {
     expect(parseDecimal(text)).toBe(expectedValue);
   });

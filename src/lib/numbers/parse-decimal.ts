@@ -1,12 +1,14 @@
+import { removeDirectionMarks } from '../text/direction-marks.ts';
+
 const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-const COMMA_GROUPED_NUMBER = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const COMMA_GROUPED_NUMBER = /^[+-]?[1-9]\d*(,\d{3})+(\.\d*)?$/;
+const OTHER_GROUPING_BEFORE_ONLY_COMMA = /\d[\s٬]\d{3}[,،]\d+\s*$/;
 const PLAIN_DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 /** Replaces Arabic-Indic and Persian digits with Western ones, and removes direction marks. */
 export function normalizeDigits(text: string): string {
-  return text.replace(DIRECTION_MARKS, '').replace(/[٠-٩۰-۹]/g, (digit) => {
+  return removeDirectionMarks(text).replace(/[٠-٩۰-۹]/g, (digit) => {
     const codePoint = digit.charCodeAt(0);
     return String(codePoint - (codePoint >= PERSIAN_ZERO ? PERSIAN_ZERO : ARABIC_INDIC_ZERO));
   });
@@ -14,15 +16,19 @@ export function normalizeDigits(text: string): string {
 
 /**
  * Returns the finite number that `text` spells, or null. Commas before groups of exactly three
- * digits are grouping (`1,250`); a single comma otherwise is the decimal separator (`12,5`).
+ * digits are grouping (`1,250`, `1000,000`). A single comma otherwise, or after another kind of
+ * grouping, is the decimal separator (`12,5`, `1 234,567`).
  */
 export function parseDecimal(text: string): number | null {
-  const compactText = normalizeDigits(text)
+  const westernText = normalizeDigits(text);
+  const compactText = westernText
     .replace(/[\s٬]/g, '')
     .replace(/٫/g, '.')
     .replace(/،/g, ',')
     .replace(/−/g, '-');
-  const decimalText = COMMA_GROUPED_NUMBER.test(compactText)
+  const isCommaGrouped =
+    COMMA_GROUPED_NUMBER.test(compactText) && !OTHER_GROUPING_BEFORE_ONLY_COMMA.test(westernText);
+  const decimalText = isCommaGrouped
     ? compactText.replace(/,/g, '')
     : compactText.replace(',', '.');
   if (!PLAIN_DECIMAL.test(decimalText)) {

@@ -1,6 +1,7 @@
 import { ValidationError, object, string, type AnyObjectSchema } from 'yup';
 
 import { normalizeDigits, parseDecimal } from '../../../lib/numbers/index.ts';
+import { removeDirectionMarks } from '../../../lib/text/direction-marks.ts';
 import { MAX_LATITUDE, MAX_LONGITUDE, formatGeoUri } from './formats/geo.ts';
 import { parseTypedLink } from './formats/link.ts';
 import {
@@ -79,7 +80,7 @@ const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
 
 /** Removes the spaces and invisible direction marks that pasted addresses bring along. */
 function cleanAddress(text: string): string {
-  return text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '').trim();
+  return removeDirectionMarks(text).trim();
 }
 
 const isFilled = (text: string) => text.trim() !== '';
