@@ -1,2 +1,3 @@
 export * from './direction.ts';
 export * from './search.ts';
+export * from './search-index.ts';

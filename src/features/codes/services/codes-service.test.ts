@@ -105,6 +105,17 @@ describe('the code history', () => {
     ]);
   });
 
+  it('searches only the favorites when both filters are set', () => {
+    const { history } = createCodesApp();
+    history.setFavorite(history.addCreatedCode('Doha north'), true);
+    history.setFavorite(history.addCreatedCode('Lusail'), true);
+    history.addCreatedCode('Doha south');
+
+    const records = filterRecords(history.listRecords(), { isFavoritesOnly: true, query: 'doha' });
+
+    expect(records).toMatchObject([{ content: 'Doha north' }]);
+  });
+
   it.each([
     ['MAJLIS', ['wifi']],
     ['ahlan2027', []],
