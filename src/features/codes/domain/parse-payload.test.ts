@@ -33,6 +33,10 @@ describe('a Wi-Fi payload', () => {
     ['any field order and letter case', 'wifi:p:secret12;s:home;h:TRUE;;', { isHidden: true }],
     ['quoted values', 'WIFI:S:"CAFE";T:WPA;P:"12345678";;', { ssid: 'CAFE', password: '12345678' }],
     ['an unescaped backslash', String.raw`WIFI:S:a;P:pass\word;;`, { password: 'pass\\word' }],
+    ['an unescaped semicolon', 'WIFI:S:a;P:pass;word;T:WPA;;', { password: 'pass;word' }],
+    ['unescaped colons', 'WIFI:S:Cafe:5G;P:12:34:56;;', { ssid: 'Cafe:5G', password: '12:34:56' }],
+    ['text after the terminator', 'WIFI:S:a;P:secret12;;Welcome', { password: 'secret12' }],
+    ['an empty quoted password', 'WIFI:S:a;P:"";;', { security: 'none' }],
     ['spaces around a value', 'WIFI:S: a ;P: secret12 ;;', { ssid: ' a ', password: ' secret12 ' }],
     ['an open network', 'WIFI:T:nopass;S:a;P:;;', { security: 'none' }],
     ['WPA3', 'WIFI:T:SAE;S:a;P:secret12;;', { security: 'wpa3' }],
@@ -86,6 +90,7 @@ describe('a contact payload', () => {
       buildVcard('FN;CHARSET=windows-1256;QUOTED-PRINTABLE:=E3=DF=CA=C8'),
       'مكتب',
     ],
+    ['a quoted charset', buildVcard('FN;CHARSET="windows-1256";QUOTED-PRINTABLE:=E3'), 'م'],
     ['a folded line', buildVcard('FN:Test Off', ' ice'), 'Test Office'],
     ['a structured name', buildVcard('N:Office;Test;;The;'), 'The Test Office'],
     ['a MECARD name with the family name first', 'MECARD:N:Office,Test;;', 'Test Office'],
@@ -99,6 +104,8 @@ describe('a link payload', () => {
     ['https://example.com/menu', 'example.com', null],
     ['HTTPS://EXAMPLE.COM/MENU', 'example.com', null],
     ['www.example.com/menu', 'www.example.com', null],
+    ['example.com/@some.user', 'example.com', null],
+    ['URL:https://example.com', 'example.com', null],
     ['MEBKM:TITLE:Menu;URL:https\\://example.com;;', 'example.com', null],
     ['http://example.com', 'example.com', 'unencrypted'],
     ['https://bank.example@evil.example/login', 'evil.example', 'credentials'],
@@ -121,16 +128,31 @@ describe('parsePayload', () => {
     ['+974 0000 0001', { kind: 'phone', phoneNumber: '+974 0000 0001' }],
     ['a@example.com', { kind: 'email', address: 'a@example.com' }],
     ['mailto:a+b@example.com?Subject=1+1', { address: 'a+b@example.com', subject: '1+1' }],
+    ['mailto://a@example.com', { kind: 'email', address: 'a@example.com' }],
+    ['mailto:a@example.com?subject=خصم%2050%', { subject: 'خصم 50%' }],
+    ['tel:+974–0000', { kind: 'phone', phoneNumber: '+974-0000' }],
     ['MATMSG:TO:a@example.com;SUB:Hi;BODY:x\\;y;;', { kind: 'email', subject: 'Hi', body: 'x;y' }],
     ['SMSTO:00000:At 8:30?', { kind: 'sms', phoneNumber: '00000', body: 'At 8:30?' }],
     ['sms:00000?body=PARK%201', { kind: 'sms', phoneNumber: '00000', body: 'PARK 1' }],
     ['sms:00000&body=PARK', { kind: 'sms', phoneNumber: '00000', body: 'PARK' }],
+    ['sms:00000;body=PARK', { kind: 'sms', phoneNumber: '00000', body: 'PARK' }],
+    ['sms:00000;?&body=PARK', { kind: 'sms', phoneNumber: '00000', body: 'PARK' }],
+    ['smsto:00000?body=PARK', { kind: 'sms', phoneNumber: '00000', body: 'PARK' }],
     ['sms:00000:PARK', { kind: 'sms', phoneNumber: '00000', body: 'PARK' }],
     ['geo:25.28,-51.5,10;u=35', { coordinates: { lat: 25.28, lon: -51.5 }, label: '' }],
     ['geo:0,0?q=25.28,51.5(Souq)', { coordinates: { lat: 25.28, lon: 51.5 }, label: 'Souq' }],
+    ['geo:51.48,-5.0E-4', { coordinates: { lat: 51.48, lon: -0.0005 } }],
     ['geo:0,0?q=Souq+Waqif', { coordinates: null, label: 'Souq Waqif' }],
     [OTP_URI, { kind: 'otp', issuer: 'Example', account: 'test' }],
   ])('reads %s', (text, expectedFields) => {
+    expect(parsePayload(text)).toMatchObject(expectedFields);
+  });
+
+  it.each([
+    ['\u200fhttps://example.com/a\u200e\n', { kind: 'url', url: 'https://example.com/a' }],
+    ['\u202a+974 0000 0001\u202c', { kind: 'phone', phoneNumber: '+974 0000 0001' }],
+    ['\ufeffWIFI:S:home;;', { kind: 'wifi', ssid: 'home' }],
+  ])('ignores the invisible marks around %j', (text, expectedFields) => {
     expect(parsePayload(text)).toMatchObject(expectedFields);
   });
 
@@ -152,7 +174,11 @@ describe('parsePayload', () => {
     'https://example.com and more',
     'WIFI:T:WPA;P:secret12;;',
     'Tel: 0000 0001 after 4 pm',
+    'tel:(',
+    'notes.txt',
     'geo:91,0',
+    'geo:25,28,51,53',
+    'BEGIN:VCARD\nFN;CHARSET=X-UNKNOWN;QUOTED-PRINTABLE:=E3\nEND:VCARD',
     'BEGIN:VCARD\nEND:VCARD',
     '  indented\n',
   ])('leaves %s as unchanged text', (text) => {

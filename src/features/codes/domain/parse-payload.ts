@@ -1,4 +1,5 @@
 import type { CodeFormat, ContactCard } from '../../../lib/codes/index.ts';
+import { trimDirectionMarks } from '../../../lib/text/direction-marks.ts';
 import { parseGeoUri } from './formats/geo.ts';
 import { parseBookmark, parseLink, parseTypedLink } from './formats/link.ts';
 import { parseMecard } from './formats/mecard.ts';
@@ -7,8 +8,7 @@ import {
   normalizePhoneNumber,
   parseMailtoUri,
   parseMatmsg,
-  parseSmsUri,
-  parseSmsto,
+  parseSms,
   parseTelUri,
 } from './formats/messaging.ts';
 import { parseOtpUri } from './formats/otp.ts';
@@ -17,8 +17,13 @@ import { parseWifi } from './formats/wifi.ts';
 import type { Payload } from './payload.ts';
 
 const PRODUCT_FORMATS: readonly CodeFormat[] = ['ean13', 'ean8', 'upc_a', 'upc_e'];
+/** A domain needs `www.` or a path, because alone it could be a file name. */
+const LINK_WITHOUT_SCHEME = /^([Ww]{3}\.|([\w-]+\.)+[a-z]{2,}\/)/;
 
-function toContactPayload(card: ContactCard): Payload | null {
+function toContactPayload(card: ContactCard | null): Payload | null {
+  if (card === null) {
+    return null;
+  }
   const { name, organization, phones, emails } = card;
   const isEmpty = name === '' && organization === '' && phones.length + emails.length === 0;
   return isEmpty ? null : { kind: 'contact', ...card };
@@ -29,6 +34,8 @@ function parseByScheme(text: string): Payload | null {
     case 'http':
     case 'https':
       return parseLink(text);
+    case 'url':
+      return parseTypedLink(text.slice('url:'.length));
     case 'mebkm':
       return parseBookmark(text);
     case 'wifi':
@@ -44,9 +51,8 @@ function parseByScheme(text: string): Payload | null {
     case 'matmsg':
       return parseMatmsg(text);
     case 'sms':
-      return parseSmsUri(text);
     case 'smsto':
-      return parseSmsto(text);
+      return parseSms(text);
     case 'geo':
       return parseGeoUri(text);
     case 'otpauth':
@@ -59,7 +65,7 @@ function parseByScheme(text: string): Payload | null {
 
 /** Digits without a plus sign stay text: they are more often an invoice or payment code. */
 function parseBareValue(text: string): Payload | null {
-  if (/^www\./i.test(text)) {
+  if (LINK_WITHOUT_SCHEME.test(text)) {
     return parseTypedLink(text);
   }
   if (text.startsWith('+') && /^\+\d{7,15}$/.test(normalizePhoneNumber(text))) {
@@ -73,5 +79,6 @@ export function parsePayload(text: string, format: CodeFormat = 'qr'): Payload {
   if (PRODUCT_FORMATS.includes(format) || (format === 'itf14' && text.length === 14)) {
     return { kind: 'product', productCode: text };
   }
-  return parseByScheme(text.trimStart()) ?? parseBareValue(text.trim()) ?? { kind: 'text', text };
+  const content = trimDirectionMarks(text).trimStart();
+  return parseByScheme(content) ?? parseBareValue(content.trim()) ?? { kind: 'text', text };
 }

@@ -7,6 +7,8 @@ export interface DelimitedField {
   rawValue: string;
 }
 
+const KEYED_PART = /^\s*([a-z][\w-]*)\s*:([^]*)$/i;
+
 /** Splits at each `separator` that no backslash escapes. The parts keep their escapes. */
 export function splitUnescaped(text: string, separator: string): string[] {
   const parts: string[] = [];
@@ -31,15 +33,23 @@ export function unescapeFieldValue(rawValue: string): string {
   return rawValue.replace(/\\([\\;,:"])/g, '$1');
 }
 
-/** Parses what follows the scheme of `text`. The closing semicolons are optional. */
+/**
+ * Parses what follows the scheme of `text`. The closing semicolons are optional. A part without a
+ * key continues the previous value, because many generators do not escape a semicolon.
+ */
 export function parseDelimitedFields(text: string): DelimitedField[] {
   const body = text.slice(text.indexOf(':') + 1).replace(/\r?\n$/, '');
   const fields: DelimitedField[] = [];
+  let openField: DelimitedField | null = null;
   for (const part of splitUnescaped(body, ';')) {
-    const colonIndex = part.indexOf(':');
-    if (colonIndex > 0) {
-      const key = part.slice(0, colonIndex).trim().toUpperCase();
-      fields.push({ key, rawValue: part.slice(colonIndex + 1) });
+    const [, key, rawValue = ''] = KEYED_PART.exec(part) ?? [];
+    if (key !== undefined) {
+      openField = { key: key.toUpperCase(), rawValue };
+      fields.push(openField);
+    } else if (part.trim() === '') {
+      openField = null;
+    } else if (openField !== null) {
+      openField.rawValue += `;${part}`;
     }
   }
   return fields;

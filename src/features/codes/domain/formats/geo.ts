@@ -4,10 +4,12 @@ import { splitUri } from './uri-parts.ts';
 export const MAX_LATITUDE = 90;
 export const MAX_LONGITUDE = 180;
 
-const COORDINATE_PAIR = /^\s*([+-]?\d+(?:\.\d+)?)\s*,\s*([+-]?\d+(?:\.\d+)?)/;
+const DECIMAL = String.raw`\s*([+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e-\d+)?)\s*`;
+/** Latitude, longitude and an optional altitude, before any `;parameter`. */
+const COORDINATES = new RegExp(`^${DECIMAL},${DECIMAL}(?:,${DECIMAL})?,?(?:;|$)`, 'i');
 
 function parseCoordinates(text: string): LocationPayload['coordinates'] {
-  const match = COORDINATE_PAIR.exec(text);
+  const match = COORDINATES.exec(text);
   const lat = Number(match?.[1]);
   const lon = Number(match?.[2]);
   return Math.abs(lat) <= MAX_LATITUDE && Math.abs(lon) <= MAX_LONGITUDE ? { lat, lon } : null;

@@ -17,8 +17,11 @@ export function normalizePhoneNumber(text: string): string {
 }
 
 function readDialableNumber(text: string): string | null {
-  const phoneNumber = normalizeDigits(text).replace(/^\/\//, '').trim();
-  return DIALABLE_NUMBER.test(phoneNumber) ? phoneNumber : null;
+  const phoneNumber = normalizeDigits(text)
+    .replace(/^\/\/|;$/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .trim();
+  return DIALABLE_NUMBER.test(phoneNumber) && /\d/.test(phoneNumber) ? phoneNumber : null;
 }
 
 /** A number sign would start the URI's fragment. */
@@ -37,7 +40,7 @@ export function formatTelUri(phoneNumber: string): string {
 
 export function parseMailtoUri(text: string): EmailPayload | null {
   const { path, parameters } = splitUri(text.trim());
-  const address = path.trim();
+  const address = path.replace(/^\/\//, '').trim();
   if (!address.split(',').every((recipient) => isEmailAddress(recipient.trim()))) {
     return null;
   }
@@ -58,20 +61,24 @@ export function formatMailtoUri({ address, subject, body }: Omit<EmailPayload, '
   return `mailto:${recipients}${formatQuery({ subject, body })}`;
 }
 
-/** Parses `sms:number?body=text`, and the `sms:number&body=text` of iOS. */
-export function parseSmsUri(text: string): SmsPayload | null {
-  const { path, parameters } = splitUri(text.trim().replace(/^([^?&]*)&/, '$1?'));
+/** Parses `scheme:number?body=text`, and the `&body=` and `;body=` of iOS. */
+function parseSmsUri(text: string): SmsPayload | null {
+  const { path, parameters } = splitUri(text.trim().replace(/^([^?&]*?)(&|;(?=body=))/i, '$1?'));
   const phoneNumber = readDialableNumber(path);
-  return phoneNumber === null
-    ? parseSmsto(text)
-    : { kind: 'sms', phoneNumber, body: parameters.get('body') ?? '' };
+  const body = parameters.get('body') ?? '';
+  return phoneNumber === null ? null : { kind: 'sms', phoneNumber, body };
 }
 
-/** Parses `SMSTO:number:text`, whose text is not escaped. */
-export function parseSmsto(text: string): SmsPayload | null {
+/** Parses `scheme:number:text`, whose text is not escaped. */
+function parseSmsFields(text: string): SmsPayload | null {
   const [, numberText = '', ...bodyParts] = text.split(':');
   const phoneNumber = readDialableNumber(numberText);
   return phoneNumber === null ? null : { kind: 'sms', phoneNumber, body: bodyParts.join(':') };
+}
+
+/** Generators use both syntaxes with both `sms:` and `SMSTO:`. */
+export function parseSms(text: string): SmsPayload | null {
+  return parseSmsUri(text) ?? parseSmsFields(text);
 }
 
 /** The form that camera apps read most widely. */

@@ -1,10 +1,7 @@
-/** Returns `text` unchanged when its percent-encoding is malformed. */
-export function decodeUriPart(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text;
-  }
+import { decodeHexEscapes } from './hex-escapes.ts';
+
+function decodeUriPart(text: string): string {
+  return decodeHexEscapes(text, '%', new TextDecoder());
 }
 
 /** Splits `scheme:path?query` into the decoded path and the decoded parameters by lowercase name. */

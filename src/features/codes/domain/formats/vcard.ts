@@ -1,5 +1,6 @@
 import type { ContactCard, ContactEntry } from '../../../../lib/codes/index.ts';
 import { splitUnescaped } from './delimited-fields.ts';
+import { decodeHexEscapes } from './hex-escapes.ts';
 
 interface VcardProperty {
   /** In upper case, without its group. */
@@ -10,6 +11,7 @@ interface VcardProperty {
   rawValue: string;
 }
 
+const DEFAULT_CHARSET = 'utf-8';
 const CONTENT_LINE = /^(?:[\w-]+\.)?([\w-]+)((?:;(?:"[^"]*"|[^":;])*)*):([^]*)$/;
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 
@@ -37,25 +39,14 @@ function unfoldLines(text: string): string[] {
   return lines;
 }
 
-/** Falls back to UTF-8 when the runtime does not know `charset`. */
-function createDecoder(charset: string): TextDecoder {
-  try {
-    return new TextDecoder(charset);
-  } catch {
-    return new TextDecoder();
-  }
-}
-
+/** Throws a RangeError when the runtime lacks the declared charset. */
 function decodeQuotedPrintable(value: string, parameters: string): string {
-  const decoder = createDecoder(/CHARSET=([\w-]+)/.exec(parameters)?.[1] ?? 'utf-8');
-  return value.replace(/(=[0-9A-F]{2})+/gi, (run) => {
-    const hexBytes = run.slice(1).split('=');
-    return decoder.decode(Uint8Array.from(hexBytes, (hexByte) => parseInt(hexByte, 16)));
-  });
+  const charset = /CHARSET="?([\w-]+)/.exec(parameters)?.[1] ?? DEFAULT_CHARSET;
+  return decodeHexEscapes(value, '=', new TextDecoder(charset));
 }
 
-/** Returns the properties of the first card in `text`. */
-function parseProperties(text: string): VcardProperty[] {
+/** Returns the properties of the first card in `text`, or null when a charset is unsupported. */
+function parseProperties(text: string): VcardProperty[] | null {
   const properties: VcardProperty[] = [];
   for (const line of unfoldLines(text)) {
     const [, name = '', parameterText = '', value = ''] = CONTENT_LINE.exec(line) ?? [];
@@ -64,8 +55,12 @@ function parseProperties(text: string): VcardProperty[] {
     }
     const parameters = parameterText.toUpperCase();
     const isEncoded = parameters.includes('QUOTED-PRINTABLE');
-    const rawValue = isEncoded ? decodeQuotedPrintable(value, parameters) : value;
-    properties.push({ name: name.toUpperCase(), parameters, rawValue });
+    try {
+      const rawValue = isEncoded ? decodeQuotedPrintable(value, parameters) : value;
+      properties.push({ name: name.toUpperCase(), parameters, rawValue });
+    } catch {
+      return null;
+    }
   }
   return properties;
 }
@@ -93,9 +88,12 @@ function formatStructuredName(rawValue: string): string {
   return [prefix, given, middle, family, suffix].filter(Boolean).join(' ');
 }
 
-/** Parses vCard 2.1, 3.0 and 4.0. */
-export function parseVcard(text: string): ContactCard {
+/** Parses vCard 2.1, 3.0 and 4.0. Returns null for a card in an unsupported charset. */
+export function parseVcard(text: string): ContactCard | null {
   const properties = parseProperties(text);
+  if (properties === null) {
+    return null;
+  }
   const getRawValue = (name: string) =>
     properties.find((property) => property.name === name)?.rawValue ?? '';
   const listEntries = (name: string, readValue: (rawValue: string) => string): ContactEntry[] =>

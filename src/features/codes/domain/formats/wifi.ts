@@ -18,7 +18,7 @@ const TYPE_BY_SECURITY: Record<WifiNetwork['security'], string> = {
 
 /** Generators put unescaped quotes around a value that could be mistaken for hexadecimal. */
 function unquoteValue(rawValue: string): string {
-  return unescapeFieldValue(rawValue.replace(/^"(.+)"$/, '$1'));
+  return unescapeFieldValue(rawValue.replace(/^"(.*)"$/, '$1'));
 }
 
 function getSecurity(type: string, password: string): WifiNetwork['security'] {
