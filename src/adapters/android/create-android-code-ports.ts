@@ -5,6 +5,7 @@ import { CODE_FORMATS, type CodeFormat, type ScannedCode } from '../../lib/codes
 import type { CodePorts } from '../../ports/code-ports';
 import { createSharedCodePorts } from '../codes/create-shared-code-ports';
 import { expoPhotoLibrary } from '../codes/expo-photo-library';
+import { intentContactEditor } from '../codes/intent-contact-editor';
 import { findFirstCode } from '../codes/native-detection';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
 
@@ -41,6 +42,7 @@ export function createAndroidCodePorts(): CodePorts {
   const getGrantedPermission = async () => ({ granted: true, canAskAgain: true });
   return {
     ...createSharedCodePorts({ joinableSecurityTypes: ['none', 'wpa', 'wpa3'] }),
+    contactEditor: intentContactEditor,
     imageScanner: { scanImage },
     linkOpener: { openUri: (uri) => Linking.openURL(uri) },
     photoLibrary: expoPhotoLibrary,

@@ -11,6 +11,7 @@ const mockNativeModules = {
     },
   },
   ExpoImageManipulator: { manipulate: jest.fn() },
+  ExpoIntentLauncher: { startActivity: jest.fn() },
   ExpoMediaLibrary: { MediaType: {}, SortBy: {} },
   ExpoMediaLibraryNext: {
     Asset: class {
@@ -80,6 +81,73 @@ describe('the camera view', () => {
   });
 });
 
+describe('the contact form', () => {
+  const CONTACT = {
+    name: 'مكتب',
+    organization: 'Example',
+    jobTitle: '',
+    note: '',
+    phones: [
+      { value: '+97400000001', label: 'work' },
+      { value: '+97400000002', label: 'fax' },
+    ],
+    emails: [],
+    addresses: [],
+    websites: [],
+  };
+  const { startActivity } = mockNativeModules.ExpoIntentLauncher;
+  const { presentCreateForm } = mockNativeModules.ExpoContactsNext.Contact;
+
+  if (isAndroid) {
+    it('receives the name and the typed phone numbers as extras', async () => {
+      await ports.contactEditor.presentNewContact(CONTACT);
+
+      expect(startActivity).toHaveBeenCalledWith('android.intent.action.INSERT', {
+        type: 'vnd.android.cursor.dir/contact',
+        extra: expect.objectContaining({
+          name: 'مكتب',
+          company: 'Example',
+          phone: '+97400000001',
+          phone_type: 3,
+          secondary_phone: '+97400000002',
+          secondary_phone_type: 4,
+        }),
+      });
+    });
+
+    it('receives the entries that have no extra in the note', async () => {
+      const toEntries = (...values) => values.map((value) => ({ value, label: null }));
+
+      await ports.contactEditor.presentNewContact({
+        ...CONTACT,
+        phones: toEntries('1', '2', '3', '4'),
+        websites: toEntries('https://example.com'),
+        note: 'Gate 2',
+      });
+
+      expect(startActivity.mock.calls[0][1].extra.notes).toBe('https://example.com\n4\nGate 2');
+    });
+  } else {
+    it('receives the name and the phone numbers with system labels', async () => {
+      await ports.contactEditor.presentNewContact(CONTACT);
+
+      expect(presentCreateForm.mock.calls[0][0]).toMatchObject({
+        givenName: 'مكتب',
+        phones: [
+          { number: '+97400000001', label: 'work' },
+          { number: '+97400000002', label: 'faxWork' },
+        ],
+      });
+    });
+
+    it('keeps the cancel button of the system', async () => {
+      await ports.contactEditor.presentNewContact(CONTACT);
+
+      expect(presentCreateForm.mock.calls[0][1]).toEqual({ showsCancelButton: false });
+    });
+  }
+});
+
 describe('the code ports', () => {
   it('reports a camera permission that cannot be asked for again as denied', async () => {
     const response = { granted: false, canAskAgain: false };
@@ -138,25 +206,6 @@ describe('the code ports', () => {
     const { requestPermissionsAsync } = mockNativeModules.ExpoMediaLibraryNext;
     expect(status).toBe('granted');
     expect(requestPermissionsAsync.mock.calls).toEqual(isAndroid ? [] : [[true]]);
-  });
-
-  it('fills the system contact form', async () => {
-    await ports.contactEditor.presentNewContact({
-      name: 'مكتب',
-      organization: '',
-      jobTitle: '',
-      note: '',
-      phones: [{ value: '+97400000001', label: 'work' }],
-      emails: [],
-      addresses: [],
-      websites: [],
-    });
-
-    const { presentCreateForm } = mockNativeModules.ExpoContactsNext.Contact;
-    expect(presentCreateForm.mock.calls[0][0]).toMatchObject({
-      givenName: 'مكتب',
-      phones: [{ number: '+97400000001', label: 'work' }],
-    });
   });
 
   it.each([

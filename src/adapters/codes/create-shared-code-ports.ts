@@ -5,12 +5,8 @@ import wifiConnectorModule from '../../../modules/wifi-connector';
 import type { WifiNetwork } from '../../lib/codes';
 import type { CodePorts } from '../../ports/code-ports';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
-import { expoContactEditor } from './expo-contact-editor';
 
-type SharedCodePorts = Pick<
-  CodePorts,
-  'cameraPermission' | 'contactEditor' | 'textSharer' | 'wifiConnector'
->;
+type SharedCodePorts = Pick<CodePorts, 'cameraPermission' | 'textSharer' | 'wifiConnector'>;
 
 /** The code ports that are the same on both platforms. */
 export function createSharedCodePorts(options: {
@@ -21,7 +17,6 @@ export function createSharedCodePorts(options: {
       getPermission: Camera.getCameraPermissionsAsync,
       requestPermission: Camera.requestCameraPermissionsAsync,
     }),
-    contactEditor: expoContactEditor,
     textSharer: { shareText: async (text) => void (await Share.share({ message: text })) },
     wifiConnector: {
       canJoinNetwork: ({ security }) => options.joinableSecurityTypes.includes(security),

@@ -2,16 +2,20 @@ import { Contact } from 'expo-contacts';
 
 import type { ContactEditor } from '../../ports/contact-editor';
 
+/** The library's own cancel button is always in English. The system's follows the language. */
+const FORM_OPTIONS = { showsCancelButton: false };
+
+/** For iOS. */
 export const expoContactEditor: ContactEditor = {
   async presentNewContact(contact) {
-    await Contact.presentCreateForm({
+    const record = {
       givenName: contact.name,
       company: contact.organization || undefined,
       jobTitle: contact.jobTitle || undefined,
       note: contact.note || undefined,
       phones: contact.phones.map(({ value, label }) => ({
         number: value,
-        label: label ?? 'mobile',
+        label: label === 'fax' ? 'faxWork' : (label ?? 'mobile'),
       })),
       emails: contact.emails.map(({ value, label }) => ({
         address: value,
@@ -22,6 +26,7 @@ export const expoContactEditor: ContactEditor = {
         label: label ?? 'other',
       })),
       urlAddresses: contact.websites.map(({ value }) => ({ url: value, label: 'homepage' })),
-    });
+    };
+    await Contact.presentCreateForm(record, FORM_OPTIONS);
   },
 };

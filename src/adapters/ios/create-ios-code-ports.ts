@@ -5,6 +5,7 @@ import barcodeDetectorModule from '../../../modules/barcode-detector';
 import type { CodePorts } from '../../ports/code-ports';
 import type { PickedImage } from '../../ports/photo-library';
 import { createSharedCodePorts } from '../codes/create-shared-code-ports';
+import { expoContactEditor } from '../codes/expo-contact-editor';
 import { expoPhotoLibrary } from '../codes/expo-photo-library';
 import { findFirstCode } from '../codes/native-detection';
 import { createExpoPermissionManager } from '../core/expo-permission-manager';
@@ -33,6 +34,7 @@ function toIosUri(uri: string): string {
 export function createIosCodePorts(): CodePorts {
   return {
     ...createSharedCodePorts({ joinableSecurityTypes: ['none', 'wpa', 'wpa3', 'wep'] }),
+    contactEditor: expoContactEditor,
     imageScanner: {
       scanImage: async (uri) => findFirstCode(await barcodeDetectorModule.detectBarcodes(uri)),
     },
