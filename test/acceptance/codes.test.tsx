@@ -162,6 +162,81 @@ describe('the scanner', () => {
     expect(ports.contactEditor.presentedContacts).toMatchObject([{ name: 'Test Office' }]);
   });
 
+  it('adds the scanned code to the favorites', async () => {
+    const { services } = await renderScan('Doha');
+
+    await pressControl('checkbox', 'Favourite');
+
+    expect(services.codes.history.listRecords()).toMatchObject([{ favorite: true }]);
+  });
+
+  it('copies a link', async () => {
+    const { ports } = await renderScan('https://example.com/menu');
+
+    await pressButton('Copy');
+
+    expect(ports.clipboard.copiedTexts).toEqual(['https://example.com/menu']);
+  });
+
+  it('shares the readable text of a contact', async () => {
+    const { ports } = await renderScan('MECARD:N:Test Office;TEL:+97400000000;;');
+
+    await pressButton('Share');
+
+    expect(ports.textSharer.sharedTexts).toEqual(['Test Office\n+97400000000']);
+  });
+
+  it.each([
+    ['https://bank.example@evil.example', 'This link may be misleading'],
+    ['http://example.com', 'This link isn’t encrypted'],
+    ['WIFI:T:WPA2-EAP;S:office;P:secret12;;', 'Join this network in Wi-Fi settings'],
+  ])('warns about %s', async (content, expectedTitle) => {
+    await renderScan(content);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('says when the system refuses a network', async () => {
+    const { ports } = await renderScan(ESCAPED_WIFI);
+    ports.wifiConnector.outcome = 'failed';
+
+    await pressButton('Join Wi-Fi');
+
+    expect(await screen.findByText('Couldn’t add the network')).toBeOnTheScreen();
+  });
+
+  it('says that a damaged image cannot be opened', async () => {
+    const { ports } = await renderRoute('/codes/scan');
+    ports.photoLibrary.selectedName = 'damagedFile';
+
+    await pickImage();
+
+    expect(await screen.findByText('Couldn’t open that image')).toBeOnTheScreen();
+  });
+
+  it('restarts a camera that failed on Retry', async () => {
+    const { ports } = await renderRoute('/codes/scan');
+    ports.camera.isAvailable.setValue(false);
+    await pressButton('Continue');
+    await screen.findByText('The camera didn’t start');
+    ports.camera.isAvailable.setValue(true);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Point at a QR code or barcode')).toBeOnTheScreen();
+  });
+
+  it('shows the result when the history cannot be written', async () => {
+    const { ports } = await renderRoute('/codes/scan');
+    jest.spyOn(ports.keyValueStore, 'setString').mockImplementation(() => {
+      throw new Error('the disk is full');
+    });
+
+    await pickImage();
+
+    expect(await screen.findByText('QR code · Couldn’t save to history')).toBeOnTheScreen();
+  });
+
   it('says when no app can open the code', async () => {
     const { ports } = await renderScan('tel:0000');
     ports.linkOpener.hasHandler = false;
@@ -173,6 +248,35 @@ describe('the scanner', () => {
 });
 
 describe('the creator', () => {
+  it('previews the code as soon as the form is valid', async () => {
+    await renderRoute('/codes/create');
+
+    await enterText('Link', 'example.com');
+
+    expect(screen.getByRole('img', { name: 'QR code' })).toBeOnTheScreen();
+  });
+
+  it('saves the latest long text before its preview has updated', async () => {
+    const { services } = await renderRoute('/codes/create');
+    const text = 'مرحبا'.repeat(40);
+    await pressControl('radio', 'Text');
+    await enterText('Text', text);
+
+    await pressButton('Save PNG');
+    await screen.findByText('Saved to your photos');
+
+    expect(services.codes.history.listRecords()).toMatchObject([{ content: text }]);
+  });
+
+  it('names the empty network name on Save PNG', async () => {
+    await renderRoute('/codes/create');
+    await pressControl('radio', 'Wi-Fi');
+
+    await pressButton('Save PNG');
+
+    expect(screen.getByText('Enter the network name.')).toBeOnTheScreen();
+  });
+
   it('records a code once when it is both saved and shared', async () => {
     const { ports, services } = await renderRoute('/codes/create');
     await enterText('Link', 'example.com');
@@ -244,6 +348,15 @@ describe('the history', () => {
 
     expect(screen.getByRole('button', { name: 'Join Wi-Fi' })).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'QR code' })).toBeOnTheScreen();
+  });
+
+  it('saves the code of a record as a PNG', async () => {
+    await renderHistory();
+    await pressButton(/^Majlis-Guest/);
+
+    await pressButton('Save PNG');
+
+    expect(await screen.findByText('Saved to your photos')).toBeOnTheScreen();
   });
 
   it.each([

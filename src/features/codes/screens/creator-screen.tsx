@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -30,18 +30,14 @@ import type { Notice } from '../hooks/notice';
 import { useCodeForm } from '../hooks/use-code-form';
 import { useCreatedRecord } from '../hooks/use-created-record';
 import { usePngExport } from '../hooks/use-png-export';
+import { usePreviewCode } from '../hooks/use-preview-code';
 
 export function CreatorScreen() {
   const { t } = useTranslation(['codes', 'common']);
   const showToast = useShowToast();
   const form = useCodeForm();
-  // Deferred, so that a keystroke does not wait for the encoder.
-  const previewContent = useDeferredValue(form.content);
-  const previewCode = useMemo(
-    () => (previewContent === null ? null : createQrCode(previewContent)),
-    [previewContent],
-  );
-  const isTooLong = previewContent !== null && previewCode === null;
+  const preview = usePreviewCode(form.content);
+  const isTooLong = preview.content !== null && preview.qrCode === null;
   const record = useCreatedRecord(form.content);
   const exportPng = usePngExport();
   const [failure, setFailure] = useState<Notice | null>(null);
@@ -124,7 +120,7 @@ export function CreatorScreen() {
           />
         ))}
       </ChipGroup>
-      <CreatorPreview content={previewContent} qrCode={previewCode} />
+      <CreatorPreview {...preview} />
       <Card key={form.kind}>
         <CreatorFields form={form} />
         {isTooLong && <FieldError message={t('creator.tooLong')} />}
