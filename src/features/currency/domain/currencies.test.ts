@@ -61,6 +61,10 @@ describe('searchCurrencies', () => {
     ['اماراتي', 'AED'],
     ['الريال السعودي', 'SAR'],
     ['روبيه هنديه', 'INR'],
+    ['السعودية', 'SAR'],
+    ['تركيا', 'TRY'],
+    ['philippines', 'PHP'],
+    ['sterling', 'GBP'],
   ])('finds “%s”', (query, code) => {
     expect(listMatchingCodes(query)).toEqual([code]);
   });

@@ -5,6 +5,8 @@ import currencyList from './currencies.json';
 export interface Currency {
   code: string;
   name: { en: string; ar: string };
+  /** The country's names in both languages, and common aliases. */
+  searchTerms: string;
   fractionDigits: number;
 }
 
@@ -21,6 +23,7 @@ export function getCurrency(code: string): Currency {
     CURRENCIES.find((currency) => currency.code === code) ?? {
       code,
       name: { en: code, ar: code },
+      searchTerms: '',
       fractionDigits: DEFAULT_FRACTION_DIGITS,
     }
   );
@@ -30,7 +33,7 @@ export function formatCurrencyAmount(amount: number, code: string): string {
   return formatResult(amount, getCurrency(code).fractionDigits);
 }
 
-/** Groups the `codes` whose code or name in either language matches `query`. */
+/** Groups the `codes` whose code, name or country in either language matches `query`. */
 export function searchCurrencies(codes: readonly string[], query: string) {
   // The names have no definite article, and people type one: الريال السعودي.
   const matchesQuery = createSearchMatcher(query.replace(/(^|\s)ال(?=\S)/g, '$1'));
@@ -38,8 +41,8 @@ export function searchCurrencies(codes: readonly string[], query: string) {
     groupCodes
       .filter((code) => codes.includes(code))
       .map(getCurrency)
-      .filter(({ code, name }) =>
-        matchesQuery(normalizeSearchText(`${code} ${name.en} ${name.ar}`)),
+      .filter(({ code, name, searchTerms }) =>
+        matchesQuery(normalizeSearchText(`${code} ${name.en} ${name.ar} ${searchTerms}`)),
       );
   const otherCodes = codes.filter(
     (code) => !GULF_CODES.includes(code) && !COMMON_CODES.includes(code),

@@ -34,8 +34,8 @@ function convertFromBase(baseAmount: number, scale: UnitScale): number {
 }
 
 /**
- * Returns null when a unit id is unknown, the units measure different quantities, or the result
- * is not finite, as for 0 km/L in L/100 km.
+ * Returns null when a unit id is unknown, the units measure different quantities, or `amount` or
+ * the result is not finite, as for 0 km/L in L/100 km.
  */
 export function convertUnit(amount: number, fromUnitId: string, toUnitId: string): number | null {
   const fromUnit = UNITS_BY_ID.get(fromUnitId);
@@ -44,7 +44,7 @@ export function convertUnit(amount: number, fromUnitId: string, toUnitId: string
     return null;
   }
   const result = convertFromBase(convertToBase(amount, fromUnit.scale), toUnit.scale);
-  if (!Number.isFinite(result)) {
+  if (!Number.isFinite(amount) || !Number.isFinite(result)) {
     return null;
   }
   const roundedText =

@@ -38,6 +38,8 @@ export const UNIT_SCALES = {
     millimeter: 0.001,
     micrometer: 1e-6,
     'nautical-mile': NAUTICAL_MILE_METERS,
+    decimeter: 0.1,
+    nanometer: 1e-9,
   },
   area: {
     'square-meter': 1,
@@ -51,6 +53,7 @@ export const UNIT_SCALES = {
     'square-mile': MILE_METERS ** 2,
     'square-centimeter': 1e-4,
     'square-inch': INCH_METERS ** 2,
+    'square-millimeter': 1e-6,
   },
   volume: {
     liter: 1,
@@ -69,6 +72,9 @@ export const UNIT_SCALES = {
     'cubic-foot': 1000 * FOOT_METERS ** 3,
     'cubic-inch': 1000 * INCH_METERS ** 3,
     barrel: 42 * US_GALLON_LITERS,
+    'cubic-centimeter': 0.001,
+    'cubic-yard': 1000 * YARD_METERS ** 3,
+    'cup-metric': 0.25,
   },
   weight: {
     kilogram: 1000,
@@ -83,6 +89,8 @@ export const UNIT_SCALES = {
     stone: 14 * POUND_GRAMS,
     tonne: 1e6,
     ton: 2000 * POUND_GRAMS,
+    microgram: 1e-6,
+    grain: GRAIN_GRAMS,
   },
   temperature: {
     celsius: 1,
@@ -105,6 +113,7 @@ export const UNIT_SCALES = {
     month: GREGORIAN_YEAR_SECONDS / 12,
     year: GREGORIAN_YEAR_SECONDS,
     millisecond: 0.001,
+    microsecond: 1e-6,
   },
   data: {
     gigabyte: 1e9,
@@ -120,6 +129,8 @@ export const UNIT_SCALES = {
     kilobit: 1e3 / 8,
     megabit: 1e6 / 8,
     gigabit: 1e9 / 8,
+    petabyte: 1e15,
+    terabit: 1e12 / 8,
   },
   energy: {
     kilocalorie: 4184,
@@ -130,6 +141,8 @@ export const UNIT_SCALES = {
     'watt-hour': HOUR_SECONDS,
     'british-thermal-unit-it': INTERNATIONAL_BTU_JOULES,
     'british-thermal-unit': (4.184 * POUND_GRAMS * 5) / 9,
+    megajoule: 1e6,
+    'megawatt-hour': 1e6 * HOUR_SECONDS,
   },
   pressure: {
     'pound-force-per-square-inch': POUND_FORCE_NEWTONS / INCH_METERS ** 2,
@@ -141,6 +154,7 @@ export const UNIT_SCALES = {
     hectopascal: 100,
     millibar: 100,
     pascal: 1,
+    megapascal: 1e6,
   },
   fuelEconomy: {
     'kilometer-per-liter': 1,
@@ -164,6 +178,8 @@ export const UNIT_SCALES = {
     megawatt: 1e6,
     'british-thermal-unit-it-per-hour': INTERNATIONAL_BTU_JOULES / HOUR_SECONDS,
     'ton-of-refrigeration': (12_000 * INTERNATIONAL_BTU_JOULES) / HOUR_SECONDS,
+    milliwatt: 0.001,
+    gigawatt: 1e9,
   },
 } as const satisfies Record<string, Record<string, UnitScale>>;
 
