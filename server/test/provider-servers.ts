@@ -35,7 +35,9 @@ export async function startProviderServers(getNowMs: () => number) {
     }
     if (service === 'gold-api') {
       const updatedAt = new Date(getNowMs()).toISOString();
-      return { state: goldApi, body: { symbol, price: goldApi.values[symbol], updatedAt } };
+      const price = goldApi.values[symbol];
+      const otherFields = { currency: 'USD', exchangeRate: 1, updatedAtReadable: 'just now' };
+      return { state: goldApi, body: { symbol, price, updatedAt, ...otherFields } };
     }
     const state = version === 'latest' ? currencyApi : currencyApiHistory;
     const entries = Object.entries(state.values).map(([key, value]) => [key.toLowerCase(), value]);
