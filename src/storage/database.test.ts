@@ -265,6 +265,22 @@ describe('replaceDataset', () => {
     expect(listDistinct(states)).toEqual([SEEDED_STATE, REPLACEMENT]);
   });
 
+  it('leaves none of its keys after a failed write', async () => {
+    const { store, database } = createSeededDatabase();
+    const originalKeys = store.listKeys();
+    const { setString } = store;
+    store.setString = (key, value) => {
+      if (key.includes('/events/')) {
+        throw new Error('disk is full');
+      }
+      setString(key, value);
+    };
+
+    await expect(database.replaceDataset(REPLACEMENT)).rejects.toThrow('disk is full');
+
+    expect(store.listKeys()).toEqual(originalKeys);
+  });
+
   it('keeps data that is not backed up', async () => {
     const { database } = createSeededDatabase();
     database.deviceState.setValue({ count: 3 });

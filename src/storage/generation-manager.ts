@@ -102,15 +102,18 @@ export function createGenerationManager(
      */
     async replaceDataset(dataset: Dataset, batchOptions?: BatchOptions): Promise<void> {
       const current = createEmptyGeneration();
-      await runInBatches(
-        listGenerationValues(current, definitions, dataset),
-        writeValue,
-        batchOptions,
-      );
-      switchGeneration({
-        current,
-        previous: { ...pointer.current, replacedAtMs: clock.getNowMs(), cause: 'restore' },
-      });
+      const values = listGenerationValues(current, definitions, dataset);
+      try {
+        await runInBatches(values, writeValue, batchOptions);
+        switchGeneration({
+          current,
+          previous: { ...pointer.current, replacedAtMs: clock.getNowMs(), cause: 'restore' },
+        });
+      } catch (error) {
+        // On a full disk, the partial generation holds the space that later saves need.
+        deleteUnreferencedGenerations(store, pointer);
+        throw error;
+      }
     },
 
     /** Returns when the data was last replaced, or null when that can no longer be undone. */
