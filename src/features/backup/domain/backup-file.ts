@@ -1,3 +1,5 @@
+import { instantSchema } from '../../../lib/calendar/schemas.ts';
+
 export const BACKUP_FORMAT = 'reminders-toolbox-backup';
 /** The name of the JSON file inside a password-protected ZIP. */
 export const ZIP_ENTRY_NAME = 'reminders-toolbox.json';
@@ -10,21 +12,17 @@ export interface BackupFile {
   data: Record<string, object[]>;
 }
 
-/** `rowNumber` counts from 1 within its collection. */
-export interface RowLocation {
-  collection: string;
-  rowNumber: number;
-}
+export type RowDefect =
+  | { cause: 'invalidField' | 'danglingReference'; field: string }
+  | { cause: 'invalidRow' | 'duplicateId' };
 
-export type RowProblem = RowLocation &
-  (
-    | { cause: 'invalidField'; field: string }
-    | { cause: 'invalidRow' | 'duplicateId' }
-    | { cause: 'danglingReference'; field: string }
-  );
+/** `rowNumber` counts from 1 within its collection. */
+export type RowProblem = RowDefect & { collection: string; rowNumber: number };
 
 export type BackupProblem =
-  | { cause: 'empty' | 'tooLarge' | 'notUtf8' | 'incomplete' | 'notBackup' | 'newerVersion' }
+  | { cause: 'empty' | 'tooLarge' | 'notUtf8' | 'incomplete' | 'invalidJson' }
+  | { cause: 'notBackup' | 'newerVersion' }
+  | { cause: 'invalidEnvelope'; field: string }
   | { cause: 'passwordRequired' | 'wrongPassword' }
   | { cause: 'missingCollection' | 'unknownCollection'; collection: string }
   | RowProblem;
@@ -56,21 +54,31 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-function parseJson(text: string): unknown {
-  if (text.trim() === '') {
-    throw new InvalidBackupError({ cause: 'empty' });
+function getSyntaxErrorCause(text: string) {
+  const trimmedText = text.trim();
+  if (trimmedText === '') {
+    return 'empty';
   }
+  if (trimmedText.startsWith('{') && !trimmedText.endsWith('}')) {
+    return 'incomplete';
+  }
+  return text.includes(BACKUP_FORMAT) ? 'invalidJson' : 'notBackup';
+}
+
+function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new InvalidBackupError({
-      cause: text.trimStart().startsWith('{') ? 'incomplete' : 'notBackup',
-    });
+    throw new InvalidBackupError({ cause: getSyntaxErrorCause(text) });
   }
 }
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function createEnvelopeError(field: string): InvalidBackupError {
+  return new InvalidBackupError({ cause: 'invalidEnvelope', field });
 }
 
 /** Checks the envelope only, and throws `InvalidBackupError`. */
@@ -80,19 +88,21 @@ export function parseBackupFile(bytes: Uint8Array, supportedVersion: number): Ba
     throw new InvalidBackupError({ cause: 'notBackup' });
   }
   const { schemaVersion, createdAt, data } = file;
-  if (typeof schemaVersion === 'number' && schemaVersion > supportedVersion) {
+  if (typeof schemaVersion !== 'number' || !Number.isInteger(schemaVersion) || schemaVersion < 1) {
+    throw createEnvelopeError('schemaVersion');
+  }
+  if (schemaVersion > supportedVersion) {
     throw new InvalidBackupError({ cause: 'newerVersion' });
   }
-  const hasVersion =
-    typeof schemaVersion === 'number' && Number.isInteger(schemaVersion) && schemaVersion >= 1;
-  const hasCreationTime = typeof createdAt === 'string' && !Number.isNaN(Date.parse(createdAt));
-  if (
-    !hasVersion ||
-    !hasCreationTime ||
-    !isObject(data) ||
-    !Object.values(data).every(Array.isArray)
-  ) {
-    throw new InvalidBackupError({ cause: 'incomplete' });
+  if (!instantSchema.isValidSync(createdAt, { strict: true })) {
+    throw createEnvelopeError('createdAt');
+  }
+  if (!isObject(data)) {
+    throw createEnvelopeError('data');
+  }
+  const nonArrayName = Object.keys(data).find((name) => !Array.isArray(data[name]));
+  if (nonArrayName !== undefined) {
+    throw createEnvelopeError(nonArrayName);
   }
   return { schemaVersion, createdAt, data: data as BackupFile['data'] };
 }

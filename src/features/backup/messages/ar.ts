@@ -29,6 +29,8 @@ export const ar: ArabicCatalog<typeof en> = {
     restored: 'استُعيدت النسخة',
     refusedTitle: 'تتعذّر استعادة هذا الملف',
     refusedMessage: '{{cause}} لم تتغيّر بياناتك.',
+    failedTitle: 'تعذّرت استعادة النسخة',
+    failedMessage: 'قد تكون مساحة الهاتف ممتلئة. وفّر مساحة ثم حاول مجددًا. لم تتغيّر بياناتك.',
     chooseAnother: 'اختيار ملف آخر',
   },
   password: {
@@ -66,6 +68,8 @@ export const ar: ArabicCatalog<typeof en> = {
     tooLarge: 'حجمه يتجاوز الحد، وهو 100 م.ب.',
     notUtf8: 'ليس نسخة احتياطية، أو حُفظ بترميز غير UTF-8.',
     incomplete: 'الملف ناقص أو تالف.',
+    invalidJson: 'عُدّل الملف أو نقص منه جزء، فلم يعد بصيغة JSON سليمة.',
+    invalidEnvelope: 'قيمة «{{field}}» فيه مفقودة أو غير صالحة.',
     passwordRequired: 'يحتاج إلى كلمة مرور.',
     wrongPassword: 'كلمة المرور غير صحيحة. حاول مرة أخرى.',
     notBackup: 'ليس نسخة احتياطية من هذا التطبيق.',

@@ -24,6 +24,9 @@ export const en = {
     restored: 'Backup restored',
     refusedTitle: 'This file can’t be restored',
     refusedMessage: '{{cause}} Your data hasn’t changed.',
+    failedTitle: 'Couldn’t restore the backup',
+    failedMessage:
+      'The phone may be out of space. Free some and try again. Your data hasn’t changed.',
     chooseAnother: 'Choose another file',
   },
   password: {
@@ -62,6 +65,8 @@ export const en = {
     tooLarge: 'It is larger than the limit of 100 MB.',
     notUtf8: 'It isn’t a backup, or it was saved in an encoding other than UTF-8.',
     incomplete: 'The file is cut short or damaged.',
+    invalidJson: 'It was edited or cut short, and is no longer valid JSON.',
+    invalidEnvelope: 'Its “{{field}}” is missing or invalid.',
     passwordRequired: 'It needs a password.',
     wrongPassword: 'That password didn’t work. Try again.',
     notBackup: 'It isn’t a backup from this app.',

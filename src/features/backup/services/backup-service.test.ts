@@ -132,6 +132,23 @@ describe('restore', () => {
   });
 });
 
+describe('checking a backup', () => {
+  it('reports progress that rises to 1 across the collections', async () => {
+    const app = createAppWithTasks('A', 'B');
+    await createBackupText(app);
+    const { backup } = app.services;
+    const fractions = [];
+
+    await backup.readBackup(await backup.pickBackupFile(), {
+      onProgress: (fraction) => fractions.push(fraction),
+    });
+
+    expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+    // The file has 5 categories, 2 tasks and 2 alerts.
+    expect(fractions).toEqual(expect.arrayContaining([5 / 9, 7 / 9, 1]));
+  });
+});
+
 describe('a re-saved backup', () => {
   const reverseKeys = (_key, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
@@ -169,6 +186,28 @@ describe('an invalid file', () => {
       'UTF-16',
       (text) => new Uint8Array(Buffer.from(`\ufeff${text}`, 'utf16le')),
       { cause: 'notUtf8' },
+    ],
+    ['holding a trailing comma', (text) => text.replace(/]}}$/, '],}}'), { cause: 'invalidJson' }],
+    ['preceded by a comment', (text) => `// My backup\n${text}`, { cause: 'invalidJson' }],
+    [
+      'holding its version as text',
+      edit((backup) => (backup.schemaVersion = '1')),
+      { cause: 'invalidEnvelope', field: 'schemaVersion' },
+    ],
+    [
+      'dated without an offset',
+      edit((backup) => (backup.createdAt = '2027-01-10 12:20')),
+      { cause: 'invalidEnvelope', field: 'createdAt' },
+    ],
+    [
+      'missing its data',
+      edit((backup) => delete backup.data),
+      { cause: 'invalidEnvelope', field: 'data' },
+    ],
+    [
+      'holding an object in place of a collection',
+      edit(({ data }) => (data.tasks = {})),
+      { cause: 'invalidEnvelope', field: 'tasks' },
     ],
     ['plain text', () => 'title,date', { cause: 'notBackup' }],
     ['other JSON', () => '{"name":"package"}', { cause: 'notBackup' }],

@@ -2,7 +2,7 @@ import { ValidationError } from 'yup';
 
 import { runInBatches, type BatchOptions } from '../../../lib/async';
 import type { Dataset, StorageDefinition } from '../../../storage';
-import { InvalidBackupError, type RowLocation, type RowProblem } from '../domain/backup-file';
+import { InvalidBackupError, type RowDefect, type RowProblem } from '../domain/backup-file';
 
 const VALIDATION_OPTIONS = { strict: true };
 
@@ -11,49 +11,69 @@ interface ValidationOptions extends BatchOptions {
   onProblem(problem: RowProblem): void;
 }
 
-/** A document is one row, so a second one duplicates the first. A log entry need not have an id. */
-function getRowId(definition: StorageDefinition, row: object): unknown {
-  return definition.kind === 'document' ? definition.name : Reflect.get(row, 'id');
-}
+type Row = Record<string, unknown>;
+type IdsByCollection = Map<string, Set<unknown>>;
 
-function findSchemaProblem(
-  definition: StorageDefinition,
-  row: object,
-  location: RowLocation,
-): RowProblem | null {
+function findSchemaDefect({ schema }: StorageDefinition, row: Row): RowDefect | null {
   try {
-    definition.schema.validateSync(row, VALIDATION_OPTIONS);
+    schema.validateSync(row, VALIDATION_OPTIONS);
     return null;
   } catch (error) {
     const field = error instanceof ValidationError ? error.path : undefined;
-    return field
-      ? { ...location, cause: 'invalidField', field }
-      : { ...location, cause: 'invalidRow' };
+    return field ? { cause: 'invalidField', field } : { cause: 'invalidRow' };
   }
 }
 
-function findRowProblem(
-  definition: StorageDefinition,
-  row: object,
-  location: RowLocation,
-  idsByCollection: Map<string, Set<unknown>>,
-): RowProblem | null {
-  const schemaProblem = findSchemaProblem(definition, row, location);
-  if (schemaProblem !== null) {
-    return schemaProblem;
-  }
-  const id = getRowId(definition, row);
-  if (id !== undefined && idsByCollection.get(definition.name)?.has(id)) {
-    return { ...location, cause: 'duplicateId' };
-  }
-  const danglingKey = definition.foreignKeys?.find(
-    ({ field, collectionName }) =>
-      !idsByCollection.get(collectionName)?.has(Reflect.get(row, field)),
+function findDanglingReference(
+  { foreignKeys }: StorageDefinition,
+  row: Row,
+  idsByCollection: IdsByCollection,
+): RowDefect | null {
+  const danglingKey = foreignKeys?.find(
+    ({ field, collectionName }) => !idsByCollection.get(collectionName)?.has(row[field]),
   );
-  return danglingKey ? { ...location, cause: 'danglingReference', field: danglingKey.field } : null;
+  return danglingKey ? { cause: 'danglingReference', field: danglingKey.field } : null;
 }
 
-function checkCollectionNames(dataset: Dataset, names: string[]): void {
+/** Returns the valid `rows`, and adds their ids to `idsByCollection`. */
+async function validateRows(
+  definition: StorageDefinition,
+  rows: Row[],
+  idsByCollection: IdsByCollection,
+  { onProblem, onProgress }: ValidationOptions,
+): Promise<Row[]> {
+  const validRows: Row[] = [];
+  const ids = new Set<unknown>();
+  idsByCollection.set(definition.name, ids);
+
+  /** A document is one row, so a second one duplicates the first. A log entry may have no id. */
+  function registerId(row: Row): RowDefect | null {
+    const id = definition.kind === 'document' ? definition.name : row.id;
+    if (id !== undefined && ids.has(id)) {
+      return { cause: 'duplicateId' };
+    }
+    ids.add(id);
+    return null;
+  }
+
+  function validateRow(row: Row, index: number): void {
+    const defect =
+      findSchemaDefect(definition, row) ??
+      findDanglingReference(definition, row, idsByCollection) ??
+      registerId(row);
+    if (defect === null) {
+      validRows.push(row);
+    } else {
+      onProblem({ ...defect, collection: definition.name, rowNumber: index + 1 });
+    }
+  }
+
+  await runInBatches(rows, validateRow, { onProgress });
+  return validRows;
+}
+
+function checkCollectionNames(dataset: Dataset, definitions: readonly StorageDefinition[]): void {
+  const names = definitions.map(({ name }) => name);
   const missingName = names.find((name) => !Object.hasOwn(dataset, name));
   if (missingName !== undefined) {
     throw new InvalidBackupError({ cause: 'missingCollection', collection: missingName });
@@ -73,35 +93,20 @@ export async function validateDataset(
   definitions: readonly StorageDefinition[],
   { onProblem, onProgress }: ValidationOptions,
 ): Promise<Dataset> {
-  const names = definitions.map(({ name }) => name);
-  checkCollectionNames(dataset, names);
+  checkCollectionNames(dataset, definitions);
 
-  const validDataset: Dataset = Object.fromEntries(names.map((name) => [name, []]));
-  const idsByCollection = new Map(names.map((name) => [name, new Set<unknown>()]));
-  const entries = definitions.flatMap((definition) =>
-    (dataset[definition.name] ?? []).map((row, index) => ({
-      definition,
-      row,
-      rowNumber: index + 1,
-    })),
-  );
-  await runInBatches(
-    entries,
-    ({ definition, row, rowNumber }) => {
-      const problem = findRowProblem(
-        definition,
-        row,
-        { collection: definition.name, rowNumber },
-        idsByCollection,
-      );
-      if (problem === null) {
-        validDataset[definition.name]?.push(row);
-        idsByCollection.get(definition.name)?.add(getRowId(definition, row));
-      } else {
-        onProblem(problem);
-      }
-    },
-    { onProgress },
-  );
+  const totalRowCount = Object.values(dataset).reduce((count, rows) => count + rows.length, 0);
+  const validDataset: Dataset = {};
+  const idsByCollection: IdsByCollection = new Map();
+  let checkedRowCount = 0;
+  for (const definition of definitions) {
+    const rows = dataset[definition.name] as Row[];
+    validDataset[definition.name] = await validateRows(definition, rows, idsByCollection, {
+      onProblem,
+      onProgress: (fraction) =>
+        onProgress?.((checkedRowCount + fraction * rows.length) / Math.max(totalRowCount, 1)),
+    });
+    checkedRowCount += rows.length;
+  }
   return validDataset;
 }
