@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { BackUpRow } from './back-up-row';
 import { RestoreRow } from './restore-row';
 
 export function DataSection() {
-  const { t } = useTranslation('backup');
+  const { t, i18n } = useTranslation(['backup', 'common']);
   const backup = useBackupService();
   const formatter = useFormatter();
   const { today } = useCurrentTime();
@@ -29,8 +30,13 @@ export function DataSection() {
 
   async function undoRestore() {
     setIsConfirmingUndo(false);
-    await backup.undoRestore();
-    showToast({ icon: Undo2, message: t('undo.undone') });
+    try {
+      await backup.undoRestore();
+      // `t` is fixed to the language from before the undo.
+      showToast({ icon: Undo2, message: i18n.t('backup:undo.undone') });
+    } catch {
+      showToast({ icon: CircleAlert, message: t('common:saveFailed') });
+    }
   }
 
   return (

@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { getLocalDate } from '../../../lib/calendar';
 import { formatDecimal } from '../../../lib/numbers';
@@ -23,6 +24,8 @@ const SUMMARIZED_COLLECTIONS = [
   'codeRecords',
   'zakatEntries',
 ] as const;
+/** In a lower window, the icon and full-height rows would push Cancel out of view. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 interface RestoreConfirmationProps {
   backup: BackupFile;
@@ -34,6 +37,7 @@ export function RestoreConfirmation({ backup, onConfirm, onCancel }: RestoreConf
   const { t } = useTranslation('backup');
   const formatter = useFormatter();
   const { timeZone } = useCurrentTime();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const date = formatter.formatDate(getLocalDate(Date.parse(backup.createdAt), timeZone), {
     hasYear: true,
   });
@@ -44,7 +48,7 @@ export function RestoreConfirmation({ backup, onConfirm, onCancel }: RestoreConf
 
   return (
     <ConfirmDialog
-      icon={History}
+      icon={isCompact ? undefined : History}
       title={t('restore.confirmTitle')}
       message={t('restore.confirmMessage', { date })}
       actions={[{ label: t('restore.confirm'), variant: 'destructive', onPress: onConfirm }]}
@@ -56,7 +60,7 @@ export function RestoreConfirmation({ backup, onConfirm, onCancel }: RestoreConf
           .map(({ name, rowCount }) => (
             <Fragment key={name}>
               <Separator />
-              <Row accessible justify="space-between" style={{ minHeight: 36 }}>
+              <Row accessible justify="space-between" style={{ minHeight: isCompact ? 32 : 36 }}>
                 <Text variant="subhead" color="textSecondary">
                   {t(`contents.${name}`)}
                 </Text>

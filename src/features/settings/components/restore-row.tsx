@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileX from 'lucide-react-native/icons/file-x';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
@@ -15,12 +16,13 @@ type RestoreState =
   | { step: 'checking' | 'progress'; fraction: number }
   | { step: 'locked'; file: PickedFile; wasRejected: boolean }
   | { step: 'confirming'; backup: BackupFile }
-  | { step: 'refused'; error: unknown };
+  | { step: 'refused'; error: unknown }
+  | { step: 'writeFailed'; backup: BackupFile };
 
 const IDLE_STATE: RestoreState = { step: 'idle' };
 
 export function RestoreRow({ onUndo }: { onUndo: () => void }) {
-  const { t } = useTranslation(['backup', 'common']);
+  const { t, i18n } = useTranslation(['backup', 'common']);
   const service = useBackupService();
   const showToast = useShowToast();
   const describeError = useDescribeBackupError();
@@ -65,9 +67,10 @@ export function RestoreRow({ onUndo }: { onUndo: () => void }) {
     try {
       await service.restoreBackup(backup, { onProgress });
       returnToIdle();
-      showToast({ message: t('restore.restored'), onUndo });
-    } catch (error) {
-      setState({ step: 'refused', error });
+      // `t` is fixed to the language from before the restore.
+      showToast({ message: i18n.t('backup:restore.restored'), onUndo });
+    } catch {
+      setState({ step: 'writeFailed', backup });
     }
   }
 
@@ -91,6 +94,16 @@ export function RestoreRow({ onUndo }: { onUndo: () => void }) {
         <RestoreConfirmation
           backup={state.backup}
           onConfirm={() => restoreBackup(state.backup)}
+          onCancel={returnToIdle}
+        />
+      )}
+      {state.step === 'writeFailed' && (
+        <ConfirmDialog
+          icon={CircleAlert}
+          title={t('restore.failedTitle')}
+          message={t('restore.failedMessage')}
+          actions={[{ label: t('common:retry'), onPress: () => restoreBackup(state.backup) }]}
+          cancelLabel={t('common:close')}
           onCancel={returnToIdle}
         />
       )}

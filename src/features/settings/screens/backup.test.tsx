@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { MS_PER_DAY } from '../../../lib/calendar';
 import { createBackupText, offerBackupFile } from '../../../../test/builders/backup';
-import { addTask } from '../../../../test/builders/reminders';
+import { addTask, buildTimeRule } from '../../../../test/builders/reminders';
 import {
   createPlatformApp,
   enterText,
@@ -74,6 +74,56 @@ describe('backup in Settings', () => {
 
     await screen.findByText('Restore undone');
     expect(app.services.reminders.tasks.listRecords()).toEqual([]);
+  });
+
+  it('confirms a restore in the language of the backup', async () => {
+    const source = createPlatformApp();
+    source.services.preferences.updatePreferences({ language: 'ar' });
+    const app = createPlatformApp();
+    offerBackupFile(app, await createBackupText(source));
+    await renderApp(app, '/settings');
+
+    await pressButton('Restore from a file');
+    await pressButton('Replace data');
+
+    expect(await screen.findByText('استُعيدت النسخة')).toBeOnTheScreen();
+  });
+
+  it('requests the notification permission after restoring an alert', async () => {
+    const source = createPlatformApp();
+    addTask(source, { rules: [buildTimeRule('daily', '2027-01-10T09:00')] });
+    const app = createPlatformApp();
+    app.ports.notificationPermission.status = 'undetermined';
+    offerBackupFile(app, await createBackupText(source));
+    await renderApp(app, '/settings');
+
+    await pressButton('Restore from a file');
+    await pressButton('Replace data');
+
+    expect(await screen.findByText('Get your reminders on time')).toBeOnTheScreen();
+  });
+
+  it('offers to retry a restore that could not be written', async () => {
+    const app = await renderWithBackupOfTwoTasks();
+    app.ports.keyValueStore.maxWriteCount = 0;
+    await pressButton('Replace data');
+    await screen.findByText('Couldn’t restore the backup');
+    app.ports.keyValueStore.maxWriteCount = Infinity;
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+  });
+
+  it('reports an undo that could not be written', async () => {
+    const app = await renderWithBackupOfTwoTasks();
+    await pressButton('Replace data');
+    await pressButton(/^Undo the restore\s?Restored/);
+    app.ports.keyValueStore.maxWriteCount = 0;
+
+    await pressButton('Undo the restore');
+
+    expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
 
   it('refuses two different passwords', async () => {
