@@ -1,4 +1,5 @@
-import { act, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { advanceClockTo, pressNotification } from '../builders/create-test-app';
 import {
@@ -77,6 +78,50 @@ describe('odometer validation', () => {
 });
 
 describe('car care', () => {
+  it('reports a failed deletion of the last reading in the sheet and the toast', async () => {
+    const { app } = await renderVehicle({ odometerKm: 54_600 });
+    await pressButton('Update odometer');
+    await pressButton('Delete last reading');
+    app.ports.keyValueStore.maxWriteCount = 0;
+
+    await pressButton('Delete');
+
+    expect(screen.getAllByText(/^Couldn’t save/, { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  it('saves a service more than 10,000 km ahead only after confirmation', async () => {
+    const { getVehicle } = await renderVehicle();
+    await pressButton('Add service');
+    await enterText('Odometer', '70000');
+
+    await pressButton('Save');
+    expect(getVehicle().odometerKm).toBe(50_000);
+    await pressButton('Yes, save it');
+
+    expect(getVehicle().odometerKm).toBe(70_000);
+  });
+
+  it('asks before discarding a typed service', async () => {
+    await renderVehicle();
+    await pressButton('Add service');
+    await enterText('Cost', '180');
+
+    await act(async () => router.back());
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('saves a changed lead time', async () => {
+    const { getVehicle } = await renderVehicle();
+    await pressButton('Edit car');
+
+    await pressButton(/^Remind me\s?30 days before/);
+    await pressControl('radio', '60 days before');
+    await pressButton('Save');
+
+    await waitFor(() => expect(getVehicle().leadDays).toBe(60));
+  });
+
   it('lists a new car', async () => {
     await renderApp(createPlatformApp(), '/vehicles');
 
@@ -142,6 +187,39 @@ describe('water', () => {
     await pressButton('Undo');
 
     expect(screen.getByLabelText('0 of 2,500 ml today')).toBeOnTheScreen();
+  });
+
+  it('deletes an entry from today’s log', async () => {
+    const app = createPlatformApp();
+    app.services.water.logWater(500);
+    await renderApp(app, '/water');
+
+    await pressButton('Delete 500 ml at 3:20 PM');
+
+    expect(screen.getByText('Nothing logged today')).toBeOnTheScreen();
+  });
+
+  it('summarizes the last 30 days and no earlier one for screen readers', async () => {
+    const app = createPlatformApp();
+    app.services.water.logWater(2000, Date.parse('2026-12-11T12:00+03:00'));
+    app.services.water.logWater(1800, Date.parse('2026-12-12T12:00+03:00'));
+    app.services.water.logWater(1200);
+
+    await renderApp(app, '/water');
+
+    expect(screen.getByLabelText(/Average 100 ml, highest 1,800 ml\.$/)).toBeOnTheScreen();
+  });
+
+  it('plays the success haptic only for the entry that meets the goal', async () => {
+    const app = createPlatformApp();
+    app.services.water.logWater(1750);
+    await renderApp(app, '/water');
+
+    await pressButton('Add 500 ml');
+    await pressButton('Add 250 ml');
+    await pressButton('Add 150 ml');
+
+    expect(app.ports.haptics.playedEffects).toEqual(['light', 'success', 'light']);
   });
 
   it('names the accepted range for another amount', async () => {
@@ -219,6 +297,45 @@ describe('habits', () => {
     expect(screen.getByText('1 day in a row · best 1')).toBeOnTheScreen();
   });
 
+  it('saves the icon, days and reminder of a new habit', async () => {
+    const app = createPlatformApp();
+    await renderApp(app, '/habits');
+    await pressButton('Add habit');
+
+    await enterText('Name', 'Walk');
+    await pressControl('radio', 'Walking');
+    await pressControl('checkbox', 'Friday');
+    await pressControl('switch', 'Remind me');
+    await pressButton('Save');
+
+    await screen.findByRole('checkbox', { name: 'Check in: Walk' });
+    expect(app.services.habits.listHabits()).toMatchObject([
+      { icon: 'walk', days: [0, 1, 2, 3, 4, 6], reminderTime: '20:00' },
+    ]);
+  });
+
+  it('shows the best streak after the current one has ended', async () => {
+    const app = createPlatformApp();
+    addCheckIns(app, addHabit(app), ['2027-01-06', '2027-01-07']);
+
+    await renderApp(app, '/habits');
+
+    expect(screen.getByText('No current streak · best 2')).toBeOnTheScreen();
+  });
+
+  it('summarizes the week for screen readers once the history is collapsed', async () => {
+    const app = createPlatformApp({ now: '2027-01-06T12:00+03:00' });
+    addCheckIns(app, addHabit(app), ['2027-01-06', '2027-01-08', '2027-01-09']);
+    app.ports.clock.setNowMs(Date.parse('2027-01-10T12:00+03:00'));
+    await renderApp(app, '/habits');
+
+    await pressButton(/^Since 30 August/);
+
+    expect(
+      screen.getByRole('button', { name: 'Since 4 January: 3 done, 1 missed', expanded: false }),
+    ).toBeOnTheScreen();
+  });
+
   it('repairs a streak with a check-in for yesterday', async () => {
     const app = createPlatformApp();
     addCheckIns(app, addHabit(app), ['2027-01-08', '2027-01-10']);
@@ -268,6 +385,22 @@ describe('habits', () => {
     await renderApp(createPlatformApp(), '/habits/unknown');
 
     expect(screen.getByText('This habit was deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('the notification permission', () => {
+  it.each([
+    ['water', (app) => enableWaterReminders(app)],
+    ['habit', (app) => addHabit(app, { reminderTime: '09:00' })],
+    ['car', (app) => addVehicle(app, { insuranceExpiry: '2027-06-01' })],
+  ])('is requested for the first %s reminder', async (_tracker, addSchedule) => {
+    const app = createPlatformApp();
+    app.ports.notificationPermission.status = 'undetermined';
+    await renderApp(app, '/tools');
+
+    await act(async () => void addSchedule(app));
+
+    expect(await screen.findByText('Get your reminders on time')).toBeOnTheScreen();
   });
 });
 

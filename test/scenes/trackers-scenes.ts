@@ -100,6 +100,14 @@ const vehicleScenes: Scene[] = [
     prepare: (context) => submitOdometer(context, '546000'),
   },
   {
+    name: 'vehicle-odometer-delete',
+    path: '/vehicles',
+    prepare: async (context) => {
+      await openOdometerSheet(context);
+      await pressButton(context, 'Delete last reading', 'حذف آخر قراءة');
+    },
+  },
+  {
     name: 'vehicle-renewal',
     path: '/vehicles',
     prepare: async (context) => {
@@ -117,6 +125,14 @@ const vehicleScenes: Scene[] = [
   },
   { name: 'vehicle-editor-invalid', path: '/vehicles/new', prepare: pressSave },
   { name: 'vehicle-service-new', path: '/vehicles', prepare: openNewService },
+  {
+    name: 'vehicle-service-edit',
+    path: '/vehicles',
+    prepare: async (context) => {
+      await openVehicle(context);
+      await pressButton(context, '320 QAR', '320 ر.ق');
+    },
+  },
   {
     name: 'vehicle-service-invalid',
     path: '/vehicles',
@@ -140,6 +156,15 @@ const waterScenes: Scene[] = [
       await pressButton(context, 'Add 500 ml', 'إضافة 500 مل');
       await pressButton(context, 'Add 500 ml', 'إضافة 500 مل');
     },
+  },
+  {
+    name: 'water-notifications-denied',
+    path: '/water',
+    prepare: ({ page }) =>
+      page.evaluate(() => {
+        window.preview.ports.notificationPermission.status = 'denied';
+        return window.preview.services.scheduling.reconcile();
+      }),
   },
   {
     name: 'water-amount-invalid',
@@ -189,6 +214,11 @@ const habitScenes: Scene[] = [
   { name: 'habits-list', path: '/habits' },
   { name: 'habits-empty', path: '/habits', scenario: 'empty' },
   { name: 'habits-large', path: '/habits', scenario: 'large' },
+  {
+    name: 'habits-yesterday',
+    path: '/habits',
+    prepare: ({ page }) => page.getByRole('radio').first().click(),
+  },
   {
     name: 'habits-paused-long-name',
     path: '/habits',

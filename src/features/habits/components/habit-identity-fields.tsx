@@ -51,11 +51,15 @@ function IconOption(props: { name: HabitIconName; isSelected: boolean; onPress: 
 
 export function HabitIdentityFields({ control }: { control: Control<HabitDraft> }) {
   const { t } = useTranslation('habits');
-  const name = useController({ control, name: 'name' });
+  // A failed save focuses the input through `ref`, which scrolls it into view.
+  const {
+    field: { ref, ...name },
+    fieldState: { error },
+  } = useController({ control, name: 'name' });
   const icon = useController({ control, name: 'icon' }).field;
   const inputProps = useInputProps({ variant: 'title' });
   const nameError =
-    name.fieldState.error?.type === 'max'
+    error?.type === 'max'
       ? t('editor.nameTooLong', { max: MAX_HABIT_NAME_LENGTH })
       : t('editor.nameRequired');
   return (
@@ -65,15 +69,16 @@ export function HabitIdentityFields({ control }: { control: Control<HabitDraft> 
           <IconTile icon={HABIT_ICONS[icon.value]} tint="habits" size={52} />
           <TextInput
             {...inputProps}
+            ref={ref}
             aria-label={t('editor.name')}
             placeholder={t('editor.namePlaceholder')}
             enterKeyHint="done"
-            value={name.field.value}
-            onChangeText={name.field.onChange}
+            value={name.value}
+            onChangeText={name.onChange}
             style={[inputProps.style, styles.input]}
           />
         </Row>
-        {name.fieldState.error && <FieldError message={nameError} />}
+        {error && <FieldError message={nameError} />}
       </Card>
       <Section title={t('editor.icon')}>
         <Card role="radiogroup" aria-label={t('editor.icon')} gap={0} style={styles.options}>

@@ -14,7 +14,7 @@ export const en = {
     checkIn: 'Check in: {{name}}',
     streak_one: '{{count}} day in a row',
     streak_other: '{{count}} days in a row',
-    noStreak: 'No streak yet',
+    noStreak: 'No current streak',
     best: 'best\u00a0{{best}}',
     showHistory: 'Show more history',
     hideHistory: 'Show this week only',

@@ -7,8 +7,13 @@ import type { Vehicle } from '../domain/vehicle';
 import { useVehiclesService } from '../hooks/use-vehicles-service';
 import { formatDistance } from '../services/describe-vehicle';
 
+interface DeleteReadingButtonProps {
+  vehicle: Vehicle;
+  onSaveFailure: () => void;
+}
+
 /** When a service record sets the odometer, says so in place of the button. */
-export function DeleteReadingButton({ vehicle }: { vehicle: Vehicle }) {
+export function DeleteReadingButton({ vehicle, onSaveFailure }: DeleteReadingButtonProps) {
   const { t } = useTranslation(['vehicles', 'common']);
   const vehicles = useVehiclesService();
   const trySave = useTrySave();
@@ -16,7 +21,9 @@ export function DeleteReadingButton({ vehicle }: { vehicle: Vehicle }) {
 
   function deleteReading() {
     setIsConfirming(false);
-    trySave(() => vehicles.deleteLatestReading(vehicle.id));
+    if (!trySave(() => vehicles.deleteLatestReading(vehicle.id))) {
+      onSaveFailure();
+    }
   }
 
   if (vehicle.odometerReadings.at(-1)?.odometerKm !== vehicle.odometerKm) {

@@ -84,7 +84,7 @@ export function OdometerSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose:
       {hasSaveFailed && <FieldError message={t('common:saveFailed')} />}
       <Column gap={SPACING.sm}>
         <Button label={t('common:save')} onPress={submitReading} />
-        <DeleteReadingButton vehicle={vehicle} />
+        <DeleteReadingButton vehicle={vehicle} onSaveFailure={() => setHasSaveFailed(true)} />
       </Column>
     </BottomSheet>
   );
