@@ -1,6 +1,7 @@
 import { createMutableValue } from '../../src/lib/events';
 import type { DeliveryPorts } from '../../src/ports/delivery-ports';
 import type { FakeCorePorts } from './create-fake-core-ports';
+import { createFakeNotificationChannels } from './fake-notification-channels';
 import { createFakeNotificationScheduler } from './fake-notification-scheduler';
 import { createFakePermissionManager } from './fake-permission-manager';
 
@@ -14,10 +15,12 @@ export function createFakeDeliveryPorts(corePorts: FakeCorePorts) {
   const createAndroidAccess = () => (isAndroid ? createFakePermissionManager('granted') : null);
   const permissions = {
     notificationPermission: createFakePermissionManager(),
+    notificationChannels: isAndroid ? createFakeNotificationChannels() : null,
     importantAlertAccess: createFakePermissionManager('granted'),
     exactAlarmAccess: createAndroidAccess(),
     batteryExemption: createAndroidAccess(),
     hibernationExemption: createAndroidAccess(),
+    immediateDelivery: isAndroid ? null : createFakePermissionManager('granted'),
   };
   const ports = {
     ...permissions,

@@ -1,10 +1,12 @@
 import { toInstantMs } from '../../src/lib/calendar';
 import { findNextPatternTime } from '../../src/lib/notifications/calendar-pattern';
 import {
+  getChannelId,
   resolveDeliveredRequest,
   type NotificationRequest,
 } from '../../src/lib/notifications/request';
 import type { FakeCorePorts } from './create-fake-core-ports';
+import type { FakeNotificationChannels } from './fake-notification-channels';
 import type { FakePermissionManager } from './fake-permission-manager';
 
 const IOS_MAX_PENDING_COUNT = 64;
@@ -20,13 +22,14 @@ interface Alarm {
 
 export interface FakeDeliveryPermissions {
   notificationPermission: FakePermissionManager;
+  notificationChannels: FakeNotificationChannels | null;
   exactAlarmAccess: FakePermissionManager | null;
 }
 
 /** The OS's pending and displayed notifications, with each platform's limits. */
 export function createFakeNotificationCenter(
   { clock, platform }: FakeCorePorts,
-  { notificationPermission, exactAlarmAccess }: FakeDeliveryPermissions,
+  { notificationPermission, notificationChannels, exactAlarmAccess }: FakeDeliveryPermissions,
 ) {
   const isAndroid = platform === 'android';
   const alarms = new Map<string, Alarm>();
@@ -94,7 +97,8 @@ export function createFakeNotificationCenter(
         setAlarm(pendingRequest, fireAtMs);
       }
       const isFull = isAndroid && displayed.size >= ANDROID_MAX_DISPLAYED_COUNT;
-      if (notificationPermission.status === 'granted' && !isFull) {
+      const isBlocked = notificationChannels?.blockedIds.has(getChannelId(pendingRequest.content));
+      if (notificationPermission.status === 'granted' && !isBlocked && !isFull) {
         const request = resolveDeliveredRequest(pendingRequest, fireAtMs, clock.getTimeZone());
         displayed.set(request.id, request);
         deliveries.push({ request, deliveredAtMs: fireAtMs });

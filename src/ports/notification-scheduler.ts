@@ -2,7 +2,7 @@ import type { NotificationRequest } from '../lib/notifications/request';
 
 export type NotificationEvent =
   | { type: 'delivered' | 'done' | 'snooze' | 'open'; request: NotificationRequest }
-  /** A reboot, an update, a clock or zone change, the recovery alarm or a stored response. */
+  /** A reboot, an update, a clock, zone or access change, the recovery alarm or a stored response. */
   | { type: 'systemChange' };
 
 /** A Done or Snooze that native code recorded, because iOS may start no JavaScript for it. */

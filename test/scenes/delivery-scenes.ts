@@ -5,7 +5,8 @@ type AccessName =
   | 'importantAlertAccess'
   | 'exactAlarmAccess'
   | 'batteryExemption'
-  | 'hibernationExemption';
+  | 'hibernationExemption'
+  | 'immediateDelivery';
 
 const HEALTH_PATH = '/reminder-health';
 
@@ -15,6 +16,14 @@ function denyAccess({ page }: SceneContext, accessNames: AccessName[]) {
     names.forEach((name) => (ports[name].status = 'denied'));
     return services.scheduling.reconcile();
   }, accessNames);
+}
+
+function blockDefaultChannel({ page }: SceneContext) {
+  return page.evaluate(() => {
+    const { ports, services } = window.preview;
+    ports.notificationChannels.blockedIds.add('default-vibrate-normal');
+    return services.scheduling.reconcile();
+  });
 }
 
 /** Saves a full-screen reminder for 20:00, delivers it and opens the Alert screen. */
@@ -154,6 +163,7 @@ export const scenes: Scene[] = [
     path: '/',
     prepare: (context) => denyAccess(context, ['exactAlarmAccess']),
   },
+  { name: 'reminders-channel-blocked', path: '/', prepare: blockDefaultChannel },
   {
     name: 'settings-reminder-health',
     path: '/settings',
@@ -185,6 +195,13 @@ export const scenes: Scene[] = [
         'hibernationExemption',
       ]);
     },
+  },
+  { name: 'reminder-health-channel-blocked', path: HEALTH_PATH, prepare: blockDefaultChannel },
+  {
+    name: 'reminder-health-ios-denied',
+    path: HEALTH_PATH,
+    platform: 'ios',
+    prepare: (context) => denyAccess(context, ['importantAlertAccess', 'immediateDelivery']),
   },
   { name: 'reminder-health-ios', path: HEALTH_PATH, platform: 'ios' },
   { name: 'reminder-health-first-run', path: HEALTH_PATH, platform: 'ios', scenario: 'empty' },

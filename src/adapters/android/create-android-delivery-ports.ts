@@ -34,6 +34,11 @@ export function createAndroidDeliveryPorts(): DeliveryPorts {
       requestPermission: async () => toPermissionStatus(await notifee.requestPermission()),
       openSettings: () => notifee.openNotificationSettings(),
     },
+    notificationChannels: {
+      listBlockedIds: async () =>
+        (await notifee.getChannels()).filter(({ blocked }) => blocked).map(({ id }) => id),
+      openSettings: (channelId) => notifee.openNotificationSettings(channelId),
+    },
     exactAlarmAccess: {
       getStatus: () => getAccessStatus('alarm'),
       openSettings: () => notifee.openAlarmPermissionSettings(),
@@ -55,6 +60,7 @@ export function createAndroidDeliveryPorts(): DeliveryPorts {
       // The switch is on the app's own page.
       openSettings: () => Linking.openSettings(),
     },
+    immediateDelivery: null,
     alertWindow: { closeWindow: () => reminderAlarmsModule.closeAlertActivity() },
   };
 }

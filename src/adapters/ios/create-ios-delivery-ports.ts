@@ -19,6 +19,12 @@ export function createIosDeliveryPorts(): DeliveryPorts {
         (await reminderResponsesModule.isTimeSensitiveAllowed()) ? 'granted' : 'denied',
       openSettings: () => Linking.openSettings(),
     },
+    immediateDelivery: {
+      getStatus: async () =>
+        (await reminderResponsesModule.isInScheduledSummary()) ? 'denied' : 'granted',
+      openSettings: () => Linking.openSettings(),
+    },
+    notificationChannels: null,
     exactAlarmAccess: null,
     batteryExemption: null,
     hibernationExemption: null,

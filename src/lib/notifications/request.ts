@@ -46,6 +46,11 @@ export interface NotificationRequest {
   actions: NotificationActions | null;
 }
 
+/** An Android channel cannot change after creation, so each combination of settings has its own. */
+export function getChannelId({ tone, vibrate, important }: NotificationContent): string {
+  return `${tone}-${vibrate ? 'vibrate' : 'still'}-${important ? 'important' : 'normal'}`;
+}
+
 /** The most follow-ups of one occurrence. NotificationResponseHandler.swift has the same value. */
 export const FOLLOW_UP_COUNT = 4;
 

@@ -10,6 +10,10 @@ const RECONCILE_TASK_NAME = 'ReconcileReminders';
 
 /** Every other type is ignored; reconciling on TRIGGER_NOTIFICATION_CREATED would loop. */
 function toNotificationEvent({ type, detail }: Event): NotificationEvent | null {
+  // Blocked notifications report no delivery, so the plan may have run out by the time of unblocking.
+  if (type === EventType.APP_BLOCKED || type === EventType.CHANNEL_BLOCKED) {
+    return { type: 'systemChange' };
+  }
   const request = parseNotificationData(detail.notification?.data);
   if (request === null) {
     return null;

@@ -7,7 +7,7 @@ import {
 } from 'react-native-notify-kit';
 
 import type { ChannelOptions } from '../../../../modules/reminder-delivery';
-import type { NotificationRequest } from '../../../lib/notifications/request';
+import { getChannelId, type NotificationRequest } from '../../../lib/notifications/request';
 import { toNotificationData } from '../../core/notification-data';
 
 export const OPEN_ACTION_ID = 'default';
@@ -40,11 +40,9 @@ function escapeHtml(text: string): string {
     .replace(/\n/g, '<br>');
 }
 
-/** A channel cannot change after creation, so each combination of settings has its own. */
 export function toChannelOptions({ content, channelName }: NotificationRequest): ChannelOptions {
   const { tone, vibrate, important } = content;
-  const id = [tone, vibrate ? 'vibrate' : 'still', important ? 'important' : 'normal'].join('-');
-  return { id, name: channelName, tone, vibrate, isAlarm: important };
+  return { id: getChannelId(content), name: channelName, tone, vibrate, isAlarm: important };
 }
 
 export function toNotification(request: NotificationRequest, channelId: string): Notification {

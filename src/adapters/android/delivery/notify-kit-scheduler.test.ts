@@ -28,6 +28,8 @@ const nativeNotifee = {
   getTriggerNotifications: async () => [...triggerNotifications.values()],
   getDisplayedNotifications: jest.fn(),
   cancelAllNotificationsWithIds: jest.fn(),
+  getChannels: jest.fn(),
+  openNotificationSettings: jest.fn(),
   getInitialNotification: jest.fn(),
   getNotificationSettings: jest.fn(),
   isBatteryOptimizationEnabled: jest.fn(),
@@ -73,6 +75,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   triggerNotifications.clear();
   nativeNotifee.getDisplayedNotifications.mockResolvedValue([]);
+  nativeNotifee.getChannels.mockResolvedValue([]);
   nativeNotifee.getInitialNotification.mockResolvedValue(null);
   nativeNotifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus: 1,
@@ -166,6 +169,40 @@ describe('scheduleNotification', () => {
   });
 });
 
+describe('removal', () => {
+  const [DISPLAYED, TRIGGER] = [1, 2];
+
+  it.each([
+    ['cancelNotifications', TRIGGER],
+    ['dismissNotifications', DISPLAYED],
+  ])('by %s names the ids, also when there are none', async (methodName, expectedType) => {
+    await createScheduler()[methodName]([]);
+
+    expect(nativeNotifee.cancelAllNotificationsWithIds.mock.calls).toEqual([
+      [[], expectedType, null],
+    ]);
+  });
+});
+
+describe('notificationChannels', () => {
+  it('lists only the blocked channels', async () => {
+    nativeNotifee.getChannels.mockResolvedValue([
+      { id: 'oud-vibrate-normal', blocked: true },
+      { id: 'pearl-vibrate-normal', blocked: false },
+    ]);
+
+    const blockedIds = await createAndroidDeliveryPorts().notificationChannels.listBlockedIds();
+
+    expect(blockedIds).toEqual(['oud-vibrate-normal']);
+  });
+
+  it('opens the settings page of one channel', async () => {
+    await createAndroidDeliveryPorts().notificationChannels.openSettings('oud-vibrate-normal');
+
+    expect(nativeNotifee.openNotificationSettings).toHaveBeenCalledWith('oud-vibrate-normal');
+  });
+});
+
 describe('events', () => {
   async function subscribeHandler() {
     const { notification } = await scheduleRequest();
@@ -194,6 +231,14 @@ describe('events', () => {
     await runHeadlessTask(NOTIFEE_EVENT, { type, detail: { notification } });
 
     expect(handleEvent).not.toHaveBeenCalled();
+  });
+
+  it.each(['APP_BLOCKED', 'CHANNEL_BLOCKED'])('report %s as a system change', async (typeName) => {
+    const { handleEvent } = await subscribeHandler();
+
+    await runHeadlessTask(NOTIFEE_EVENT, { type: EventType[typeName], detail: {} });
+
+    expect(handleEvent.mock.calls).toEqual([[{ type: 'systemChange' }]]);
   });
 
   it('report a system change from the receiver’s task', async () => {
@@ -265,11 +310,11 @@ describe('access', () => {
     nativeNotifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0, android });
     nativeNotifee.isBatteryOptimizationEnabled.mockResolvedValue(true);
     nativeAlarms.isExemptFromHibernation.mockResolvedValue(false);
-    const { notificationScheduler, alertWindow, ...permissions } = createAndroidDeliveryPorts();
-
-    const statuses = await Promise.all(
-      Object.values(permissions).map(({ getStatus }) => getStatus()),
+    const permissions = Object.values(createAndroidDeliveryPorts()).filter(
+      (port) => port?.getStatus,
     );
+
+    const statuses = await Promise.all(permissions.map(({ getStatus }) => getStatus()));
 
     expect(statuses).toEqual(Array(5).fill('denied'));
   });

@@ -40,13 +40,8 @@ export function createNotifyKitScheduler(): NotificationScheduler {
       });
     },
 
-    async cancelNotifications(ids) {
-      await Promise.all(ids.map((id) => notifee.cancelTriggerNotification(id)));
-    },
-
-    async dismissNotifications(ids) {
-      await Promise.all(ids.map((id) => notifee.cancelDisplayedNotification(id)));
-    },
+    cancelNotifications: (ids) => notifee.cancelTriggerNotifications(ids),
+    dismissNotifications: (ids) => notifee.cancelDisplayedNotifications(ids),
 
     // Android starts JavaScript for every action, so no response is ever stored.
     listStoredResponses: async () => [],

@@ -23,7 +23,11 @@ const nativeEmitter = {
 };
 const nativeCategories = { setNotificationCategoryAsync: jest.fn() };
 const nativePresenter = { getPresentedNotificationsAsync: jest.fn() };
-const nativeResponses = { listResponses: jest.fn(), isTimeSensitiveAllowed: jest.fn() };
+const nativeResponses = {
+  listResponses: jest.fn(),
+  isTimeSensitiveAllowed: jest.fn(),
+  isInScheduledSummary: jest.fn(),
+};
 const nativeLocalize = { getTimeZone: jest.fn() };
 installTurboModules({ RNLocalize: nativeLocalize });
 installExpoModules({
@@ -217,5 +221,13 @@ describe('importantAlertAccess', () => {
     nativeResponses.isTimeSensitiveAllowed.mockResolvedValue(false);
 
     expect(await createIosDeliveryPorts().importantAlertAccess.getStatus()).toBe('denied');
+  });
+});
+
+describe('immediateDelivery', () => {
+  it('is denied while the app is in the Scheduled Summary', async () => {
+    nativeResponses.isInScheduledSummary.mockResolvedValue(true);
+
+    expect(await createIosDeliveryPorts().immediateDelivery.getStatus()).toBe('denied');
   });
 });

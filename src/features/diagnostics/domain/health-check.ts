@@ -1,10 +1,12 @@
 export type HealthCheckId =
   | 'pause'
   | 'notifications'
+  | 'channel'
   | 'scheduling'
   | 'exactTiming'
   | 'fullScreen'
   | 'timeSensitive'
+  | 'immediateDelivery'
   | 'battery'
   | 'hibernation';
 
@@ -15,7 +17,7 @@ export interface HealthCheck {
   fixProblem(): unknown;
 }
 
-/** A failure of one of these stops alerts; any other only delays or weakens them. */
+/** A failure of one of these stops every alert; any other delays, weakens or stops only some. */
 const BLOCKING_CHECK_IDS: readonly HealthCheckId[] = ['pause', 'notifications'];
 
 export function listProblems(checks: readonly HealthCheck[]): HealthCheck[] {

@@ -38,12 +38,22 @@ export const ar: ArabicCatalog<typeof en> = {
   checks: {
     pause: { title: 'جميع التذكيرات متوقفة', failing: 'لن يصلك أي تنبيه', action: 'استئناف' },
     notifications: { title: 'الإشعارات', failing: 'لن يظهر أي تنبيه', action: 'السماح' },
+    channel: {
+      title: 'فئات الإشعارات',
+      failing: 'إحداها معطّلة، فلن تظهر تذكيراتها',
+      action: 'السماح',
+    },
     scheduling: { title: 'الجدولة', failing: 'لم تُقبل بعض التنبيهات', action: 'إعادة' },
     exactTiming: { title: 'التوقيت الدقيق', failing: 'قد تتأخر التنبيهات ساعة', action: 'السماح' },
     fullScreen: { title: 'تنبيهات ملء الشاشة', failing: 'تصل كإشعارات عادية', action: 'السماح' },
     timeSensitive: {
       title: 'التنبيهات العاجلة',
       failing: 'قد يحجبها وضع التركيز',
+      action: 'السماح',
+    },
+    immediateDelivery: {
+      title: 'التسليم الفوري',
+      failing: 'تتأخر التنبيهات إلى موعد الملخص المجدول',
       action: 'السماح',
     },
     battery: {

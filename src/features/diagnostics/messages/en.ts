@@ -23,6 +23,11 @@ export const en = {
   checks: {
     pause: { title: 'All reminders paused', failing: 'Nothing will alert you', action: 'Resume' },
     notifications: { title: 'Notifications', failing: 'No alert can appear', action: 'Allow' },
+    channel: {
+      title: 'Notification categories',
+      failing: 'One is turned off, so its reminders can’t appear',
+      action: 'Allow',
+    },
     scheduling: { title: 'Scheduling', failing: 'Some alerts weren’t accepted', action: 'Retry' },
     exactTiming: { title: 'Exact timing', failing: 'Alerts may be an hour late', action: 'Allow' },
     fullScreen: {
@@ -33,6 +38,11 @@ export const en = {
     timeSensitive: {
       title: 'Time-sensitive alerts',
       failing: 'A Focus can hold them back',
+      action: 'Allow',
+    },
+    immediateDelivery: {
+      title: 'Immediate delivery',
+      failing: 'Alerts wait for the Scheduled Summary',
       action: 'Allow',
     },
     battery: {

@@ -34,13 +34,18 @@ export function createDiagnosticsService(dependencies: DiagnosticsDependencies) 
       : notificationPermission.openSettings());
   }
 
-  /** These are the app's own states, which are listed only while they are a problem. */
-  function listAppProblems(): HealthCheck[] {
+  /** These are listed only while they are a problem. */
+  function listCurrentProblems(): HealthCheck[] {
     const checks: HealthCheck[] = [];
     if (preferences.getValue().paused) {
       checks.push({ id: 'pause', isPassing: false, fixProblem: scheduling.resumeAll });
     }
-    if (scheduling.deliveryStatus.getValue()?.hasFailed) {
+    const { blockedChannelId, hasFailed } = scheduling.deliveryStatus.getValue() ?? {};
+    if (blockedChannelId) {
+      const fixProblem = () => scheduling.openChannelSettings(blockedChannelId);
+      checks.push({ id: 'channel', isPassing: false, fixProblem });
+    }
+    if (hasFailed) {
       checks.push({ id: 'scheduling', isPassing: false, fixProblem: scheduling.reconcile });
     }
     return checks;
@@ -58,10 +63,11 @@ export function createDiagnosticsService(dependencies: DiagnosticsDependencies) 
           platform === 'ios' ? 'timeSensitive' : 'fullScreen',
           dependencies.importantAlertAccess,
         ),
+        checkAccess('immediateDelivery', dependencies.immediateDelivery),
         checkAccess('battery', dependencies.batteryExemption),
         checkAccess('hibernation', dependencies.hibernationExemption),
       ]);
-      return [...listAppProblems(), ...accessChecks.flat()];
+      return [...listCurrentProblems(), ...accessChecks.flat()];
     },
   };
 }

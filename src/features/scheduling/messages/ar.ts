@@ -43,6 +43,10 @@ export const ar: ArabicCatalog<typeof en> = {
     title: 'الإشعارات غير مفعّلة',
     message: 'اسمح بها لتصلك التذكيرات.',
   },
+  channelBlocked: {
+    title: 'بعض التذكيرات محظورة',
+    message: 'إشعاراتها معطّلة في إعدادات الهاتف.',
+  },
   failed: {
     title: 'لم تُجدول بعض التنبيهات',
     message: 'لم يقبلها الهاتف.',

@@ -36,6 +36,10 @@ export const en = {
     title: 'Notifications are off',
     message: 'Allow them to get your reminders.',
   },
+  channelBlocked: {
+    title: 'Some reminders are blocked',
+    message: 'The phone has their notifications turned off.',
+  },
   failed: {
     title: 'Some alerts aren’t scheduled',
     message: 'The phone didn’t accept them.',

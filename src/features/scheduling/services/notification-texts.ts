@@ -1,5 +1,5 @@
 import type { Localizer } from '../../../i18n';
-import type { NotificationContent } from '../../../lib/notifications/request';
+import { getChannelId, type NotificationContent } from '../../../lib/notifications/request';
 import type { NotificationTexts } from '../domain/create-request';
 
 export const DIAGNOSTICS_ROUTE = '/reminder-health';
@@ -26,16 +26,17 @@ export function createNotificationTexts(options: TextOptions): NotificationTexts
   // Most requests of a plan share a channel, and a translation is slow on Hermes.
   const channelNames = new Map<string, string>();
 
-  function getChannelName({ tone, vibrate, important }: NotificationContent): string {
-    const cacheKey = `${tone} ${vibrate} ${important}`;
+  function getChannelName(content: NotificationContent): string {
+    const { tone, vibrate, important } = content;
+    const channelId = getChannelId(content);
     const name =
-      channelNames.get(cacheKey) ??
+      channelNames.get(channelId) ??
       joinDetails(
         t(important ? 'channel.important' : 'channel.normal'),
         getToneName(tone),
         vibrate ? null : t('channel.noVibration'),
       );
-    channelNames.set(cacheKey, name);
+    channelNames.set(channelId, name);
     return name;
   }
 

@@ -6,6 +6,7 @@ import type { PermissionStatus } from '../../../ports/permission-manager';
 import type { SpecialAccess } from '../../../ports/special-access';
 import type { NotificationTexts } from '../domain/create-request';
 import { DELIVERY_LIMITS } from '../domain/delivery-limits';
+import { findBlockedChannelId } from '../domain/find-blocked-channel';
 import { createSchedulePlan } from './create-schedule-plan';
 import type { OccurrenceActions } from './occurrence-actions';
 import type { OccurrenceTracker } from './occurrence-tracker';
@@ -24,6 +25,8 @@ export interface DeliveryStatus {
   permissionStatus: PermissionStatus;
   canScheduleExactly: boolean;
   canShowImportantAlerts: boolean;
+  /** An Android channel that the user has turned off although a reminder uses it. */
+  blockedChannelId: string | null;
   hasSchedules: boolean;
   /** True when the OS rejected a call or storage rejected a write. */
   hasFailed: boolean;
@@ -55,6 +58,11 @@ export function createReconciler(dependencies: ReconcilerDependencies) {
 
   async function isGranted(access: SpecialAccess | null): Promise<boolean> {
     return access === null || (await attemptStep(access.getStatus)) !== 'denied';
+  }
+
+  async function checkChannels(): Promise<string | null> {
+    const blockedIds = (await dependencies.notificationChannels?.listBlockedIds()) ?? [];
+    return blockedIds.length > 0 ? findBlockedChannelId(blockedIds, actions.takeSnapshot()) : null;
   }
 
   async function applyStoredResponses(): Promise<void> {
@@ -102,10 +110,12 @@ export function createReconciler(dependencies: ReconcilerDependencies) {
 
     const permissionStatus = await attemptStep(dependencies.notificationPermission.getStatus);
     const canShowImportantAlerts = await isGranted(dependencies.importantAlertAccess);
+    const blockedChannelId = await attemptStep(checkChannels);
     deliveryStatus.setValue({
       permissionStatus: permissionStatus ?? 'granted',
       canScheduleExactly,
       canShowImportantAlerts,
+      blockedChannelId,
       hasSchedules,
       hasFailed,
       nextFireMs: plan?.nextFireMs ?? null,

@@ -188,6 +188,8 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
     },
 
     openNotificationSettings: notificationPermission.openSettings,
+    openChannelSettings: async (channelId: string) =>
+      dependencies.notificationChannels?.openSettings(channelId),
     openImportantAlertSettings: dependencies.importantAlertAccess.openSettings,
     openExactAlarmSettings: async () => dependencies.exactAlarmAccess?.openSettings(),
     closeAlertWindow: async () => dependencies.alertWindow?.closeWindow(),

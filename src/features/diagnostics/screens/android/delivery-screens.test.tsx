@@ -64,6 +64,15 @@ describe('Reminder health', () => {
     expect(screen.queryByText(/Battery|Exact|unused|Full-screen/)).not.toBeOnTheScreen();
   });
 
+  it('reports the Scheduled Summary on iOS', async () => {
+    const app = createTestApp({ platform: 'ios' });
+    app.ports.immediateDelivery.status = 'denied';
+
+    await renderApp(app, '/reminder-health');
+
+    expect(await screen.findByText('Alerts wait for the Scheduled Summary')).toBeOnTheScreen();
+  });
+
   it('shows the next alert and how far alerts are scheduled', async () => {
     const app = createTestApp();
     addTask(app, { rules: [DAILY_AT_20] });
@@ -114,6 +123,42 @@ describe('delivery warnings', () => {
     await pressControl('radio', 'Full-screen');
 
     expect(screen.getByText('Full-screen alerts are off')).toBeOnTheScreen();
+  });
+});
+
+describe('a blocked notification channel', () => {
+  function createAppWithBlockedOud(taskFields) {
+    const app = createTestApp();
+    app.ports.notificationChannels.blockedIds.add('oud-vibrate-normal');
+    addTask(app, { rules: [DAILY_AT_20], ...taskFields });
+    return app;
+  }
+
+  it.each([
+    ['/', 'Allow'],
+    ['/reminder-health', 'Allow · Notification categories'],
+  ])('links from %s to its settings page', async (route, buttonName) => {
+    const app = createAppWithBlockedOud({ tone: 'oud' });
+    await renderApp(app, route);
+
+    await pressButton(buttonName);
+
+    expect(app.ports.notificationChannels.openedIds).toEqual(['oud-vibrate-normal']);
+  });
+
+  it('is reported for a reminder beyond the budget', async () => {
+    const app = createAppWithBlockedOud({ tone: 'pearl' });
+    addTask(app, { tone: 'oud', rules: [buildTimeRule('daily', '2027-06-01T09:00')] });
+
+    await renderApp(app);
+
+    expect(await screen.findByText('Some reminders are blocked')).toBeOnTheScreen();
+  });
+
+  it('is not reported while no reminder uses it', async () => {
+    await renderApp(createAppWithBlockedOud({ tone: 'pearl' }), '/reminder-health');
+
+    expect(await screen.findByText('Everything is working')).toBeOnTheScreen();
   });
 });
 

@@ -29,6 +29,18 @@ function DeliveryProblemBanner() {
       />
     );
   }
+  const { blockedChannelId } = status;
+  if (blockedChannelId !== null) {
+    const onPress = () => scheduling.openChannelSettings(blockedChannelId);
+    return (
+      <Banner
+        icon={BellOff}
+        title={t('channelBlocked.title')}
+        message={t('channelBlocked.message')}
+        action={{ label: t('common:allow'), onPress }}
+      />
+    );
+  }
   if (status.hasFailed) {
     const action = { label: t('common:retry'), onPress: scheduling.reconcile };
     return <Banner title={t('failed.title')} message={t('failed.message')} action={action} />;
