@@ -13,7 +13,8 @@ export function useRequestedRoute(): void {
   useEffect(() => {
     if (route !== null) {
       requestedRoute.setValue(null);
-      router.push(route);
+      // `push` would stack a second editor on one that already shows the task.
+      router.navigate(route);
     }
   }, [requestedRoute, route, router]);
 }
