@@ -3,12 +3,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Icon, ListRow, useFormatter } from '../../../ui';
+import { Button, Icon, ListRow, useFormatter, useTrySave } from '../../../ui';
 import type { HealthCheck } from '../domain/health-check';
 
 export function ProblemRow({ check: { id, fixProblem } }: { check: HealthCheck }) {
   const { t } = useTranslation('diagnostics');
   const { joinDetails } = useFormatter();
+  const trySave = useTrySave();
   const title = t(`checks.${id}.title`);
   const label = t(`checks.${id}.action`);
   return (
@@ -22,7 +23,7 @@ export function ProblemRow({ check: { id, fixProblem } }: { check: HealthCheck }
           variant="secondary"
           label={label}
           accessibilityLabel={joinDetails(label, title)}
-          onPress={fixProblem}
+          onPress={() => trySave(fixProblem)}
           style={styles.button}
         />
       }

@@ -126,6 +126,22 @@ describe('delivery warnings', () => {
   });
 });
 
+describe('a pause that cannot be saved', () => {
+  it.each([
+    ['/', 'Resume'],
+    ['/reminder-health', 'Resume · All reminders paused'],
+  ])('is reported on %s', async (route, buttonName) => {
+    const app = createTestApp();
+    app.services.scheduling.pauseAll();
+    await renderApp(app, route);
+    app.ports.keyValueStore.maxWriteCount = 0;
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
+  });
+});
+
 describe('a blocked notification channel', () => {
   function createAppWithBlockedOud(taskFields) {
     const app = createTestApp();
