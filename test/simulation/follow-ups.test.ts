@@ -154,6 +154,18 @@ describe('follow-ups on iOS', () => {
     expect(phone.listDeliveryTimes('Task')).toHaveLength(6);
   });
 
+  it('continue for 14 days while each occurrence is done from its first follow-up', async () => {
+    const { phone } = await createPhoneWithTask('ios');
+
+    for (let day = 12; day <= 25; day += 1) {
+      await phone.runUntil(`2027-01-${day}T09:20+03:00`);
+      await pressNotification(phone, 'done');
+    }
+    await phone.runUntil('2027-01-26T00:00+03:00');
+
+    expect(phone.listDeliveryTimes('Task')).toHaveLength(28);
+  });
+
   it('are all cancelled by the Swift handler', () => {
     const path = 'modules/reminder-responses/ios/NotificationResponseHandler.swift';
 

@@ -109,7 +109,17 @@ describe.each(['android', 'ios'] as const)('with the app never opened on %s', (p
 });
 
 describe('an iPhone whose budget is full', () => {
-  it('asks to open the app before a Ramadan alert that has no request', async () => {
+  it('delivers a Ramadan alert on its first day', async () => {
+    const phone = createProfilePhone('ios');
+    addTask(phone, { rules: [SUHOOR_RULE] });
+    await phone.closeApp();
+
+    await phone.runUntil('2027-02-09T00:00+03:00');
+
+    expect(listDeliveryDates(phone, 'Task')).toEqual(['2027-02-08']);
+  });
+
+  it('asks to open the app before the days of a Ramadan alert that have no request', async () => {
     const phone = createProfilePhone('ios');
     addTask(phone, { rules: [SUHOOR_RULE] });
     await phone.closeApp();

@@ -36,7 +36,7 @@ export function getPlanStartMs(input: { nowMs: number; pauseEndMs: number }): nu
   return Math.max(input.nowMs, input.pauseEndMs - 1);
 }
 
-function listFollowUps(schedule: NotificationSchedule, fireTime: FireTime): Candidate[] {
+export function listFollowUps(schedule: NotificationSchedule, fireTime: FireTime): Candidate[] {
   const { followUpMin } = schedule;
   if (followUpMin === undefined) {
     return [];

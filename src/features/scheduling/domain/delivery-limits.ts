@@ -14,7 +14,7 @@ const IOS_NOTICE_COUNT = 1;
 export interface DeliveryLimits {
   /** Bounds the requests for occurrences, which excludes the notice. */
   maxRequestCount: number;
-  /** Bounds the follow-ups among them, so that they leave room for other occurrences. */
+  /** Bounds the follow-ups within the budget, so that they leave room for other occurrences. */
   maxFollowUpCount: number;
   /** Whatever is due this soon is scheduled even beyond the budget. */
   extensionMs: number;

@@ -203,7 +203,7 @@ describe('the notice', () => {
 describe('follow-ups', () => {
   const listFollowUps = ({ requests }) => requests.filter(isFollowUp);
 
-  it('are planned for the next occurrence only', () => {
+  it('are planned on Android for the next occurrence only', () => {
     const plan = createPlan('android', buildDailySchedules(1, 0, { followUpMin: 15 }));
 
     expect(listFollowUps(plan).map(({ trigger }) => trigger.dateTime)).toEqual([
@@ -220,10 +220,26 @@ describe('follow-ups', () => {
     expect(listPatterns(plan)).toEqual([{ time: '08:00' }]);
   });
 
-  it('take at most 20 requests on iOS', () => {
-    const plan = createPlan('ios', buildDailySchedules(12, 60, { followUpMin: 5 }));
+  it('leave 30 requests of the iOS budget to other occurrences', () => {
+    const plan = createPlan('ios', buildDailySchedules(40, 20, { followUpMin: 5 }));
 
-    expect(listFollowUps(plan)).toHaveLength(20);
+    expect(listPatterns(plan)).toHaveLength(30);
+  });
+
+  it('of later occurrences fill the unused requests on iOS', () => {
+    const plan = createPlan('ios', buildDailySchedules(1, 0, { followUpMin: 15 }));
+
+    expect(listFollowUps(plan)).toHaveLength(59);
+    expect(listFollowUps(plan).at(-1).trigger.dateTime).toBe('2027-01-24T08:45');
+  });
+
+  it('are not planned on iOS for an occurrence without a request', () => {
+    const rule = { repeat: 'everyN', n: 2, startAt: '2027-01-10T07:05' };
+    const schedule = buildSchedule('task', rule, { followUpMin: 5 });
+
+    const plan = createPlan('ios', [schedule, ...buildDailySchedules(60, 10)]);
+
+    expect(listFollowUps(plan).at(-1).trigger.dateTime).toBe('2027-01-10T07:25');
   });
 
   it('cause no notice when only they are beyond the budget', () => {

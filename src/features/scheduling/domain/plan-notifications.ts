@@ -9,6 +9,7 @@ import {
 } from './candidate-queue.ts';
 import { createNoticeRequest, createRequest, type RequestContext } from './create-request.ts';
 import { EXTRA_REQUEST_COUNT, REQUEST_BUDGET, type DeliveryLimits } from './delivery-limits.ts';
+import { listSpareFollowUps } from './list-spare-follow-ups.ts';
 
 const SHORTEST_MONTH_MS = 28 * MS_PER_DAY;
 
@@ -60,10 +61,19 @@ function takeSoonest(queue: CandidateQueue, { limits, lateRequestCount, nowMs }:
   return { selected, overQuota };
 }
 
+/** True for the first day of a Ramadan-only alert, which is yearly although it then fires daily. */
+function isSeasonStart({ schedule, fireAtMs }: Candidate): boolean {
+  return (
+    schedule.rule === null &&
+    schedule.findNextFireTime(fireAtMs - SHORTEST_MONTH_MS)?.instantMs === fireAtMs
+  );
+}
+
 /** True for one-time, monthly and yearly schedules, and for a document's warning and expiry. */
-function isInfrequent({ schedule, fireAtMs }: Candidate): boolean {
+function isInfrequent(candidate: Candidate): boolean {
+  const { schedule, fireAtMs } = candidate;
   // Consecutive days, such as the 13th to the 15th, would make this one look frequent.
-  if (schedule.rule?.repeat === 'hijriMonthly') {
+  if (schedule.rule?.repeat === 'hijriMonthly' || isSeasonStart(candidate)) {
     return true;
   }
   const thirdFireTime = listFireTimes(schedule.findNextFireTime, fireAtMs, 2)[1];
@@ -88,9 +98,13 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   const queue = createCandidateQueue(input, input.limits);
   const nextFireMs = queue.candidates[0]?.fireAtMs ?? null;
   const { selected, overQuota } = takeSoonest(queue, input);
-  const requests = [...selected, ...takeExtras(queue)].map((candidate) =>
-    createRequest(candidate, input),
-  );
+  const taken = [...selected, ...takeExtras(queue)];
+  if (!input.limits.isRunOnDelivery) {
+    // No delivery will plan the follow-ups of later occurrences, so they get the unused requests.
+    const spareCount = input.limits.maxRequestCount - input.lateRequestCount - taken.length;
+    taken.push(...listSpareFollowUps({ taken, remaining: queue.candidates, spareCount }, input));
+  }
+  const requests = taken.map((candidate) => createRequest(candidate, input));
 
   // A candidate over its quota left the queue before everything that takeSoonest left in it.
   const firstUnscheduled = overQuota[0] ?? queue.candidates.find(({ kind }) => kind !== 'followUp');

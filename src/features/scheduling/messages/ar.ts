@@ -37,7 +37,7 @@ export const ar: ArabicCatalog<typeof en> = {
     off: 'متوقف',
     interval: 'كل {{duration}}',
     limit: 'حتى {{repeatCount}} مرات خلال {{duration}}',
-    iosHint: 'على iPhone يُجهَّز التكرار للتنبيه التالي فقط كلما فتحت التطبيق.',
+    iosHint: 'على iPhone يُجهَّز التكرار لبضعة تنبيهات قادمة كلما فتحت التطبيق.',
   },
   denied: {
     title: 'الإشعارات غير مفعّلة',

@@ -30,7 +30,7 @@ export const en = {
     off: 'Off',
     interval: 'Every {{duration}}',
     limit: 'Up to {{repeatCount}} times, over {{duration}}',
-    iosHint: 'On iPhone, opening the app sets up the repeats for the next alert only.',
+    iosHint: 'On iPhone, opening the app sets up the repeats for the next few alerts.',
   },
   denied: {
     title: 'Notifications are off',
