@@ -26,6 +26,14 @@ function blockDefaultChannel({ page }: SceneContext) {
   });
 }
 
+function rejectRequests({ page }: SceneContext) {
+  return page.evaluate(() => {
+    const { ports, services } = window.preview;
+    ports.notificationScheduler.listPending = () => Promise.reject(new Error('listPending failed'));
+    return services.scheduling.reconcile();
+  });
+}
+
 /** Saves a full-screen reminder for 20:00, delivers it and opens the Alert screen. */
 async function openAlert({ page, selectText }: SceneContext, text: { title; notes }) {
   await page.evaluate(async (fields) => {
@@ -137,6 +145,16 @@ export const scenes: Scene[] = [
       }),
   },
   {
+    name: 'full-screen-alert-snooze-choices',
+    path: '/',
+    scenario: 'empty',
+    prepare: async (context) => {
+      await openMedicineAlert(context);
+      const name = context.selectText('Other snooze times', 'مدد غفوة أخرى');
+      await context.page.getByRole('button', { name }).click();
+    },
+  },
+  {
     name: 'full-screen-alert-save-failed',
     path: '/',
     scenario: 'empty',
@@ -164,6 +182,7 @@ export const scenes: Scene[] = [
     prepare: (context) => denyAccess(context, ['exactAlarmAccess']),
   },
   { name: 'reminders-channel-blocked', path: '/', prepare: blockDefaultChannel },
+  { name: 'reminders-scheduling-failed', path: '/', prepare: rejectRequests },
   {
     name: 'settings-reminder-health',
     path: '/settings',
@@ -196,6 +215,7 @@ export const scenes: Scene[] = [
       ]);
     },
   },
+  { name: 'reminder-health-scheduling-failed', path: HEALTH_PATH, prepare: rejectRequests },
   { name: 'reminder-health-channel-blocked', path: HEALTH_PATH, prepare: blockDefaultChannel },
   {
     name: 'reminder-health-ios-denied',

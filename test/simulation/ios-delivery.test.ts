@@ -1,5 +1,6 @@
+import { PRAYERS } from '../../src/features/prayer';
 import { MS_PER_DAY, toLocalTime } from '../../src/lib/calendar';
-import { addTask, buildTimeRule } from '../builders/reminders';
+import { addTask, buildPrayerRule, buildTimeRule, selectCity } from '../builders/reminders';
 import {
   DAILY_TIMES,
   START_DATE,
@@ -46,6 +47,21 @@ describe('an iPhone whose app is never opened for 365 days', () => {
 
   it('never exceeds 64 pending requests', () => {
     expect(phone.scheduler.conditions.peakPendingCount).toBeLessThanOrEqual(64);
+  });
+});
+
+describe('an iPhone with only the five prayer alerts', () => {
+  it('delivers them for 10 days', async () => {
+    const phone = createSimulatedPhone({ platform: 'ios', now: new Date(START_MS).toISOString() });
+    selectCity(phone, 'qa-doha');
+    PRAYERS.forEach((prayer) =>
+      addTask(phone, { title: prayer, rules: [buildPrayerRule(prayer)] }),
+    );
+    await phone.closeApp();
+
+    await phone.runUntil(getDayStartMs(30));
+
+    expect(phone.listDeliveryTimes('isha')).toHaveLength(10);
   });
 });
 

@@ -76,6 +76,44 @@ describe('a snooze', () => {
     expect(listDeliveryTimes(app)).toEqual(toDohaDates('2027-01-10T09:00'));
   });
 
+  it('is cancelled when the task is deleted', async () => {
+    const { app, taskId } = createAppWithTask(buildTimeRule('once', '2027-01-10T09:00'));
+    await advanceClockTo(app, inDoha('2027-01-10T09:00'));
+    await pressNotification(app, 'snooze');
+
+    app.services.reminders.deleteTask(taskId);
+    await advanceClockTo(app, inDoha('2027-01-10T12:00'));
+
+    expect(listDeliveryTimes(app)).toEqual(toDohaDates('2027-01-10T09:00'));
+  });
+
+  it.each([
+    [1, '09:01'],
+    [60, '10:00'],
+  ])('lasts a default length of %i minutes', async (snoozeMin, expectedTime) => {
+    const { app } = createAppWithTask(buildTimeRule('once', '2027-01-10T09:00'));
+    app.services.preferences.updatePreferences({ snoozeMin });
+    await advanceClockTo(app, inDoha('2027-01-10T09:00'));
+
+    await pressNotification(app, 'snooze');
+
+    expect(getRowOccurrence(app).fireAtMs).toBe(Date.parse(inDoha(`2027-01-10T${expectedTime}`)));
+  });
+
+  it('is not extended when the same press is reported again', async () => {
+    const { app } = createAppWithTask(buildTimeRule('once', '2027-01-10T09:00'));
+    const { notificationScheduler } = app.ports;
+    await advanceClockTo(app, inDoha('2027-01-10T09:00'));
+    const [request] = notificationScheduler.getDisplayed();
+    await pressNotification(app, 'snooze');
+    await advanceClockTo(app, inDoha('2027-01-10T09:05'));
+
+    await notificationScheduler.respondToRequest(request, 'snooze');
+    await advanceClockTo(app, inDoha('2027-01-10T12:00'));
+
+    expect(listDeliveryTimes(app)).toEqual(toDohaDates('2027-01-10T09:00', '2027-01-10T09:10'));
+  });
+
   it('is missed when it ends during a pause', async () => {
     const { app } = createAppWithTask(buildTimeRule('once', '2027-01-10T09:00'));
     await advanceClockTo(app, inDoha('2027-01-10T09:00'));
@@ -98,6 +136,17 @@ describe('Done', () => {
     await advanceClockTo(app, inDoha('2027-01-11T12:00'));
 
     expect(listDeliveryTimes(app)).toEqual(toDohaDates('2027-01-11T09:00'));
+  });
+
+  it('keeps the occurrence from firing again after the clock is set back', async () => {
+    const { app } = createAppWithTask(buildTimeRule('once', '2027-01-10T09:00'));
+    await advanceClockTo(app, inDoha('2027-01-10T09:05'));
+    await pressNotification(app, 'done');
+
+    app.ports.clock.setNowMs(Date.parse(inDoha('2027-01-10T08:30')));
+    await advanceClockTo(app, inDoha('2027-01-10T12:00'));
+
+    expect(listDeliveryTimes(app)).toEqual(toDohaDates('2027-01-10T09:00'));
   });
 
   it('restores the notification when undone', async () => {
@@ -130,6 +179,48 @@ describe('an unhandled occurrence', () => {
     await app.services.scheduling.reconcile();
 
     expect(getRowOccurrence(app).state).toBe('upcoming');
+  });
+});
+
+describe('a month without a run', () => {
+  function listRecordedStates({ services: { reminders, scheduling } }) {
+    const scheduleIds = reminders.alerts.listRecords().map(({ id }) => id);
+    return scheduling
+      .listOccurrenceHistory({ scheduleIds, firstDate: '2027-01-01', maxCount: 100 })
+      .map(({ date, state }) => `${date} ${state}`);
+  }
+
+  it('records only the latest occurrence', () => {
+    const { app } = createAppWithTask(buildTimeRule('daily', '2027-01-10T09:00'));
+
+    app.ports.clock.setNowMs(Date.parse(inDoha('2027-02-10T12:00')));
+
+    expect(listRecordedStates(app)).toEqual(['2027-02-10 fired']);
+  });
+
+  it('records only the latest occurrence of a pause, as missed', () => {
+    const { app } = createAppWithTask(buildTimeRule('daily', '2027-01-10T09:00'));
+    app.services.scheduling.pauseAll();
+
+    app.ports.clock.setNowMs(Date.parse(inDoha('2027-02-10T12:00')));
+    app.services.scheduling.resumeAll();
+
+    expect(listRecordedStates(app)).toEqual(['2027-02-10 missed']);
+  });
+});
+
+describe('a pause', () => {
+  it('covers the hawl reminder', async () => {
+    const app = createTestApp();
+    app.services.zakat.setHawl('2027-02-08');
+    await app.services.scheduling.reconcile();
+    const pendingCount = app.ports.notificationScheduler.getPending().length;
+
+    app.services.scheduling.pauseAll();
+    await advanceClockTo(app, inDoha('2027-02-09T00:00'));
+
+    expect(pendingCount).toBeGreaterThan(0);
+    expect(listDeliveryTimes(app)).toEqual([]);
   });
 });
 
