@@ -1,11 +1,11 @@
+import { splitIntoBatches } from '../../../lib/async';
 import { sumFileSizes } from '../../../lib/files';
 import type { FileEntry } from '../../../ports/file-system';
-import type { FileRange, SharedStorage } from '../../../ports/shared-storage';
+import type { SharedStorage } from '../../../ports/shared-storage';
 
 const HEAD_BYTES = 4096;
 const SEGMENT_BYTES = 16 * 1024 * 1024;
-const MAX_BATCH_BYTES = 128 * 1024 * 1024;
-const MAX_BATCH_LENGTH = 512;
+const BATCH_LIMITS = { maxLength: 512, maxBytes: 128 * 1024 * 1024 };
 
 interface DuplicateOptions {
   signal: AbortSignal;
@@ -34,9 +34,8 @@ function groupByKey(
 /** Keeps one path to each file. */
 async function removeAliases(storage: HashingStorage, files: FileEntry[], signal: AbortSignal) {
   const fileById = new Map<string, FileEntry>();
-  for (let startIndex = 0; startIndex < files.length; startIndex += MAX_BATCH_LENGTH) {
+  for (const batch of splitIntoBatches(files, BATCH_LIMITS, () => 0)) {
     signal.throwIfAborted();
-    const batch = files.slice(startIndex, startIndex + MAX_BATCH_LENGTH);
     const ids = await storage.getFileIds(batch.map(({ path }) => path));
     batch.forEach((file, index) => {
       const id = ids[index];
@@ -46,22 +45,6 @@ async function removeAliases(storage: HashingStorage, files: FileEntry[], signal
     });
   }
   return [...fileById.values()];
-}
-
-function splitIntoBatches(ranges: FileRange[]): FileRange[][] {
-  const batches: FileRange[][] = [];
-  let batch: FileRange[] = [];
-  let batchBytes = 0;
-  for (const range of ranges) {
-    batch.push(range);
-    batchBytes += range.byteCount;
-    if (batch.length === MAX_BATCH_LENGTH || batchBytes >= MAX_BATCH_BYTES) {
-      batches.push(batch);
-      batch = [];
-      batchBytes = 0;
-    }
-  }
-  return batch.length > 0 ? [...batches, batch] : batches;
 }
 
 /**
@@ -91,7 +74,7 @@ export async function findDuplicates(
     }));
 
     const hashByPath = new Map<string, number | null | undefined>();
-    for (const batch of splitIntoBatches(ranges)) {
+    for (const batch of splitIntoBatches(ranges, BATCH_LIMITS, ({ byteCount }) => byteCount)) {
       const hashes = await storage.hashRanges(batch);
       signal.throwIfAborted();
       for (const [index, { path, byteCount }] of batch.entries()) {
