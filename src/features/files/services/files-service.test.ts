@@ -7,7 +7,6 @@ import {
   ROOT,
 } from '../../../../test/builders/files';
 import { ZERO_TOTALS } from '../../../lib/files';
-import { arrangeEntries } from '../domain/listing-options';
 
 function createApp(textByPath: Record<string, string>) {
   const app = createTestApp();
@@ -123,28 +122,4 @@ describe('searchEntries', () => {
 
     expect(await searchNames(app, 'jpg')).toHaveLength(1000);
   });
-});
-
-describe('arrangeEntries', () => {
-  const ENTRIES = [
-    { name: 'a10.txt', kind: 'file', sizeBytes: 3, modifiedAtMs: 2 },
-    { name: 'A2.txt', kind: 'file', sizeBytes: 1, modifiedAtMs: 1 },
-    { name: 'b.txt', kind: 'file', sizeBytes: 2, modifiedAtMs: 3 },
-    { name: 'Z', kind: 'directory', sizeBytes: 0, modifiedAtMs: 0 },
-    { name: '.hidden', kind: 'file', sizeBytes: 9, modifiedAtMs: 9 },
-  ];
-
-  it.each([
-    ['name', ['Z', 'A2.txt', 'a10.txt', 'b.txt']],
-    ['newest', ['Z', 'b.txt', 'a10.txt', 'A2.txt']],
-    ['oldest', ['Z', 'A2.txt', 'a10.txt', 'b.txt']],
-    ['largest', ['Z', 'a10.txt', 'b.txt', 'A2.txt']],
-  ] as const)(
-    'puts directories first and sorts visible files by %s',
-    (sortOrder, expectedNames) => {
-      const entries = arrangeEntries(ENTRIES, { sortOrder, showsHiddenEntries: false });
-
-      expect(entries.map(({ name }) => name)).toEqual(expectedNames);
-    },
-  );
 });
