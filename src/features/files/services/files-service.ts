@@ -12,6 +12,7 @@ import { deleteEntries, type DeleteOptions } from './delete-entries';
 import type { FileDependencies } from './operation-types';
 import { renameEntry } from './rename-entry';
 import { searchEntries, type SearchOptions } from './search-entries';
+import { createThumbnailQueue } from './thumbnail-queue';
 import { transferEntries, type TransferOptions } from './transfer-entries';
 import { measureEntries } from './walk-tree';
 
@@ -41,7 +42,7 @@ export function createFilesService(dependencies: FilesDependencies) {
     listVolumes: () => sharedStorage.listVolumes(),
     listDirectory: (path: string) => fileSystem.listDirectory(path),
     countChildren: (path: string) => sharedStorage.countChildren(path),
-    getThumbnailUri: (path: string) => sharedStorage.getThumbnailUri(path),
+    getThumbnailUri: createThumbnailQueue((path) => sharedStorage.getThumbnailUri(path)),
     openFile: (path: string) => sharedStorage.openFile(path),
     shareFiles: (paths: string[]) => fileSharer.shareFiles(paths),
     createDirectory: (path: string) => fileSystem.createDirectory(path),
