@@ -20,8 +20,7 @@ import { FileThumbnail } from '../../../ui/files/file-thumbnail';
 import { useOpenFile } from '../../../ui/files/use-open-file';
 import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { useFilesService } from '../../files';
-
-const PRIMARY_VOLUME_PATTERN = /^\/storage\/emulated\/\d+\/?/;
+import { PRIMARY_VOLUME_PATTERN } from '../domain/classify-file';
 
 /** The caption above the files of one duplicate group. */
 export function CopiesCaption({ copies }: { copies: FileEntry[] }) {

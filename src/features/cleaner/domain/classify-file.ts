@@ -13,6 +13,7 @@ const JUNK_DIRECTORY_PATTERN = /\/\.(thumbnails|cache)\//i;
 const MARKER_NAME_PATTERN = /^\.(nomedia|database_uuid)$/i;
 const BACKUP_PATH_PATTERN = /backup|\.(bak|crypt\d+)(\.|$)|احتياط/i;
 const UNREADABLE_DIRECTORY_PATTERN = /\/Android\/(data|obb)$/i;
+export const PRIMARY_VOLUME_PATTERN = /^\/storage\/emulated\/\d+\/?/;
 
 /** Android closes these directories to every other app, even with all-files access. */
 export function isAppPrivateDirectory(path: string): boolean {
@@ -48,6 +49,11 @@ export function isDuplicateCandidate(file: FileEntry, nowMs: number): boolean {
   );
 }
 
+/** A copy on a card or a USB drive leaves the phone with it. */
+function rankVolume({ path }: FileEntry): number {
+  return PRIMARY_VOLUME_PATTERN.test(path) ? 0 : 1;
+}
+
 function rankLocation({ path }: FileEntry): number {
   if (/\/DCIM\//i.test(path)) {
     return 0;
@@ -55,10 +61,14 @@ function rankLocation({ path }: FileEntry): number {
   return /\/(Download|Android)\//i.test(path) ? 2 : 1;
 }
 
-/** Puts the copy to retain first: the camera's, else one that the user filed, else the oldest. */
+/**
+ * Puts the copy to retain first. Internal storage comes first, and within a volume the camera's
+ * copy, else one that the user filed, else the oldest.
+ */
 export function sortCopies(copies: readonly FileEntry[]): FileEntry[] {
   return [...copies].sort(
     (first, second) =>
+      rankVolume(first) - rankVolume(second) ||
       rankLocation(first) - rankLocation(second) ||
       first.modifiedAtMs - second.modifiedAtMs ||
       first.path.length - second.path.length,

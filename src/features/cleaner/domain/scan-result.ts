@@ -19,15 +19,26 @@ export function listCategoryFiles(result: ScanResult, category: Category): FileE
   return category === 'junk' ? result.junkFiles : result.largeFiles;
 }
 
-/** Returns what selecting all of `category` selects, which omits one copy of each duplicate. */
-export function listRemovableFiles(result: ScanResult, category: Category): FileEntry[] {
-  return category === 'duplicates'
-    ? result.duplicateGroups.flatMap((copies) => copies.slice(1))
-    : listCategoryFiles(result, category);
+/**
+ * Returns what selecting all of `category` selects. That omits one copy of each duplicate: the first
+ * one outside `selectedPaths`, so that the user's choice of copy stands.
+ */
+export function listRemovableFiles(
+  result: ScanResult,
+  category: Category,
+  selectedPaths: ReadonlySet<string>,
+): FileEntry[] {
+  if (category !== 'duplicates') {
+    return listCategoryFiles(result, category);
+  }
+  return result.duplicateGroups.flatMap((copies) => {
+    const [retainedCopy = copies[0]] = listRetainedCopies(copies, selectedPaths);
+    return copies.filter((copy) => copy !== retainedCopy);
+  });
 }
 
 export function getDefaultSelection(result: ScanResult): Set<string> {
-  const files = [...result.junkFiles, ...listRemovableFiles(result, 'duplicates')];
+  const files = [...result.junkFiles, ...listRemovableFiles(result, 'duplicates', new Set())];
   return new Set(files.map(({ path }) => path));
 }
 

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addTotals, sumFileSizes, ZERO_TOTALS, type FileTotals } from '../../../lib/files';
@@ -21,24 +21,32 @@ export interface CategorySummary {
   removable: FileTotals;
 }
 
+function summarizeSelection(result: ScanResult, selectedPaths: ReadonlySet<string>) {
+  function summarizeCategory(category: Category): CategorySummary {
+    const files = listCategoryFiles(result, category);
+    return {
+      selected: sumFileSizes(files.filter(({ path }) => selectedPaths.has(path))),
+      removable: sumFileSizes(listRemovableFiles(result, category, selectedPaths)),
+    };
+  }
+  return {
+    junk: summarizeCategory('junk'),
+    duplicates: summarizeCategory('duplicates'),
+    large: summarizeCategory('large'),
+  };
+}
+
 /** The selection never holds every copy of a duplicate. */
 export function useReviewSelection(result: ScanResult) {
   const { t } = useTranslation('cleaner');
   const showToast = useShowToast();
   const [selectedPaths, setSelectedPaths] = useState(() => getDefaultSelection(result));
 
-  function summarizeCategory(category: Category): CategorySummary {
-    const files = listCategoryFiles(result, category);
-    return {
-      selected: sumFileSizes(files.filter(({ path }) => selectedPaths.has(path))),
-      removable: sumFileSizes(listRemovableFiles(result, category)),
-    };
-  }
-  const summaries = {
-    junk: summarizeCategory('junk'),
-    duplicates: summarizeCategory('duplicates'),
-    large: summarizeCategory('large'),
-  };
+  // The progress of a deletion re-renders ten times a second.
+  const summaries = useMemo(
+    () => summarizeSelection(result, selectedPaths),
+    [result, selectedPaths],
+  );
 
   function toggleFile({ path }: FileEntry, copies?: FileEntry[]) {
     const newPaths = toggleMember(selectedPaths, path);
@@ -54,7 +62,7 @@ export function useReviewSelection(result: ScanResult) {
     const newPaths = new Set(selectedPaths);
     listCategoryFiles(result, category).forEach(({ path }) => newPaths.delete(path));
     if (selected.fileCount < removable.fileCount) {
-      listRemovableFiles(result, category).forEach(({ path }) => newPaths.add(path));
+      listRemovableFiles(result, category, selectedPaths).forEach(({ path }) => newPaths.add(path));
     }
     setSelectedPaths(newPaths);
   }

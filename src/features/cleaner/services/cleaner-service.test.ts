@@ -5,6 +5,7 @@ import {
   putFiles,
   readFiles,
   ROOT,
+  SD_CARD,
 } from '../../../../test/builders/files';
 import { getDefaultSelection, type ScanResult } from '../domain/scan-result';
 
@@ -56,6 +57,8 @@ describe('junk', () => {
     'Pictures/.thumbnails/.nomedia',
     'WhatsApp/Backups/msgstore.tmp',
     'App/.cache/notes.bak',
+    'App/.cache/msgstore.db.crypt14',
+    'نسخة احتياطية/a.tmp',
     'Documents/cache/thesis.docx',
     'Documents/template.docx',
     'Android/data/com.example/a.tmp',
@@ -95,6 +98,23 @@ describe('duplicates', () => {
     expect(await findDuplicatePaths()).toEqual([
       ['DCIM/a.jpg', 'Pictures/a.jpg', 'Download/a.jpg'],
     ]);
+  });
+
+  it('lists the copy in internal storage before one on a card', async () => {
+    createApp({ 'Pictures/a.jpg': 'photo' }).fileSystem.addVolume(SD_CARD);
+    putFiles(app, { 'DCIM/a.jpg': 'photo' }, SD_CARD);
+
+    expect((await scanStorage()).duplicateGroups).toMatchObject([
+      [{ path: `${ROOT}/Pictures/a.jpg` }, { path: `${SD_CARD}/DCIM/a.jpg` }],
+    ]);
+  });
+
+  it('exclude a copy that was written in the last 10 minutes', async () => {
+    const { clock, fileSystem } = createApp({ 'a.jpg': 'photo' });
+    fileSystem.putFile(`${ROOT}/b.jpg`, 'photo');
+    clock.advanceTime(9 * 60 * 1000);
+
+    expect(await findDuplicatePaths()).toEqual([]);
   });
 
   it('are not two paths to one file', async () => {
@@ -165,6 +185,14 @@ describe('a scan', () => {
     expect((await scanStorage()).largeFiles).toEqual([]);
   });
 
+  it('offers no link', async () => {
+    const { clock, fileSystem } = createApp({});
+    fileSystem.putSymbolicLink(`${ROOT}/a.tmp`);
+    clock.advanceTime(48 * 60 * 60 * 1000);
+
+    expect((await scanStorage()).junkFiles).toEqual([]);
+  });
+
   it('counts a denied directory and continues', async () => {
     createApp({ 'A/a.tmp': 'a', 'B/b.tmp': 'b' }).fileSystem.denyAccess(`${ROOT}/A`);
 
@@ -227,6 +255,16 @@ describe('deleting', () => {
       'unverifiedCopy',
       'unverifiedCopy',
     ]);
+  });
+
+  it('keeps a copy that became another path to the retained one', async () => {
+    const { fileSystem } = createApp({ 'DCIM/a.jpg': 'photo', 'b.jpg': 'photo' });
+    const result = await scanStorage();
+    fileSystem.putHardLink(`${ROOT}/b.jpg`, `${ROOT}/DCIM/a.jpg`);
+
+    await deleteSelection(result);
+
+    expect(readFiles(app)).toEqual({ 'DCIM/a.jpg': 'photo', 'b.jpg': 'photo' });
   });
 
   it('keeps a junk file that changed after the scan', async () => {
