@@ -187,6 +187,28 @@ describe('moving', () => {
     expect(readFiles(app, SD_CARD)).toEqual({ 'A/a.txt': 'old', 'A/B/b.txt': 'b' });
   });
 
+  it('across volumes deletes the source only after the copy is synced under its name', async () => {
+    const { fileSystem, sharedStorage } = createApp({ 'a.txt': 'a' });
+    const { finishCopy } = sharedStorage;
+    sharedStorage.finishCopy = (path, modifiedAtMs) =>
+      path === `${SD_CARD}/a.txt`
+        ? Promise.reject(new Error('sync failed'))
+        : finishCopy(path, modifiedAtMs);
+
+    await transfer('move', ['a.txt'], SD_CARD);
+
+    expect(fileSystem.readText(`${ROOT}/a.txt`)).toBe('a');
+  });
+
+  it('across volumes leaves a link in its directory', async () => {
+    const { fileSystem } = createApp({ 'A/a.txt': 'a' });
+    fileSystem.putSymbolicLink(`${ROOT}/A/link`);
+
+    await transfer('move', ['A'], SD_CARD);
+
+    expect(fileSystem.listFilePaths('/storage')).toEqual([`${SD_CARD}/A/a.txt`, `${ROOT}/A/link`]);
+  });
+
   it('across volumes keeps a source that changed during its copy', async () => {
     const { fileSystem } = createApp({ 'a.txt': 'old' });
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { zipSync } from 'fflate';
 
-import { putFiles, readFiles, ROOT } from '../../../../../test/builders/files';
+import { OLD, putFiles, readFiles, ROOT } from '../../../../../test/builders/files';
 import {
   advanceTimers,
   createPlatformApp,
@@ -90,6 +90,35 @@ describe('the file manager', () => {
     expect(await screen.findByRole('button', { name: /passport\.pdf.*A\/B/ })).toBeVisible();
   });
 
+  it('ends the search on Back, and stays in the directory', async () => {
+    await openRoot({ 'a.txt': '' });
+    await enterText('Search in Internal storage', 'passport');
+
+    await pressSystemBack();
+
+    expect(await screen.findByRole('button', { name: /a\.txt/ })).toBeVisible();
+  });
+
+  it('reorders the rows by the selected sort order', async () => {
+    await openRoot({ 'a.txt': 'a', 'b.txt': 'larger' });
+    await pressButton('Sort: Newest');
+
+    await pressControl('radio', 'Largest');
+
+    expect(screen.getAllByText(/\.txt/)[0]).toHaveTextContent(/b\.txt/);
+  });
+
+  it('lists a hidden file only on request', async () => {
+    await openRoot({ '.secret': '' });
+    await screen.findByRole('button', { name: /Download/ });
+    expect(screen.queryByText(/\.secret/)).toBeNull();
+    await pressButton('Sort: Newest');
+
+    await pressControl('switch', 'Show hidden files');
+
+    expect(await screen.findByText(/\.secret/)).toBeVisible();
+  });
+
   it('says when no app can open a file', async () => {
     const app = await openRoot({ 'a.xyz': '' });
     app.ports.sharedStorage.canOpenFiles = false;
@@ -128,6 +157,16 @@ describe('the file manager', () => {
     expect(app.ports.fileSharer.shares).toEqual([{ paths: [`${ROOT}/a.txt`] }]);
   });
 
+  it('refuses to share a directory', async () => {
+    const app = await openRoot({});
+    await selectRow(/Download/);
+
+    await pressButton('Share');
+
+    expect(await screen.findByText(/Folders can’t be shared/)).toBeVisible();
+    expect(app.ports.fileSharer.shares).toEqual([]);
+  });
+
   it('lists a new directory under its trimmed name', async () => {
     const app = await openRoot({});
     await pressButton('New folder');
@@ -137,6 +176,51 @@ describe('the file manager', () => {
 
     expect(await screen.findByRole('button', { name: /Receipts/ })).toBeVisible();
     expect(app.ports.fileSystem.hasPath(`${ROOT}/Receipts`)).toBe(true);
+  });
+
+  it('lists a renamed file under its new name', async () => {
+    await openRoot({ 'a.txt': 'a' });
+    await selectRow(/a\.txt/);
+    await pressButton('Rename');
+    await enterText('Name', 'عقد.txt');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /عقد\.txt/ })).toBeVisible();
+  });
+
+  it('explains a name with a slash', async () => {
+    await openRoot({});
+    await pressButton('New folder');
+    await enterText('Name', '1/2027');
+
+    await pressButton('Create');
+
+    expect(await screen.findByText(/A name can’t contain/)).toBeVisible();
+  });
+
+  it('does not offer a directory as its own destination', async () => {
+    await openRoot({});
+    await selectRow(/Download/);
+    await pressButton('Copy');
+
+    await pressButton(/Download/);
+
+    expect(await screen.findByText(/can’t go inside itself/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Copy here' })).toBeDisabled();
+  });
+
+  it('stays in the directory on Back while a copy runs', async () => {
+    const app = await openRoot({ 'a.txt': 'a' });
+    app.ports.sharedStorage.finishCopy = () => new Promise(() => {});
+    await selectRow(/a\.txt/);
+    await pressButton('Copy');
+    await pressButton('Copy here');
+
+    await pressSystemBack();
+    await advanceTimers(100);
+
+    expect(screen.getByText('Copying 1 of 1')).toBeVisible();
   });
 
   it('explains a rename to a name that is taken', async () => {
@@ -256,6 +340,62 @@ describe('the cleaner', () => {
 
     expect(screen.getByRole('checkbox', { name: /kept\.jpg/ })).not.toBeChecked();
     expect(screen.getByText(/One copy must stay/)).toBeVisible();
+  });
+
+  it('adds a large file to the total only when it is selected', async () => {
+    const app = await openRoute('/cleaner', { 'a.tmp': 'x' });
+    app.ports.fileSystem.putFile(`${ROOT}/large.mp4`, '', { ...OLD, sizeBytes: 250e6 });
+    await pressButton('Scan storage');
+    await screen.findByRole('button', { name: 'Delete 1 file' });
+
+    await pressControl('checkbox', /large\.mp4/);
+    await pressButton('Delete 2 files');
+
+    expect(await screen.findByText(/This frees 250.MB/)).toBeVisible();
+  });
+
+  it('clears a category through its checkbox', async () => {
+    await scanFiles();
+
+    await pressControl('checkbox', 'Junk files');
+
+    expect(screen.getByRole('button', { name: 'Delete 1 file' })).toBeVisible();
+  });
+
+  it('retains the copy that the user chose when all duplicates are selected', async () => {
+    await openRoute('/cleaner', {
+      'DCIM/a.jpg': 'photo',
+      'b.jpg': 'photo',
+      'Download/c.jpg': 'photo',
+    });
+    await pressButton('Scan storage');
+    await pressControl('checkbox', 'Duplicates');
+    await pressControl('checkbox', /a\.jpg/);
+
+    await pressControl('checkbox', 'Duplicates');
+
+    expect(screen.getByRole('checkbox', { name: /a\.jpg/ })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /b\.jpg/ })).not.toBeChecked();
+  });
+
+  it('scans again on Retry after a failure', async () => {
+    const app = await openRoute('/cleaner', {});
+    jest
+      .spyOn(app.ports.sharedStorage, 'listVolumes')
+      .mockRejectedValueOnce(new Error('unmounted'));
+    await pressButton('Scan storage');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Nothing to clean')).toBeVisible();
+  });
+
+  it('opens the system dialog for the caches of other apps', async () => {
+    const app = await scanFiles();
+
+    await pressButton(/Clear app caches/);
+
+    expect(app.ports.sharedStorage.appCacheDialogCount).toBe(1);
   });
 
   it('starts the next scan at once on Scan again', async () => {
