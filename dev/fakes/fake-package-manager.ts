@@ -1,5 +1,6 @@
 import type { InstalledApp } from '../../src/lib/packages/installed-app';
 import type { PackageManager } from '../../src/ports/package-manager';
+import { buildInstalledApp } from './build-installed-app';
 import { DOWNLOAD_DIRECTORY, type FakeFileSystem } from './fake-file-system';
 
 export interface AppDefinition extends Partial<Omit<InstalledApp, 'apkFiles'>> {
@@ -28,19 +29,7 @@ export function createFakePackageManager(fileSystem: FakeFileSystem) {
     for (const { path, sizeBytes } of apkFiles) {
       fileSystem.putFile(path, path, { sizeBytes });
     }
-    const app: InstalledApp = {
-      name: fields.packageName,
-      versionName: '1.0',
-      versionCode: 1,
-      isSystem: false,
-      minApiLevel: 26,
-      targetApiLevel: 36,
-      installedAtMs: Date.parse('2026-03-14T09:00Z'),
-      updatedAtMs: Date.parse('2026-12-21T09:00Z'),
-      grantedPermissions: [],
-      apkFiles,
-      ...fields,
-    };
+    const app = buildInstalledApp({ name: fields.packageName, apkFiles, ...fields });
     apps.set(app.packageName, app);
     iconUris.set(app.packageName, iconUri);
     return app;

@@ -1,10 +1,16 @@
+import { buildPermissions } from '../fakes/build-installed-app';
 import type { AppDefinition } from '../fakes/fake-package-manager';
 import { drawAppIcon } from './draw-app-icon';
 
 const NAME_PREFIXES = ['Desert', 'Pearl', 'Falcon', 'Souq', 'إجازة', 'مكتبة', 'Oasis', 'رحلات'];
 const NAME_SUFFIXES = ['Notes', 'Wallet', 'Radio', 'الأسرة', 'Weather', 'Planner', 'اليوم'];
 const COLORS = ['#54BF95', '#8EA3F1', '#F38652', '#B994E3', '#D29E39'];
-const RUNTIME_PERMISSIONS = ['CAMERA', 'RECORD_AUDIO', 'ACCESS_FINE_LOCATION', 'READ_CONTACTS'];
+const RUNTIME_PERMISSIONS = buildPermissions(
+  'CAMERA',
+  'RECORD_AUDIO',
+  'ACCESS_FINE_LOCATION',
+  'READ_CONTACTS',
+);
 const NORMAL_PERMISSION_COUNT = 20;
 
 /** Returns `appCount` distinct apps, of which two thirds are system apps. */
@@ -23,9 +29,7 @@ export function generateApps(appCount: number): AppDefinition[] {
     apkSizes: { 'base.apk': 200_000 + ((index * 7919) % 900) * 100_000 },
     grantedPermissions: [
       ...normalPermissions,
-      ...RUNTIME_PERMISSIONS.filter((_name, offset) => index % (5 + offset) === 0).map(
-        (name) => `android.permission.${name}`,
-      ),
+      ...RUNTIME_PERMISSIONS.filter((_name, offset) => index % (5 + offset) === 0),
     ],
     iconUri: iconUris[index % iconUris.length],
   }));

@@ -1,3 +1,4 @@
+import { buildPermissions } from '../fakes/build-installed-app';
 import { drawAppIcon, type GlyphName } from './draw-app-icon';
 import { generateApps } from './generate-apps';
 import { selectText, type SampleContext } from './sample-context';
@@ -134,7 +135,7 @@ export function loadSampleApps(context: SampleContext): void {
       isSystem: app.isSystem ?? false,
       apkSizes: getApkSizes(app),
       iconUri: drawAppIcon(...app.icon),
-      grantedPermissions: app.permissions.split(' ').map((name) => `android.permission.${name}`),
+      grantedPermissions: buildPermissions(...app.permissions.split(' ')),
     });
   }
   if (context.size === 'large') {

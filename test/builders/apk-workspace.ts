@@ -5,11 +5,11 @@ import path from 'node:path';
 
 import { zipSync } from 'fflate';
 
+import { buildInstalledApp } from '../../dev/fakes/build-installed-app';
 import { createFakePorts } from '../../dev/fakes/create-fake-ports';
 import { createNodeFileSystem } from '../../dev/fakes/node-file-system';
 import { createServices } from '../../src/bootstrap/create-services';
 import type { InstalledApp } from '../../src/lib/packages/installed-app';
-import { buildInstalledApp } from './installed-apps';
 
 /** Returns a ZIP, as every APK is, with `payloadBytes` of reproducible, incompressible data. */
 export function buildApkBytes(payloadBytes: number): Buffer {

@@ -3,6 +3,7 @@ import { joinPath } from './paths.ts';
 
 export const MAX_NAME_BYTES = 255;
 
+const INVALID_CHARACTERS = /["*/:<>?\\|\u0000-\u001f\u007f]/g;
 const EXTENSION_PATTERN = /(\.tar)?\.[^.\s]{1,16}$/i;
 const COPY_NUMBER_PATTERN = / \((\d{1,3})\)$/;
 const TEMPORARY_NAME_PATTERN = /^\.toolbox-[\w-]+\.partial$/;
@@ -17,6 +18,19 @@ export function countNameBytes(name: string): number {
   return new TextEncoder().encode(name).length;
 }
 
+/** Returns the longest run of whole leading characters that fits `maxBytes` of UTF-8. */
+export function truncateName(name: string, maxBytes: number): string {
+  const characters = [...name].slice(0, maxBytes);
+  while (countNameBytes(characters.join('')) > maxBytes) {
+    characters.pop();
+  }
+  return characters.join('');
+}
+
+export function replaceInvalidCharacters(name: string, replacement: string): string {
+  return name.replace(INVALID_CHARACTERS, replacement);
+}
+
 interface NameOptions {
   /** A directory's name has no extension. */
   isDirectory?: boolean;
@@ -27,11 +41,8 @@ export function getNextCopyName(name: string, { isDirectory }: NameOptions = {})
   const { stem, extension } = isDirectory ? { stem: name, extension: '' } : splitExtension(name);
   const copyNumber = Number(COPY_NUMBER_PATTERN.exec(stem)?.[1] ?? 0) + 1;
   const suffix = ` (${copyNumber})${extension}`;
-  const stemCharacters = [...stem.replace(COPY_NUMBER_PATTERN, '')];
-  while (countNameBytes(stemCharacters.join('') + suffix) > MAX_NAME_BYTES) {
-    stemCharacters.pop();
-  }
-  return stemCharacters.join('') + suffix;
+  const maxStemBytes = MAX_NAME_BYTES - countNameBytes(suffix);
+  return truncateName(stem.replace(COPY_NUMBER_PATTERN, ''), maxStemBytes) + suffix;
 }
 
 /** Returns the path of `name` in `directoryPath` if unused, and otherwise a numbered variant. */
@@ -67,7 +78,7 @@ export function findNameProblem(name: string): NameProblem | null {
   if (name.endsWith('.') || isTemporaryName(name)) {
     return 'reserved';
   }
-  if (/["*/:<>?\\|\u0000-\u001f\u007f]/.test(name)) {
+  if (name.search(INVALID_CHARACTERS) !== -1) {
     return 'invalidCharacter';
   }
   return countNameBytes(name) > MAX_NAME_BYTES ? 'tooLong' : null;

@@ -3,6 +3,11 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Removes the invisible characters that reorder text, and that could disguise an extension. */
+export function removeDirectionMarks(text: string): string {
+  return text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');
+}
+
 const ARABIC_LETTER = /[\u0621-\u064A]/;
 const ARABIC_BEFORE_LATIN = /^[^A-Za-z\u0621-\u064A]*[\u0621-\u064A].*[A-Za-z]/;
 const ISOLATED_RUNS = /[\u2066-\u2068][^\u2069]*\u2069/g;

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findNameProblem, joinPath } from '../../../lib/files';
+import { removeDirectionMarks } from '../../../lib/text';
 import { FileSystemError, type FileEntry } from '../../../ports/file-system';
 import { BottomSheet, Button, TextField } from '../../../ui';
 import { useDescribeFileError } from '../../../ui/files/use-describe-file-error';
 import { useFilesService } from '../hooks/use-files-service';
-
-const DIRECTION_MARKS = /[\u200e\u200f\u061c\u202a-\u202e\u2066-\u2069]/g;
 
 interface NameSheetProps {
   /** The entry to rename, or null to create a directory in `directoryPath`. */
@@ -26,7 +25,7 @@ export function NameSheet({ entry, directoryPath, onSaved, onClose }: NameSheetP
   const [isSaving, setIsSaving] = useState(false);
 
   async function saveName() {
-    const name = text.replace(DIRECTION_MARKS, '').trim();
+    const name = removeDirectionMarks(text).trim();
     const problem = findNameProblem(name);
     if (problem !== null) {
       return setErrorMessage(t(`name.problem.${problem}`));

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { buildInstalledApp } from '../../../../test/builders/installed-apps';
+import { buildInstalledApp } from '../../../../dev/fakes/build-installed-app';
 import { findNameProblem } from '../../../lib/files';
 import { getApkFileName } from './apk-file-name';
 

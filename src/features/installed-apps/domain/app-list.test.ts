@@ -1,4 +1,4 @@
-import { buildInstalledApp } from '../../../../test/builders/installed-apps';
+import { buildInstalledApp } from '../../../../dev/fakes/build-installed-app';
 import { indexApps, searchApps, sortApps } from './app-list';
 
 const buildApkFiles = (...sizes: number[]) => sizes.map((sizeBytes) => ({ path: '', sizeBytes }));

@@ -1,4 +1,4 @@
-import { buildInstalledApp, buildPermissions } from '../../../../test/builders/installed-apps';
+import { buildInstalledApp, buildPermissions } from '../../../../dev/fakes/build-installed-app';
 import { getAccessScope, groupAppsByPermission, listHeldGroups } from './permission-groups';
 
 const buildHolder = (...names: string[]) =>

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { DOWNLOAD_DIRECTORY } from '../../../../../dev/fakes/fake-file-system';
 import { generateApps } from '../../../../../dev/sample-data/generate-apps';
-import { buildPermissions } from '../../../../../test/builders/installed-apps';
+import { buildPermissions } from '../../../../../dev/fakes/build-installed-app';
 import {
   createPlatformApp,
   enterText,
