@@ -4,13 +4,12 @@ import type { ArchiveEntry } from './archive-listing.ts';
 export const MAX_TEXT_PREVIEW_BYTES = 1_000_000;
 export const MAX_IMAGE_PREVIEW_BYTES = 30_000_000;
 
-const BINARY_SAMPLE_BYTES = 4096;
 const MAX_BLOCK_LENGTH = 2000;
 
 export type EntryPreview =
   | { kind: 'text'; text: string; isTruncated: boolean }
   | { kind: 'image'; uri: string }
-  | { kind: 'unavailable'; reason: 'binary' | 'imageTooLarge' };
+  | { kind: 'unavailable'; reason: 'binary' | 'notUtf8' | 'imageTooLarge' };
 
 /** A file of unknown type is tried as text, because many text files have no extension. */
 export function getPreviewKind({ path }: ArchiveEntry): 'text' | 'image' | null {
@@ -22,23 +21,12 @@ export function getPreviewKind({ path }: ArchiveEntry): 'text' | 'image' | null 
   return isText ? 'text' : null;
 }
 
-/** Returns null for data that is not text, and `legacy` for text in a single-byte code page. */
-export function detectTextEncoding(bytes: Uint8Array) {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) {
-    return 'utf-16le';
-  }
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) {
-    return 'utf-16be';
-  }
-  if (bytes.subarray(0, BINARY_SAMPLE_BYTES).includes(0)) {
-    return null;
-  }
+/** Returns null unless `bytes` is UTF-8. When truncated, it may end inside a character. */
+export function decodePreviewText(bytes: Uint8Array, { isTruncated }: { isTruncated: boolean }) {
   try {
-    // `stream` accepts a character that the size limit cut in two.
-    new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-    return 'utf-8';
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: isTruncated });
   } catch {
-    return 'legacy';
+    return null;
   }
 }
 

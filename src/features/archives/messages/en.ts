@@ -42,6 +42,8 @@ export const en = {
     extract: 'Extract this file',
     truncated: 'Showing the first {{size}}',
     binary: 'Only text and images can be previewed. Extract this file to open it in another app.',
+    notUtf8:
+      'This file isn’t UTF-8 text, so it can’t be previewed. Extract it to open it in another app.',
     imageTooLarge: 'Images over {{max}} can’t be previewed. Extract this one to see it.',
     imageFailed: 'This image can’t be shown',
   },

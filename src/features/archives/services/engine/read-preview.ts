@@ -2,13 +2,12 @@ import { createTimeSlicer } from '../../../../lib/async/time-slicer';
 import { getExtension } from '../../../../lib/files';
 import type { ArchiveEntry } from '../../domain/archive-listing';
 import {
-  detectTextEncoding,
+  decodePreviewText,
   getPreviewKind,
   MAX_IMAGE_PREVIEW_BYTES,
   MAX_TEXT_PREVIEW_BYTES,
   type EntryPreview,
 } from '../../domain/preview';
-import { decodeLegacyText } from './decode-legacy-text';
 import { readEntryBytes } from './read-entry-bytes';
 import type { OpenedArchive, OperationOptions, ReadOptions } from './types';
 
@@ -28,15 +27,6 @@ async function toDataUri(bytes: Uint8Array, fileName: string): Promise<string> {
   return pieces.join('');
 }
 
-function decodeText(bytes: Uint8Array): string | null {
-  const encoding = detectTextEncoding(bytes);
-  if (encoding === 'legacy') {
-    // Windows-1256 holds Arabic and the accented letters of French.
-    return decodeLegacyText(bytes, 'windows1256');
-  }
-  return encoding && new TextDecoder(encoding).decode(bytes, { stream: true });
-}
-
 export async function readPreview(
   archive: OpenedArchive,
   entry: ArchiveEntry,
@@ -49,8 +39,13 @@ export async function readPreview(
       ? { kind: 'unavailable', reason: 'imageTooLarge' }
       : { kind: 'image', uri: await toDataUri(await readBytes(entry.sizeBytes), entry.path) };
   }
-  const text = previewKind && decodeText(await readBytes(MAX_TEXT_PREVIEW_BYTES));
-  return text === null
-    ? { kind: 'unavailable', reason: 'binary' }
-    : { kind: 'text', text, isTruncated: entry.sizeBytes > MAX_TEXT_PREVIEW_BYTES };
+  if (previewKind === null) {
+    return { kind: 'unavailable', reason: 'binary' };
+  }
+  const isTruncated = entry.sizeBytes > MAX_TEXT_PREVIEW_BYTES;
+  const text = decodePreviewText(await readBytes(MAX_TEXT_PREVIEW_BYTES), { isTruncated });
+  // NUL is valid UTF-8, but no text file contains it.
+  return text === null || text.includes('\0')
+    ? { kind: 'unavailable', reason: 'notUtf8' }
+    : { kind: 'text', text, isTruncated };
 }
