@@ -9,15 +9,15 @@ import { createArchivesService } from '../../src/features/archives';
 import type { ArchivesService } from '../../src/features/archives/services/archives-service';
 import type { ExtractOptions } from '../../src/features/archives/services/engine/extract-archive';
 import type { OpenOptions } from '../../src/features/archives/services/engine/open-zip';
-import type { StreamCodecs } from '../../src/ports/stream-codecs';
+import type { ArchivePorts } from '../../src/ports/archive-ports';
 
 /** The archives service over real files in a new temporary directory. */
-export function createDiskWorkspace(codecs?: StreamCodecs) {
+export function createDiskWorkspace(archivePorts?: ArchivePorts) {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'archives-'));
   const archives = createArchivesService({
     ...createFakePorts(),
     fileSystem: createNodeFileSystem({ cacheDirectory: rootDirectory }),
-    ...(codecs && { loadStreamCodecs: () => codecs }),
+    ...archivePorts,
   });
   return {
     archives,

@@ -1,18 +1,31 @@
 import { createCipheriv, createHmac, pbkdf2Sync, randomFillSync } from 'node:crypto';
 import { pipeline, Readable, type Transform } from 'node:stream';
+import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-import type { ByteChunks } from '../../src/lib/codecs';
+import type { ByteChunks, InflateInput } from '../../src/lib/codecs';
 import { createJavaScriptCodecs } from '../../src/lib/codecs/javascript-codecs';
 import type { AesCipher, StreamCodecs } from '../../src/ports/stream-codecs';
 
 const CHUNK_SIZE_BYTES = 512 * 1024;
 const AES_BLOCK_BYTES = 16;
 
+const deflateRaw = promisify(zlib.deflateRaw);
+
 async function* runZlib(codec: Transform, input: ByteChunks): ByteChunks {
   const source = Readable.from(input, { objectMode: false });
   for await (const chunk of pipeline(source, codec, () => undefined)) {
     yield new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length);
+  }
+}
+
+export function inflateBytes({ bytes, maxBytes }: InflateInput): Uint8Array | null {
+  try {
+    const chunkSize = Math.max(maxBytes + 1, zlib.constants.Z_MIN_CHUNK);
+    const output = zlib.inflateRawSync(bytes, { chunkSize, maxOutputLength: maxBytes + 1 });
+    return output.length > maxBytes ? null : output;
+  } catch {
+    return null;
   }
 }
 
@@ -59,11 +72,13 @@ export function createNodeStreamCodecs(): Required<StreamCodecs> {
       const codec = format === 'gzip' ? zlib.createGunzip(options) : zlib.createInflateRaw(options);
       return runZlib(codec, input);
     },
+    deflateBytes: (bytes) => deflateRaw(bytes),
+    inflateBatch: async (inputs) => inputs.map(inflateBytes),
+    updateCrc32: (crc32, bytes) => zlib.crc32(bytes, crc32),
     zipPrimitives: {
       createAesCipher,
       deriveKey: async (password, salt, byteCount) =>
         new Uint8Array(pbkdf2Sync(password, salt, 1000, byteCount, 'sha1')),
-      updateCrc32: (crc32, bytes) => zlib.crc32(bytes, crc32),
     },
   };
 }

@@ -37,7 +37,9 @@ describe.each([
   ['JavaScript codecs', undefined],
   ['native codecs', createNodeStreamCodecs()],
 ])('archives with %s', (_codecsName, codecs) => {
-  const { archives, createDirectory, deleteWorkspace } = createDiskWorkspace(codecs);
+  const { archives, createDirectory, deleteWorkspace } = createDiskWorkspace(
+    codecs && { loadStreamCodecs: () => codecs },
+  );
   afterAll(deleteWorkspace);
 
   function createSourceTree() {

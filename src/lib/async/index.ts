@@ -1,4 +1,5 @@
 export * from './run-in-batches.ts';
+export * from './run-pipelined.ts';
 export * from './serialize-runs.ts';
 export * from './split-into-batches.ts';
 export * from './wait-for-all.ts';

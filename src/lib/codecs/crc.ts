@@ -27,6 +27,16 @@ const TABLES_BY_BIT_COUNT = {
   64: createTables(0xc96c5795, 0xd7870f42),
 };
 
+/** Continues `crc32`, which is 0 for the first chunk. */
+export function updateCrc32(crc32: number, bytes: Uint8Array): number {
+  const { lowTable } = TABLES_BY_BIT_COUNT[32];
+  let remainder = ~crc32;
+  for (let index = 0; index < bytes.length; index += 1) {
+    remainder = (remainder >>> 8) ^ (lowTable[(remainder ^ (bytes[index] ?? 0)) & 0xff] ?? 0);
+  }
+  return ~remainder >>> 0;
+}
+
 export function createCrc(bitCount: 32 | 64): Crc {
   const { highTable, lowTable } = TABLES_BY_BIT_COUNT[bitCount];
   let high = bitCount === 64 ? -1 : 0;

@@ -1,8 +1,8 @@
-import { Deflate, Inflate } from 'pako';
+import { Deflate, deflateRaw, Inflate } from 'pako';
 
-import { limitChunkSize, type ByteChunks } from './byte-chunks.ts';
+import { concatenateBytes, limitChunkSize, type ByteChunks } from './byte-chunks.ts';
 import { CodecError } from './codec-error.ts';
-import type { DeflateFormat } from './index.ts';
+import type { DeflateFormat, InflateInput } from './index.ts';
 
 /** zlib selects the wrapper by the range of `windowBits`. */
 const WINDOW_BITS_BY_FORMAT = { 'deflate-raw': -15, gzip: 31 };
@@ -62,4 +62,39 @@ export async function* decompressDeflate(format: DeflateFormat, input: ByteChunk
   if (!hasEnded) {
     throw new CodecError(`${format} data is truncated`);
   }
+}
+
+export async function deflateBytes(bytes: Uint8Array): Promise<Uint8Array> {
+  return deflateRaw(bytes, { level: COMPRESSION_LEVEL });
+}
+
+function inflateBytes({ bytes, maxBytes }: InflateInput): Uint8Array | null {
+  const inflateStep = createInflateStep('deflate-raw');
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for (let offset = 0; offset < bytes.length; offset += INFLATE_STEP_BYTES) {
+    const result = inflateStep(bytes.subarray(offset, offset + INFLATE_STEP_BYTES));
+    chunks.push(...result.chunks);
+    byteCount = result.chunks.reduce((sum, { length }) => sum + length, byteCount);
+    if (byteCount > maxBytes) {
+      return null;
+    }
+    if (result.hasEnded) {
+      return concatenateBytes(chunks);
+    }
+  }
+  return null;
+}
+
+export async function inflateBatch(inputs: InflateInput[]): Promise<(Uint8Array | null)[]> {
+  return inputs.map((input) => {
+    try {
+      return inflateBytes(input);
+    } catch (error) {
+      if (error instanceof CodecError) {
+        return null;
+      }
+      throw error;
+    }
+  });
 }

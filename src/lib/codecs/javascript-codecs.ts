@@ -1,6 +1,7 @@
 import { createTimeSlicer } from '../async/time-slicer.ts';
 import { decompressBzip2 } from './bzip2.ts';
-import { compressDeflate, decompressDeflate } from './deflate.ts';
+import { updateCrc32 } from './crc.ts';
+import { compressDeflate, decompressDeflate, deflateBytes, inflateBatch } from './deflate.ts';
 import type { ByteChunks, CompressionFormat, DeflateFormat } from './index.ts';
 import { decompressXz } from './xz/xz-stream.ts';
 
@@ -32,6 +33,9 @@ export function createJavaScriptCodecs(fillRandomBytes: (bytes: Uint8Array) => U
       compressDeflate(format, yieldBetweenChunks(input)),
     decompressStream: (format: CompressionFormat, input: ByteChunks) =>
       yieldBetweenChunks(decompressChunks(format, input)),
+    deflateBytes,
+    inflateBatch,
+    updateCrc32,
     fillRandomBytes,
     chunkSizeBytes: CHUNK_SIZE_BYTES,
   };

@@ -59,13 +59,19 @@ export function createNativeStreamCodecs(): StreamCodecs {
   return {
     compressStream: (format, input) => runCodec(`compress-${format}`, input),
     decompressStream: (format, input) => runCodec(`decompress-${format}`, input),
+    deflateBytes: (bytes) => nativeCodecs.deflateBytes(bytes),
+    inflateBatch: (inputs) =>
+      nativeCodecs.inflateBatch(
+        inputs.map(({ bytes }) => bytes),
+        inputs.map(({ maxBytes }) => maxBytes),
+      ),
+    // Kotlin's Int is signed.
+    updateCrc32: (crc32, bytes) => nativeCodecs.updateCrc32(crc32 | 0, bytes) >>> 0,
     fillRandomBytes: getRandomValues,
     chunkSizeBytes: CHUNK_SIZE_BYTES,
     zipPrimitives: {
       createAesCipher,
       deriveKey: (password, salt, byteCount) => nativeCodecs.deriveKey(password, salt, byteCount),
-      // Kotlin's Int is signed.
-      updateCrc32: (crc32, bytes) => nativeCodecs.updateCrc32(crc32 | 0, bytes) >>> 0,
     },
   };
 }

@@ -36,7 +36,8 @@ export function createArchivesService(dependencies: ArchivesDependencies) {
     const engine: typeof Engine = require('./engine');
     const codecs = dependencies.loadStreamCodecs();
     engine.configureZipJs(codecs);
-    return { engine, ports: { fileSystem, idGenerator, codecs } };
+    const { fileBatchWriter = engine.createSequentialBatchWriter(fileSystem) } = dependencies;
+    return { engine, ports: { fileSystem, fileBatchWriter, idGenerator, codecs } };
   }
 
   return {

@@ -193,6 +193,59 @@ describe('damaged archives', () => {
     expect(result.problems).toEqual([{ path: 'bomb', reason: 'corrupt' }]);
   });
 
+  describe.each([
+    ['a small entry', 2000],
+    ['a streamed entry', 200_000],
+  ])('with %s', (_description, sizeBytes) => {
+    const changeSize = (change: number) => (zip: Buffer) =>
+      zip.writeUInt32LE(sizeBytes + change, findText(zip, CENTRAL_HEADER) + 24);
+    const buildTwoEntries = () => Buffer.from(buildZip({ a: 'x'.repeat(sizeBytes), b: 'intact' }));
+
+    it.each([
+      ['a wrong CRC', (zip) => (zip[findText(zip, CENTRAL_HEADER) + 16] ^= 1)],
+      ['one byte more than it declares', changeSize(-1)],
+      ['one byte less than it declares', changeSize(1)],
+      ['no local header', (zip) => zip.fill(0, 2, 4)],
+      ['invalid deflate data', (zip) => zip.fill(0xff, 31, 35)],
+    ])('leaves it out when it has %s', async (_damage, damageZip) => {
+      const zip = buildTwoEntries();
+      damageZip(zip);
+
+      const result = await app.extractPath(app.putArchive(zip));
+
+      expect(result.problems).toEqual([{ path: 'a', reason: 'corrupt' }]);
+      expect(app.readOutput()).toEqual({ b: 'intact' });
+    });
+
+    it('leaves out a second entry that reuses its data', async () => {
+      const contents = 'x'.repeat(sizeBytes);
+      const zip = Buffer.from(buildZip({ a: contents, b: contents }));
+      zip.writeUInt32LE(0, zip.lastIndexOf(CENTRAL_HEADER) + 42);
+
+      const result = await app.extractPath(app.putArchive(zip));
+
+      expect(result.problems).toEqual([{ path: 'b', reason: 'corrupt' }]);
+    });
+
+    it('trusts the central directory over a wrong CRC in its local header', async () => {
+      const result = await app.extractPath(app.putArchive(changeByte(buildTwoEntries(), 14)));
+
+      expect(result).toMatchObject({ extractedCount: 2, problems: [] });
+    });
+
+    it('reports an archive that vanished after it was listed, and no damaged entry', async () => {
+      const path = app.putArchive(buildTwoEntries());
+      const archive = await app.openPath(path);
+      app.fileSystem.removePath(path);
+
+      const extraction = app.archives.extractArchive(archive, {
+        outputDirectory: OUTPUT_DIRECTORY,
+      });
+
+      await expect(extraction).rejects.toMatchObject({ code: 'notFound', path });
+    });
+  });
+
   it('writes nothing from a tar.gz whose final checksum fails after it was listed', async () => {
     const bytes = gzipSync(await buildTar({ a: '1', b: '2' }));
     const archive = await app.openPath(app.putArchive(bytes, 'a.tar.gz'));

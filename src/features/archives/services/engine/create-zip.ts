@@ -1,17 +1,24 @@
 import { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { waitForAll } from '../../../../lib/async';
+import { runPipelined, splitIntoBatches, waitForAll } from '../../../../lib/async';
 import { createTimeSlicer } from '../../../../lib/async/time-slicer';
 import { joinPath } from '../../../../lib/files';
 import { summarizeFiles, type NamedFile } from '../../domain/archive-listing';
 import { MIN_PART_SIZE_BYTES } from '../../domain/split-parts';
 import { listZipInputs, type ZipInput } from '../list-zip-inputs';
-import { batchFiles } from './batches';
-import { assertSourceUnchanged, prepareEntry, type EntryOptions } from './prepare-zip-entry';
+import {
+  assertSourceUnchanged,
+  prepareEntry,
+  type AddEntry,
+  type EntryOptions,
+} from './prepare-zip-entry';
 import { replaceErrorPath, runInStagingDirectory } from './staging-directory';
 import { findOwnError } from './translate-error';
 import type { EnginePorts, OperationOptions } from './types';
 import { createZipOutput, publishParts } from './zip-output';
+
+/** Bounds the files that are open together. Their native calls overlap within a batch. */
+const MAX_BATCH_LENGTH = 16;
 
 export interface CreateZipOptions extends EntryOptions, OperationOptions {
   /** Files and directories. Each `name` becomes an entry name. */
@@ -38,11 +45,8 @@ async function writeEntries(
   const { fileCount: totalCount, sizeBytes: totalBytes } = summarizeFiles(inputs);
   const progress = { completedCount: 0, totalCount, completedBytes: 0, totalBytes };
   const yieldIfDue = createTimeSlicer();
-  const { chunkSizeBytes } = ports.codecs;
-  for (const batch of batchFiles(inputs, chunkSizeBytes, ({ sizeBytes }) => sizeBytes)) {
-    const entries = await waitForAll(
-      batch.map(async (input) => ({ input, addEntry: await prepareEntry(ports, input, options) })),
-    );
+
+  async function addEntries(entries: { input: ZipInput; addEntry: AddEntry }[]) {
     for (const { input, addEntry } of entries) {
       await yieldIfDue();
       options.signal?.throwIfAborted();
@@ -56,9 +60,18 @@ async function writeEntries(
         options.onProgress?.({ ...progress });
       }
     }
-    const files = batch.filter(({ kind }) => kind === 'file');
-    await waitForAll(files.map((file) => assertSourceUnchanged(ports, file)));
+    const files = entries.filter(({ input }) => input.kind === 'file');
+    await waitForAll(files.map(({ input }) => assertSourceUnchanged(ports, input)));
   }
+
+  const limits = { maxLength: MAX_BATCH_LENGTH, maxBytes: ports.codecs.chunkSizeBytes };
+  const batches = splitIntoBatches(inputs, limits, ({ sizeBytes }) => sizeBytes);
+  await runPipelined(batches, async (batch) => {
+    const entries = await waitForAll(
+      batch.map(async (input) => ({ input, addEntry: await prepareEntry(ports, input, options) })),
+    );
+    return () => addEntries(entries);
+  });
 }
 
 /** Writes the whole ZIP, or nothing. */

@@ -4,3 +4,4 @@ export { extractArchive } from './extract-archive';
 export { openArchive } from './open-archive';
 export { readPreview } from './read-preview';
 export { readSmallZipEntry } from './read-small-zip-entry';
+export { createSequentialBatchWriter } from './write-files';

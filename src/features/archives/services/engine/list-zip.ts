@@ -18,6 +18,9 @@ import {
 import { decodeLegacyText } from './decode-legacy-text';
 import type { OperationOptions } from './types';
 
+/** Bounds the search for the end record, which would otherwise read all of a file that is no ZIP. */
+const MAX_APPENDED_BYTES = 0xffff;
+
 const ENCRYPTION_BY_AES_STRENGTH: Record<number, Encryption> = { 1: 'AES-128', 2: 'AES-192' };
 
 function getEncryption({ encrypted, zipCrypto, extraFieldAES }: Entry): Encryption | null {
@@ -57,10 +60,13 @@ export async function listZip(
   const listing: ArchiveListing = { entries: [], rejectedEntries: [] };
   const zipEntries: Entry[] = [];
   const yieldIfDue = createTimeSlicer();
+  const reader = new SplitDataReader(partReaders);
   let totalCount = 0;
-  const generator = new ZipReader(new SplitDataReader(partReaders)).getEntriesGenerator({
+  const generator = new ZipReader(reader, { checkOverlappingEntry: true }).getEntriesGenerator({
+    // The last central directory decides, as in other extractors, and the CRC verifies the result.
     // `checkEntryPath` rejects single entries, where zip.js would reject the whole archive.
-    filenameValidation: 'tolerant',
+    strictness: 'tolerant',
+    maxAppendedDataSize: MAX_APPENDED_BYTES,
     onprogress: (_count, entryCount) => {
       totalCount = entryCount;
     },
@@ -76,5 +82,5 @@ export async function listZip(
     await yieldIfDue();
     signal?.throwIfAborted();
   }
-  return { listing, zipEntries, hasLegacyNames: zipEntries.some(hasLegacyName) };
+  return { reader, listing, zipEntries, hasLegacyNames: zipEntries.some(hasLegacyName) };
 }

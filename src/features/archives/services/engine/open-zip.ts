@@ -1,13 +1,13 @@
 import { ERR_BAD_FORMAT, ERR_EOCDR_NOT_FOUND } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { waitForAll } from '../../../../lib/async';
+import { runPipelined, splitIntoBatches } from '../../../../lib/async';
 import { ArchiveError, type ArchiveFailure } from '../../domain/archive-error';
 import type { ArchiveEntry, ArchiveSource, NameEncoding } from '../../domain/archive-listing';
-import { batchFiles } from './batches';
-import { createZipJsReader, DEFLATED_METHOD, STORED_METHOD } from './configure-zip-js';
+import { createZipJsReader } from './configure-zip-js';
 import { findZipParts } from './find-zip-parts';
 import { listZip } from './list-zip';
 import { runReadSession, type ReadFileRange } from './read-session';
+import { decodeZipBatch, getBatchedBytes, readZipBatch, type ZipFile } from './read-zip-batch';
 import { copyZipEntry, verifyZipPassword } from './read-zip-entry';
 import { createTaskQueue } from './task-queue';
 import { hasErrorMessage, translateReadError } from './translate-error';
@@ -15,6 +15,7 @@ import type { EnginePorts, OpenedArchive, OperationOptions } from './types';
 
 /** Covers the headers and data of many small entries, each of which takes three reads. */
 const READ_AHEAD_BYTES = 256 * 1024;
+const MAX_BATCH_LENGTH = 64;
 
 export interface OpenOptions extends OperationOptions {
   nameEncoding: NameEncoding;
@@ -43,22 +44,25 @@ export async function openZip(
     );
   }
 
-  const { listing, zipEntries, hasLegacyNames } = await runSession(options.signal, async () => {
-    const { parts, nextVolumeName } = await findZipParts(fileSystem, source, readFileRange);
-    const partReaders = parts.map(({ path, sizeBytes }) =>
-      createZipJsReader(sizeBytes, (offset, byteCount) => readFileRange(path, offset, byteCount)),
-    );
-    return listZip(partReaders, options).catch((error: unknown) => {
-      const lacksEndRecord = hasErrorMessage(error, ERR_EOCDR_NOT_FOUND, ERR_BAD_FORMAT);
-      if (lacksEndRecord && (nextVolumeName !== undefined || !options.hasZipSignature)) {
-        const failure: ArchiveFailure = nextVolumeName
-          ? { code: 'missingPart', fileName: nextVolumeName }
-          : { code: 'notArchive' };
-        throw new ArchiveError(failure, { cause: error });
-      }
-      throw translateReadError(error, { fileName: source.name, signal: options.signal });
-    });
-  });
+  const { reader, listing, zipEntries, hasLegacyNames } = await runSession(
+    options.signal,
+    async () => {
+      const { parts, nextVolumeName } = await findZipParts(fileSystem, source, readFileRange);
+      const partReaders = parts.map(({ path, sizeBytes }) =>
+        createZipJsReader(sizeBytes, (offset, byteCount) => readFileRange(path, offset, byteCount)),
+      );
+      return listZip(partReaders, options).catch((error: unknown) => {
+        const lacksEndRecord = hasErrorMessage(error, ERR_EOCDR_NOT_FOUND, ERR_BAD_FORMAT);
+        if (lacksEndRecord && (nextVolumeName !== undefined || !options.hasZipSignature)) {
+          const failure: ArchiveFailure = nextVolumeName
+            ? { code: 'missingPart', fileName: nextVolumeName }
+            : { code: 'notArchive' };
+          throw new ArchiveError(failure, { cause: error });
+        }
+        throw translateReadError(error, { fileName: source.name, signal: options.signal });
+      });
+    },
+  );
 
   function getZipEntry({ index }: ArchiveEntry) {
     const zipEntry = zipEntries[index];
@@ -68,34 +72,37 @@ export async function openZip(
     return zipEntry;
   }
 
-  /**
-   * An encrypted entry is read alone, because its result decides whether the password is wrong. So
-   * is one in another compression method, whose decoder can take megabytes for a small entry.
-   */
-  function getBatchedBytes(entry: ArchiveEntry): number {
-    const method = zipEntries[entry.index]?.compressionMethod;
-    const isCommonMethod = method === STORED_METHOD || method === DEFLATED_METHOD;
-    return isCommonMethod && entry.encryption === null ? entry.sizeBytes : Infinity;
-  }
+  const readEntries: OpenedArchive['readEntries'] = (entries, readOptions, visit, visitBatch) => {
+    const limits = { maxLength: MAX_BATCH_LENGTH, maxBytes: codecs.chunkSizeBytes };
+
+    async function visitStreams(files: ZipFile[]) {
+      for (const { entry, zipEntry } of files) {
+        await visit(entry, (writeBytes) => copyZipEntry(zipEntry, entry, readOptions, writeBytes));
+      }
+    }
+
+    async function prepareBatch(files: ZipFile[]) {
+      if (!visitBatch || files.some((file) => getBatchedBytes(file) > limits.maxBytes)) {
+        return () => visitStreams(files);
+      }
+      const rawFiles = await readZipBatch(reader, files, readOptions.signal);
+      return async () => visitBatch(await decodeZipBatch(codecs, rawFiles));
+    }
+
+    return runSession(readOptions.signal, () => {
+      const files = entries
+        .filter(({ kind }) => kind === 'file')
+        .map((entry) => ({ entry, zipEntry: getZipEntry(entry) }));
+      return runPipelined(splitIntoBatches(files, limits, getBatchedBytes), prepareBatch);
+    });
+  };
 
   return {
     ...listing,
     name: source.name,
     format: 'zip',
     hasLegacyNames,
-    readEntries: (entries, readOptions, visit) =>
-      runSession(readOptions.signal, async () => {
-        const files = entries.filter(({ kind }) => kind === 'file');
-        for (const batch of batchFiles(files, codecs.chunkSizeBytes, getBatchedBytes)) {
-          await waitForAll(
-            batch.map((entry) =>
-              visit(entry, (writeBytes) =>
-                copyZipEntry(getZipEntry(entry), entry, readOptions, writeBytes),
-              ),
-            ),
-          );
-        }
-      }),
+    readEntries,
     async verifyPassword(entries, readOptions) {
       const entry = entries.find(({ encryption }) => encryption !== null);
       if (entry !== undefined) {

@@ -1,7 +1,5 @@
 import type { ZipWriter } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { concatenateBytes, type ByteChunks } from '../../../../lib/codecs';
-import { createCrc } from '../../../../lib/codecs/crc';
 import { getFileType } from '../../../../lib/files';
 import { FileSystemError } from '../../../../ports/file-system';
 import type { StreamCodecs } from '../../../../ports/stream-codecs';
@@ -37,29 +35,11 @@ function shouldStore({ entryName }: ZipInput, { compression }: EntryOptions): bo
 }
 
 async function computeCrc32(codecs: StreamCodecs, sizeBytes: number, readBytes: ReadBytes) {
-  const { chunkSizeBytes, zipPrimitives } = codecs;
-  const crc = createCrc(32);
-  let nativeCrc32 = 0;
-  for (let offset = 0; offset < sizeBytes; offset += chunkSizeBytes) {
-    const bytes = await readBytes(offset, chunkSizeBytes);
-    if (zipPrimitives) {
-      nativeCrc32 = zipPrimitives.updateCrc32(nativeCrc32, bytes);
-    } else {
-      crc.appendBytes(bytes);
-    }
+  let crc32 = 0;
+  for (let offset = 0; offset < sizeBytes; offset += codecs.chunkSizeBytes) {
+    crc32 = codecs.updateCrc32(crc32, await readBytes(offset, codecs.chunkSizeBytes));
   }
-  return zipPrimitives ? nativeCrc32 : new DataView(crc.getBytes().buffer).getUint32(0, true);
-}
-
-async function deflateBytes(codecs: StreamCodecs, bytes: Uint8Array): Promise<Uint8Array> {
-  async function* generateInput(): ByteChunks {
-    yield bytes;
-  }
-  const chunks: Uint8Array[] = [];
-  for await (const chunk of codecs.compressStream('deflate-raw', generateInput())) {
-    chunks.push(chunk);
-  }
-  return concatenateBytes(chunks);
+  return crc32;
 }
 
 function createChangeError({ name }: ZipInput): ArchiveError {
@@ -105,9 +85,9 @@ async function prepareSmallFile(
   const bytes = await readSource(ports, input, options.signal, (readBytes) =>
     readBytes(0, sizeBytes),
   );
-  const crc32 = await computeCrc32(ports.codecs, sizeBytes, async () => bytes);
+  const crc32 = ports.codecs.updateCrc32(0, bytes);
   const isStored = shouldStore(input, options);
-  const data = isStored ? bytes : await deflateBytes(ports.codecs, bytes);
+  const data = isStored ? bytes : await ports.codecs.deflateBytes(bytes);
   const reader = createZipJsReader(data.length, async (offset, byteCount) =>
     data.slice(offset, offset + byteCount),
   );

@@ -1,3 +1,4 @@
+import type { FileBatchWriter } from '../../../../ports/file-batch-writer';
 import type { FileSystem } from '../../../../ports/file-system';
 import type { IdGenerator } from '../../../../ports/id-generator';
 import type { StreamCodecs } from '../../../../ports/stream-codecs';
@@ -5,6 +6,7 @@ import type { ArchiveEntry, ArchiveListing } from '../../domain/archive-listing'
 
 export interface EnginePorts {
   fileSystem: FileSystem;
+  fileBatchWriter: FileBatchWriter;
   idGenerator: IdGenerator;
   codecs: StreamCodecs;
 }
@@ -42,6 +44,12 @@ export type EntryVisitor = (
   copyContents: (writeBytes: WriteBytes) => Promise<void>,
 ) => Promise<void>;
 
+export interface DecodedEntry {
+  entry: ArchiveEntry;
+  /** The verified contents, or null when the entry is damaged. */
+  bytes: Uint8Array | null;
+}
+
 /** Holds no file handle between calls, so it needs no closing. */
 export interface OpenedArchive extends ArchiveListing {
   name: string;
@@ -50,10 +58,15 @@ export interface OpenedArchive extends ArchiveListing {
   /** True when the name encoding affects at least one name. */
   hasLegacyNames: boolean;
   /**
-   * Starts a visit of each file among `entries`, in archive order; those of small ZIP entries
-   * overlap. Resolves once every checksum has passed.
+   * Visits each file among `entries`, in archive order, and resolves once every checksum has
+   * passed. When `visitBatch` is given, it receives the small ZIP entries in place of `visit`.
    */
-  readEntries(entries: ArchiveEntry[], options: ReadOptions, visit: EntryVisitor): Promise<void>;
+  readEntries(
+    entries: ArchiveEntry[],
+    options: ReadOptions,
+    visit: EntryVisitor,
+    visitBatch?: (batch: DecodedEntry[]) => Promise<void>,
+  ): Promise<void>;
   /** Rejects with `passwordRequired` or `wrongPassword` unless an encrypted entry accepts it. */
   verifyPassword(entries: ArchiveEntry[], options: ReadOptions): Promise<void>;
 }
