@@ -6,4 +6,9 @@ export interface ArchivePorts {
   loadStreamCodecs(): StreamCodecs;
   /** Without it, the files of a batch go through `FileSystem` one by one. */
   fileBatchWriter?: FileBatchWriter;
+  /**
+   * Stages unfinished files in the cache directory and not in the output directory, for a platform
+   * that cannot reach the latter after a restart. `renameEntry` must then work across volumes.
+   */
+  stagesInCache?: boolean;
 }

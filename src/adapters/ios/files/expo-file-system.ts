@@ -1,6 +1,15 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { fromFileUri, getBaseName, getParentPath, joinPath, toFileUri } from '../../../lib/files';
+import {
+  fromFileUri,
+  getBaseName,
+  getParentPath,
+  getTemporaryName,
+  isPathWithin,
+  joinPath,
+  toFileUri,
+} from '../../../lib/files';
 import {
   FileSystemError,
   type FileEntry,
@@ -71,7 +80,7 @@ async function moveItem(sourcePath: string, targetPath: string): Promise<void> {
 
 /** The library's own `overwrite` deletes the target first, which a failed move would lose. */
 async function replaceFile(sourcePath: string, targetPath: string): Promise<void> {
-  const replacedPath = joinPath(getParentPath(targetPath), `${Date.now()}.replaced`);
+  const replacedPath = joinPath(getParentPath(targetPath), `${randomUUID()}.replaced`);
   await moveItem(targetPath, replacedPath);
   try {
     await moveItem(sourcePath, targetPath);
@@ -80,6 +89,28 @@ async function replaceFile(sourcePath: string, targetPath: string): Promise<void
     throw error;
   }
   requireItem(replacedPath, File).delete();
+}
+
+async function renameItem(sourcePath: string, targetPath: string, overwrite: boolean) {
+  const replacesFile = overwrite && findItem(targetPath) instanceof File;
+  return replacesFile ? replaceFile(sourcePath, targetPath) : moveItem(sourcePath, targetPath);
+}
+
+/** A move to another volume is a copy, so the file gets its name only after it has arrived whole. */
+async function moveOutOfCache(sourcePath: string, targetPath: string, overwrite: boolean) {
+  const temporaryPath = joinPath(getParentPath(targetPath), getTemporaryName(randomUUID()));
+  try {
+    await moveItem(sourcePath, temporaryPath);
+  } catch (error) {
+    findItem(temporaryPath)?.delete();
+    throw error;
+  }
+  try {
+    await renameItem(temporaryPath, targetPath, overwrite);
+  } catch (error) {
+    await moveItem(temporaryPath, sourcePath);
+    throw error;
+  }
 }
 
 function openReader(path: string) {
@@ -126,8 +157,9 @@ function deleteEntry(path: string): void {
 
 /** expo-file-system can neither detect a link nor sync a file, so this adapter does neither. */
 export function createExpoFileSystem(): FileSystem {
+  const cacheDirectory = fromFileUri(Paths.cache.uri);
   return {
-    cacheDirectory: fromFileUri(Paths.cache.uri),
+    cacheDirectory,
     getEntry: (path) =>
       translateErrors(path, () => {
         const item = findItem(path);
@@ -148,9 +180,9 @@ export function createExpoFileSystem(): FileSystem {
     createWriter: (path) => translateErrors(path, () => createWriter(path)),
     renameEntry: (sourcePath, targetPath, { overwrite }) =>
       translateErrors(targetPath, () =>
-        overwrite && findItem(targetPath) instanceof File
-          ? replaceFile(sourcePath, targetPath)
-          : moveItem(sourcePath, targetPath),
+        isPathWithin(sourcePath, cacheDirectory) && !isPathWithin(targetPath, cacheDirectory)
+          ? moveOutOfCache(sourcePath, targetPath, overwrite)
+          : renameItem(sourcePath, targetPath, overwrite),
       ),
     deleteEntry: (path) => translateErrors(path, () => deleteEntry(path)),
     getFreeBytes: (path) => translateErrors(path, () => Paths.availableDiskSpace),

@@ -29,7 +29,7 @@ interface ArchivesDependencies extends ArchivePorts {
 
 /** Every operation rejects with an `ArchiveError`, a `FileSystemError` or its signal's reason. */
 export function createArchivesService(dependencies: ArchivesDependencies) {
-  const { fileSystem, filePicker, fileSharer, idGenerator } = dependencies;
+  const { fileSystem, filePicker, fileSharer, idGenerator, stagesInCache = false } = dependencies;
 
   function loadEngine() {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- loads on first use
@@ -37,7 +37,7 @@ export function createArchivesService(dependencies: ArchivesDependencies) {
     const codecs = dependencies.loadStreamCodecs();
     engine.configureZipJs(codecs);
     const { fileBatchWriter = engine.createSequentialBatchWriter(fileSystem) } = dependencies;
-    return { engine, ports: { fileSystem, fileBatchWriter, idGenerator, codecs } };
+    return { engine, ports: { fileSystem, fileBatchWriter, idGenerator, codecs, stagesInCache } };
   }
 
   return {

@@ -85,6 +85,14 @@ describe('createZip', () => {
     expect(app.readOutput()[existingName]).toBe('old');
   });
 
+  it('deletes the staging directory that a killed process left', async () => {
+    app.fileSystem.putFile(`${OUTPUT_DIRECTORY}/.toolbox-killed.partial/0`, 'unfinished');
+
+    await createZip({ a: '1' });
+
+    expect(await listOutputNames()).toEqual(['a.zip']);
+  });
+
   it('refuses a part size below 1 MB', async () => {
     await expect(createZip({ a: '1' }, { partSizeBytes: 999_999 })).rejects.toThrow(RangeError);
   });

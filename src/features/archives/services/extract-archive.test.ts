@@ -319,6 +319,40 @@ describe('limits', () => {
   });
 });
 
+describe('the staging directory of a killed process', () => {
+  const ABANDONED_PATH = `${OUTPUT_DIRECTORY}/.toolbox-killed.partial`;
+
+  it('is deleted before the free space is checked', async () => {
+    const path = app.putArchive(buildZip({ a: 'x'.repeat(5000) }));
+    app.fileSystem.putFile(`${ABANDONED_PATH}/0`, 'x'.repeat(5000));
+    app.fileSystem.setFreeBytes(OUTPUT_DIRECTORY, 0);
+
+    await app.extractPath(path);
+
+    expect(Object.keys(app.readOutput())).toEqual(['a']);
+  });
+
+  it('is told from that of a running extraction', async () => {
+    const { renameEntry } = app.fileSystem;
+    jest.spyOn(app.fileSystem, 'renameEntry').mockImplementationOnce(async (...parameters) => {
+      await extractZip({ b: '2' });
+      return renameEntry(...parameters);
+    });
+
+    await extractZip({ a: '1' });
+
+    expect(app.readOutput()).toEqual({ a: '1', b: '2' });
+  });
+
+  it('is told from the temporary file of a copy', async () => {
+    app.fileSystem.putFile(ABANDONED_PATH, 'copying');
+
+    await extractZip({ a: '1' });
+
+    expect(app.fileSystem.hasPath(ABANDONED_PATH)).toBe(true);
+  });
+});
+
 describe.each([
   ['a.zip', async (files) => buildZip(files)],
   ['a.tar.gz', async (files) => gzipSync(await buildTar(files))],

@@ -12,7 +12,11 @@ import {
   type AddEntry,
   type EntryOptions,
 } from './prepare-zip-entry';
-import { replaceErrorPath, runInStagingDirectory } from './staging-directory';
+import {
+  deleteAbandonedStaging,
+  replaceErrorPath,
+  runInStagingDirectory,
+} from './staging-directory';
 import { findOwnError } from './translate-error';
 import type { EnginePorts, OperationOptions } from './types';
 import { createZipOutput, publishParts } from './zip-output';
@@ -89,6 +93,7 @@ export async function createZip(
   if (partSizeBytes !== undefined && !/\.zip$/i.test(fileName)) {
     throw new RangeError(`fileName of a split ZIP must end in .zip, received "${fileName}"`);
   }
+  await deleteAbandonedStaging(ports, outputDirectory);
   const inputs = await listZipInputs(fileSystem, options.sources, signal);
 
   return runInStagingDirectory(ports, outputDirectory, async (stagingDirectory) => {

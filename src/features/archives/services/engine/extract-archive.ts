@@ -7,6 +7,7 @@ import { planExtraction, type ExtractionTarget } from './plan-extraction';
 import { stageFiles } from './stage-files';
 import {
   assertFreeSpace,
+  deleteAbandonedStaging,
   getStagedFilePath,
   replaceErrorPath,
   runInStagingDirectory,
@@ -84,6 +85,7 @@ export async function extractArchive(
   const { fileSystem } = ports;
   const { outputDirectory, entries = archive.entries } = options;
   const requested = summarizeFiles(entries);
+  await deleteAbandonedStaging(ports, outputDirectory);
   await assertFreeSpace(ports, outputDirectory, requested.sizeBytes);
   await archive.verifyPassword(entries, options);
   const targetByEntry = await planExtraction(fileSystem, entries, options);

@@ -3,22 +3,45 @@ import {
   getBaseName,
   getTemporaryName,
   isPathWithin,
+  isTemporaryName,
   joinPath,
 } from '../../../../lib/files';
 import { FileSystemError } from '../../../../ports/file-system';
 import { ArchiveError } from '../../domain/archive-error';
 import type { EnginePorts } from './types';
 
+/** The staging directories of the operations that this process is running. */
+const activeStagingNames = new Set<string>();
+
+function getStagingParent({ fileSystem, stagesInCache }: EnginePorts, outputDirectory: string) {
+  return stagesInCache ? fileSystem.cacheDirectory : outputDirectory;
+}
+
+/** Deletes the staging directories that a killed process left. A failure is not reported. */
+export async function deleteAbandonedStaging(ports: EnginePorts, outputDirectory: string) {
+  const { fileSystem } = ports;
+  const parentDirectory = getStagingParent(ports, outputDirectory);
+  const entries = await fileSystem.listDirectory(parentDirectory).catch(() => []);
+  for (const { kind, name, path } of entries) {
+    if (kind === 'directory' && isTemporaryName(name) && !activeStagingNames.has(name)) {
+      await deleteTree(fileSystem, path).catch(() => undefined);
+    }
+  }
+}
+
 /**
- * Gives `writeFiles` a hidden directory inside `outputDirectory`, from which a finished file moves
- * into place with one rename. Whatever remains in it is deleted afterwards.
+ * Gives `writeFiles` a hidden directory, from which a finished file moves into `outputDirectory`
+ * with one rename. Whatever remains in it is deleted afterwards.
  */
 export async function runInStagingDirectory<Result>(
-  { fileSystem, idGenerator }: EnginePorts,
+  ports: EnginePorts,
   outputDirectory: string,
   writeFiles: (stagingDirectory: string) => Promise<Result>,
 ): Promise<Result> {
-  const stagingDirectory = joinPath(outputDirectory, getTemporaryName(idGenerator.createId()));
+  const { fileSystem, idGenerator } = ports;
+  const stagingName = getTemporaryName(idGenerator.createId());
+  const stagingDirectory = joinPath(getStagingParent(ports, outputDirectory), stagingName);
+  activeStagingNames.add(stagingName);
   try {
     await fileSystem.createDirectory(stagingDirectory);
     return await writeFiles(stagingDirectory);
@@ -27,6 +50,7 @@ export async function runInStagingDirectory<Result>(
   } finally {
     // A failed cleanup must hide neither the result nor the first error.
     await deleteTree(fileSystem, stagingDirectory).catch(() => undefined);
+    activeStagingNames.delete(stagingName);
   }
 }
 

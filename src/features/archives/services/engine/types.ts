@@ -9,6 +9,7 @@ export interface EnginePorts {
   fileBatchWriter: FileBatchWriter;
   idGenerator: IdGenerator;
   codecs: StreamCodecs;
+  stagesInCache: boolean;
 }
 
 export interface ArchiveProgress {
