@@ -34,23 +34,30 @@ function rejectRequests({ page }: SceneContext) {
   });
 }
 
-/** Saves a full-screen reminder for 20:00, delivers it and opens the Alert screen. */
-async function openAlert({ page, selectText }: SceneContext, text: { title; notes }) {
-  await page.evaluate(async (fields) => {
-    const { ports, services } = window.preview;
-    ports.notificationPermission.status = 'granted';
-    services.reminders.saveTask(null, {
-      ...fields,
-      categoryId: 'general',
-      important: true,
-      tone: 'default',
-      vibrate: true,
-      alerts: [{ id: null, rule: { mode: 'time', repeat: 'once', startAt: '2027-01-10T20:00' } }],
-    });
-    await services.scheduling.reconcile();
-    ports.clock.setNowMs(ports.notificationScheduler.getNextFireMs());
-    ports.alertWindow.isOpen.setValue(true);
-  }, text);
+/** Saves a full-screen reminder for `time`, delivers it and opens the Alert screen. */
+async function openAlert(
+  { page, selectText }: SceneContext,
+  text: { title; notes },
+  time = '20:00',
+) {
+  await page.evaluate(
+    async ({ startAt, ...fields }) => {
+      const { ports, services } = window.preview;
+      ports.notificationPermission.status = 'granted';
+      services.reminders.saveTask(null, {
+        ...fields,
+        categoryId: 'general',
+        important: true,
+        tone: 'default',
+        vibrate: true,
+        alerts: [{ id: null, rule: { mode: 'time', repeat: 'once', startAt } }],
+      });
+      await services.scheduling.reconcile();
+      ports.clock.setNowMs(ports.notificationScheduler.getNextFireMs());
+      ports.alertWindow.isOpen.setValue(true);
+    },
+    { ...text, startAt: `2027-01-10T${time}` },
+  );
   await page
     .getByRole('button', { name: selectText('Snooze', 'غفوة') })
     .first()
@@ -131,18 +138,22 @@ export const scenes: Scene[] = [
     path: '/',
     scenario: 'empty',
     prepare: (context) =>
-      openAlert(context, {
-        title: context.selectText(
-          'Take Grandfather to his cardiology appointment at Hamad General Hospital',
-          'اصطحاب الجد إلى موعده في عيادة القلب بمستشفى حمد العام',
-        ),
-        notes: context
-          .selectText(
-            'Bring the health card and the latest test results. ',
-            'أحضر البطاقة الصحية ونتائج آخر تحليل. ',
-          )
-          .repeat(8),
-      }),
+      openAlert(
+        context,
+        {
+          title: context.selectText(
+            'Take Grandfather to his cardiology appointment at Hamad General Hospital',
+            'اصطحاب الجد إلى موعده في عيادة القلب بمستشفى حمد العام',
+          ),
+          notes: context
+            .selectText(
+              'Bring the health card and the latest test results. ',
+              'أحضر البطاقة الصحية ونتائج آخر تحليل. ',
+            )
+            .repeat(8),
+        },
+        '22:00',
+      ),
   },
   {
     name: 'full-screen-alert-snooze-choices',
@@ -150,7 +161,7 @@ export const scenes: Scene[] = [
     scenario: 'empty',
     prepare: async (context) => {
       await openMedicineAlert(context);
-      const name = context.selectText('Other snooze times', 'مدد غفوة أخرى');
+      const name = context.selectText('Other snooze times', 'خيارات أخرى للغفوة');
       await context.page.getByRole('button', { name }).click();
     },
   },

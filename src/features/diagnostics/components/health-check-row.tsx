@@ -1,9 +1,17 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button, Icon, ListRow, useFormatter, useTrySave } from '../../../ui';
+import {
+  Button,
+  Icon,
+  ListRow,
+  MAX_LARGE_TEXT_SCALE,
+  SPACING,
+  useFormatter,
+  useTrySave,
+} from '../../../ui';
 import type { HealthCheck } from '../domain/health-check';
 
 export function ProblemRow({ check: { id, fixProblem } }: { check: HealthCheck }) {
@@ -12,22 +20,28 @@ export function ProblemRow({ check: { id, fixProblem } }: { check: HealthCheck }
   const trySave = useTrySave();
   const title = t(`checks.${id}.title`);
   const label = t(`checks.${id}.action`);
-  return (
-    <ListRow
-      leading={<Icon icon={TriangleAlert} tint="warning" size={22} />}
-      title={title}
-      subtitle={t(`checks.${id}.failing`)}
-      trailing={
-        <Button
-          size="small"
-          variant="secondary"
-          label={label}
-          accessibilityLabel={joinDetails(label, title)}
-          onPress={() => trySave(fixProblem)}
-          style={styles.button}
-        />
-      }
+  // Beside large text, the button would leave the title only a few letters.
+  const isStacked = useWindowDimensions().fontScale > MAX_LARGE_TEXT_SCALE;
+  const button = (
+    <Button
+      size="small"
+      variant="secondary"
+      label={label}
+      accessibilityLabel={joinDetails(label, title)}
+      onPress={() => trySave(fixProblem)}
+      style={isStacked ? styles.buttonBelow : styles.buttonBeside}
     />
+  );
+  return (
+    <>
+      <ListRow
+        leading={<Icon icon={TriangleAlert} tint="warning" size={22} />}
+        title={title}
+        subtitle={t(`checks.${id}.failing`)}
+        trailing={!isStacked && button}
+      />
+      {isStacked && button}
+    </>
   );
 }
 
@@ -43,4 +57,7 @@ export function PassingRow({ check: { id } }: { check: HealthCheck }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 76, flexShrink: 0 } });
+const styles = StyleSheet.create({
+  buttonBeside: { minWidth: 76, flexShrink: 0 },
+  buttonBelow: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

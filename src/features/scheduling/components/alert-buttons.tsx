@@ -9,6 +9,7 @@ import {
   Banner,
   Column,
   Icon,
+  MAX_LARGE_TEXT_SCALE,
   RADIUS,
   SPACING,
   TOUCH_TARGET_SIZE,
@@ -19,6 +20,9 @@ import {
 import { usePreferences } from '../../preferences';
 import { useSchedulingService } from '../hooks/use-scheduling-service';
 import { SnoozeSheet } from './shared/snooze-sheet';
+
+/** The buttons are pinned, so larger labels would leave the reminder itself no room. */
+const LABEL_PROPS = { maxFontSizeMultiplier: MAX_LARGE_TEXT_SCALE, style: { flexShrink: 1 } };
 
 export function AlertButtons({ request }: { request: NotificationRequest }) {
   const { t } = useTranslation(['scheduling', 'common']);
@@ -41,18 +45,18 @@ export function AlertButtons({ request }: { request: NotificationRequest }) {
         style={[styles.button, styles.doneButton, { backgroundColor: colors.onGradient }]}
       >
         <Icon icon={Check} size={26} strokeWidth={2.4} color="gradientEnd" />
-        <Text variant="title" color="gradientEnd" style={styles.label}>
+        <Text variant="title" color="gradientEnd" {...LABEL_PROPS}>
           {t('doneAction')}
         </Text>
       </Touchable>
       <Touchable onPress={() => sendResponse('snooze')} style={styles.button}>
         <Icon icon={AlarmClock} size={22} strokeWidth={2.2} color="onGradient" />
-        <Text variant="headline" color="onGradient" style={styles.label}>
+        <Text variant="headline" color="onGradient" {...LABEL_PROPS}>
           {t('snoozeAction', { count: snoozeMin })}
         </Text>
       </Touchable>
       <Touchable onPress={() => setIsSnoozeOpen(true)} style={styles.textButton}>
-        <Text weight="500" color="onGradientSecondary" align="center">
+        <Text weight="500" color="onGradientSecondary" align="center" {...LABEL_PROPS}>
           {t('snooze.more')}
         </Text>
       </Touchable>
@@ -84,5 +88,4 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
   },
   doneButton: { minHeight: 76 },
-  label: { flexShrink: 1 },
 });

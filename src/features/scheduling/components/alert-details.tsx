@@ -5,6 +5,7 @@ import type { NotificationRequest } from '../../../lib/notifications/request';
 import {
   BellMark,
   Column,
+  MAX_LARGE_TEXT_SCALE,
   Row,
   SPACING,
   Text,
@@ -21,7 +22,10 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 export function AlertDetails({ request }: { request: NotificationRequest }) {
   const { colors } = useTheme();
   const { formatDate, getTimeParts, getWeekdayName } = useFormatter();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  // With large text, the bell and a full-size clock would push the title out of view.
+  const hasLargeText = fontScale > MAX_LARGE_TEXT_SCALE;
   const dueDateTime = getLocalDateTime(request.dueAtMs, useCurrentTime().timeZone);
   const dueDate = getDatePart(dueDateTime);
   const { digits, dayPeriod } = getTimeParts(getTimePart(dueDateTime));
@@ -30,26 +34,46 @@ export function AlertDetails({ request }: { request: NotificationRequest }) {
   return (
     <ScrollView
       tabIndex={0}
-      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+      persistentScrollbar
+      contentContainerStyle={[
+        styles.content,
+        isCompact && styles.compactContent,
+        hasLargeText && styles.largeTextContent,
+      ]}
     >
       <Column align="center" gap={SPACING.xs}>
-        <BellMark
-          size={isCompact ? 44 : 58}
-          bellColor={colors.onGradient}
-          checkColor={colors.gradientStart}
-          pearlColor={PEARL_COLOR}
-        />
+        {!hasLargeText && (
+          <BellMark
+            size={isCompact ? 44 : 58}
+            bellColor={colors.onGradient}
+            checkColor={colors.gradientStart}
+            pearlColor={PEARL_COLOR}
+          />
+        )}
         <Row align="baseline" gap={6} style={styles.time}>
-          <Text variant="clock" color="onGradient" maxFontSizeMultiplier={1}>
+          <Text
+            variant={hasLargeText ? 'display' : 'clock'}
+            color="onGradient"
+            maxFontSizeMultiplier={1}
+          >
             {digits}
           </Text>
           {dayPeriod !== null && (
-            <Text variant="title" weight="500" color="onGradientSecondary">
+            <Text
+              variant="title"
+              weight="500"
+              color="onGradientSecondary"
+              maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+            >
               {dayPeriod}
             </Text>
           )}
         </Row>
-        <Text color="onGradientSecondary" align="center">
+        <Text
+          color="onGradientSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+        >
           {`${getWeekdayName(getWeekday(dueDate))} ${formatDate(dueDate, { hasLongMonth: true })}`}
         </Text>
       </Column>
@@ -73,5 +97,6 @@ export function AlertDetails({ request }: { request: NotificationRequest }) {
 const styles = StyleSheet.create({
   content: { gap: 48, paddingTop: 112, paddingBottom: SPACING.lg, paddingHorizontal: 36 },
   compactContent: { gap: SPACING.xxl, paddingTop: 64 },
+  largeTextContent: { gap: SPACING.md, paddingTop: SPACING.lg },
   time: { marginTop: SPACING.md },
 });

@@ -11,7 +11,7 @@ export const ar: ArabicCatalog<typeof en> = {
   snoozeAction_other: 'غفوة {{count}} دقيقة',
   snooze: {
     title: 'غفوة',
-    more: 'مدد غفوة أخرى',
+    more: 'خيارات أخرى للغفوة',
     duration: 'لمدة {{duration}}',
     afterPrayer: 'بعد صلاة {{prayer}}',
   },

@@ -114,6 +114,18 @@ describe('delivery warnings', () => {
     expect(app.ports.exactAlarmAccess.openSettingsCount).toBe(1);
   });
 
+  it('appear when the first reconciliation cannot list the pending requests', async () => {
+    const app = createTestApp();
+    jest
+      .spyOn(app.ports.notificationScheduler, 'listPending')
+      .mockRejectedValue(new Error('failed'));
+    addTask(app, { rules: [DAILY_AT_20] });
+
+    await renderApp(app);
+
+    expect(await screen.findByText('Some alerts aren’t scheduled')).toBeOnTheScreen();
+  });
+
   it('say in the editor that a full-screen reminder will be a notification', async () => {
     const app = createTestApp();
     app.ports.importantAlertAccess.status = 'denied';

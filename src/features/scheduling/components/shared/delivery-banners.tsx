@@ -12,7 +12,8 @@ function DeliveryProblemBanner() {
   const scheduling = useSchedulingService();
   const status = useObservableValue(scheduling.deliveryStatus);
 
-  if (!status?.hasSchedules) {
+  // A reconciliation can fail before it has listed the schedules.
+  if (!status?.hasSchedules && !status?.hasFailed) {
     return null;
   }
   if (status.permissionStatus !== 'granted') {

@@ -15,7 +15,7 @@ export function PauseEndRow() {
       <ListRow
         icon={CirclePlay}
         title={t('pauseEnd.rowTitle')}
-        value={endText ?? t('pauseEnd.manually')}
+        subtitle={endText ?? t('pauseEnd.manually')}
         hasChevron
         onPress={() => setIsSheetOpen(true)}
       />
