@@ -1,3 +1,6 @@
+// Expo's server calls this function, which Node 20 lacks.
+require('core-js/stable/promise/with-resolvers');
+
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');

@@ -1,9 +1,14 @@
-import { globSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { Language, Parser } from 'web-tree-sitter';
 
 import { listLinkedPackages } from './autolinking';
-import { listDeclaredInterfaces, listLocalModules, listNativeInterfaces } from './local-modules';
+import {
+  listDeclaredInterfaces,
+  listFilePaths,
+  listLocalModules,
+  listNativeInterfaces,
+} from './local-modules';
 
 const localModules = listLocalModules();
 
@@ -84,8 +89,8 @@ describe('Swift syntax', () => {
     expect(parser.parse('class Example { func run() {').rootNode.hasError).toBe(true);
   });
 
-  it.each(globSync('modules/**/*.swift'))('is valid in %s', (filePath) => {
-    const { rootNode } = parser.parse(readFileSync(filePath, 'utf8'));
+  it.each(listFilePaths('modules', /\.swift$/))('is valid in %s', (filePath) => {
+    const { rootNode } = parser.parse(readFileSync(`modules/${filePath}`, 'utf8'));
 
     expect(rootNode.descendantsOfType('ERROR').map((node) => node.startPosition)).toEqual([]);
     expect(rootNode.hasError).toBe(false);

@@ -1,4 +1,4 @@
-import { existsSync, globSync, readFileSync, readdirSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import ts from 'typescript';
@@ -24,13 +24,20 @@ export interface ModuleInterface {
 }
 
 const MODULES_DIRECTORY = path.join(PROJECT_ROOT, 'modules');
-const SOURCE_PATTERNS = { android: 'android/src/main/**/*.kt', apple: 'ios/**/*.swift' };
+const SOURCE_PATTERNS = { android: /^android\/src\/main\/.*\.kt$/, apple: /^ios\/.*\.swift$/ };
 const MEMBER_KINDS = {
   AsyncFunction: 'asyncFunction',
   Function: 'function',
   Constant: 'value',
   Property: 'value',
 };
+
+/** Returns the paths below `directory`, relative to it, that match `pattern`. */
+export function listFilePaths(directory: string, pattern: RegExp): string[] {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' }).filter((filePath) =>
+    pattern.test(filePath),
+  );
+}
 
 /** Returns one item per module and platform. */
 export function listLocalModules(): LocalModule[] {
@@ -45,7 +52,7 @@ export function listLocalModules(): LocalModule[] {
         const classNames = [...modules, ...appDelegateSubscribers].map((id) =>
           id.split('.').at(-1),
         );
-        const sources = globSync(SOURCE_PATTERNS[platform], { cwd: directory }).map((filePath) =>
+        const sources = listFilePaths(directory, SOURCE_PATTERNS[platform]).map((filePath) =>
           readFileSync(path.join(directory, filePath), 'utf8'),
         );
         return { name, directory, platform, classNames, sources };
