@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
 import { useEntranceStyle } from '../theme/motion';
 import { useTheme } from '../theme/theme';
+import { ModalToastOutlet } from './toast-outlets';
 import { IsInsideModalContext, useCanPresentModal } from './use-can-present-modal';
 
 interface ModalFrameProps {
@@ -46,6 +47,7 @@ export function ModalFrame({ label, position, onClose, children }: ModalFramePro
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <IsInsideModalContext value>{children}</IsInsideModalContext>
+          <ModalToastOutlet />
         </View>
       </KeyboardAvoidingView>
     </Modal>

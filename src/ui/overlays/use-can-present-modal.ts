@@ -11,6 +11,10 @@ const presentedModalCount = createMutableValue(0);
 
 export const IsInsideModalContext = createContext(false);
 
+export function useHasPresentedModal(): boolean {
+  return useObservableValue(presentedModalCount) > 0;
+}
+
 /**
  * Returns false while the calling modal must wait for another one to close. An iOS view controller
  * presents one modal at a time, and React Native never retries a refused presentation. A modal
@@ -19,7 +23,7 @@ export const IsInsideModalContext = createContext(false);
 export function useCanPresentModal(): boolean {
   const { platform } = useUiPorts();
   const isInsideModal = use(IsInsideModalContext);
-  const isPresenterBusy = useObservableValue(presentedModalCount) > 0;
+  const isPresenterBusy = useHasPresentedModal();
   const [canPresent, setCanPresent] = useState(
     platform !== 'ios' || isInsideModal || !isPresenterBusy,
   );

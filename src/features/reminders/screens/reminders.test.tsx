@@ -260,6 +260,18 @@ describe('categories', () => {
     expect(screen.getByRole('button', { name: /^Villa/ })).toBeOnTheScreen();
   });
 
+  it('shows a failed save inside the open sheet', async () => {
+    const app = await renderWithTasks([], '/categories');
+    await pressButton('New category');
+    await enterText('Name', 'Work');
+    app.ports.keyValueStore.maxWriteCount = 0;
+
+    await pressButton('Save');
+
+    const sheet = within(screen.container.queryAll(({ type }) => type === 'Modal')[0]);
+    expect(sheet.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  });
+
   it('refuses the name of another category', async () => {
     await renderWithTasks([], '/categories');
 
