@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { listAxeViolations } from '../scenes/list-axe-violations';
+import { listAccessibilityViolations } from '../scenes/list-accessibility-violations';
 import { openScene, setTheme } from '../scenes/scene';
 
 const DOCUMENTS_PATH = '/storage/emulated/0/Documents';
@@ -29,14 +29,16 @@ function openRoute({ pathname, documentsPath }) {
   router.replace({ pathname, params });
 }
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
 
 // One page load serves half of the routes, because loading the app costs more than checking one.
 for (const [parity, language, theme] of [
   [0, 'ar', 'dark'],
   [1, 'en', 'light'],
 ] as const) {
-  test(`routes render without an error or an axe violation in ${language}`, async ({ page }) => {
+  test(`routes render without an error or an accessibility violation in ${language}`, async ({
+    page,
+  }) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     await openScene(page, { name: 'routes', path: '/' }, language);
@@ -49,7 +51,7 @@ for (const [parity, language, theme] of [
       );
       await page.getByRole('heading').first().waitFor();
       problems.push(
-        ...(await listAxeViolations(page)).map((violation) => `${pathname} ${violation}`),
+        ...(await listAccessibilityViolations(page)).map((violation) => `${pathname} ${violation}`),
       );
     }
 

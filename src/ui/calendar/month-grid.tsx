@@ -12,8 +12,9 @@ import {
 import { useCurrentTime, useFormatter } from '../hooks';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
-import { RADIUS } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { useIsCompact } from '../theme/use-is-compact';
 
 // A constant row count keeps the sheet's height, and so its buttons, in place between months.
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
@@ -75,6 +76,7 @@ function DayCell({
 /** The days of one Gregorian month, each above its Hijri day. */
 export function MonthGrid({ firstDate, ...selection }: DateSelection & { firstDate: LocalDate }) {
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const { today } = useCurrentTime();
   const { year, month } = parseDateFields(firstDate);
   const dayCount = getDaysInMonth(year, month);
@@ -89,7 +91,7 @@ export function MonthGrid({ firstDate, ...selection }: DateSelection & { firstDa
   }
 
   return (
-    <View>
+    <View style={isCompact && styles.compactGrid}>
       <View aria-hidden style={styles.week}>
         {ALL_WEEKDAYS.map((weekday) => (
           <Text
@@ -114,6 +116,8 @@ export function MonthGrid({ firstDate, ...selection }: DateSelection & { firstDa
 }
 
 const styles = StyleSheet.create({
+  // Seven touch targets need the sheet's side padding too on a 320-point screen.
+  compactGrid: { marginHorizontal: -SPACING.lg },
   week: { flexDirection: 'row' },
   weekdayName: { flex: 1, paddingBottom: 6 },
   cell: {

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput, View, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { clampNumber, parseDecimal } from '../../lib/numbers';
 import { useInputProps } from '../fields/use-input-props';
@@ -22,6 +22,7 @@ interface StepperProps {
   step?: number;
   unit?: string;
   hasError?: boolean;
+  style?: ViewStyle;
 }
 
 function StepButton(props: { icon: IconComponent; label: string; onPress: () => void }) {
@@ -49,28 +50,32 @@ export function Stepper({ label, text, onChangeText, range, step = 1, ...props }
   const borderColor = props.hasError ? colors.danger : colors.surfaceMuted;
 
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.surfaceMuted, borderColor }]}>
+    <View
+      style={[styles.stepper, { backgroundColor: colors.surfaceMuted, borderColor }, props.style]}
+    >
       <StepButton
         icon={Minus}
         label={t('decrease', { label })}
         onPress={() => setStepCount(Math.ceil(stepCount) - 1)}
       />
-      <TextInput
-        {...inputProps}
-        aria-label={label}
-        // The numeric keypad of iOS has no minus sign.
-        inputMode={range.min < 0 ? 'text' : 'numeric'}
-        selectTextOnFocus
-        value={text}
-        onChangeText={onChangeText}
-        // Android ignores `writingDirection`, and would show -5 as 5- in a right-to-left layout.
-        style={[
-          inputProps.style,
-          styles.input,
-          { direction: 'ltr', width: clampNumber(text.length, 2, 6) * DIGIT_WIDTH * fontScale },
-        ]}
-      />
-      {props.unit !== undefined && <Text weight="600">{props.unit}</Text>}
+      <View style={styles.value}>
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          // The numeric keypad of iOS has no minus sign.
+          inputMode={range.min < 0 ? 'text' : 'numeric'}
+          selectTextOnFocus
+          value={text}
+          onChangeText={onChangeText}
+          // Android ignores `writingDirection`, and would show -5 as 5- in a right-to-left layout.
+          style={[
+            inputProps.style,
+            styles.input,
+            { direction: 'ltr', width: Math.min(text.length, 6) * DIGIT_WIDTH * fontScale },
+          ]}
+        />
+        {props.unit !== undefined && <Text weight="600">{props.unit}</Text>}
+      </View>
       <StepButton
         icon={Plus}
         label={t('increase', { label })}
@@ -84,10 +89,11 @@ const styles = StyleSheet.create({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    justifyContent: 'space-between',
     borderRadius: RADIUS.full,
     borderWidth: 2,
   },
+  value: { flexDirection: 'row', alignItems: 'center' },
   stepButton: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
@@ -95,5 +101,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  input: { writingDirection: 'ltr', minHeight: TOUCH_TARGET_SIZE - 4 },
+  input: {
+    writingDirection: 'ltr',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    marginVertical: -2,
+  },
 });

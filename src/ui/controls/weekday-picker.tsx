@@ -4,9 +4,10 @@ import { ALL_WEEKDAYS } from '../../lib/calendar';
 import { useFormatter } from '../hooks';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import type { TintName } from '../theme/tints';
+import { useIsCompact } from '../theme/use-is-compact';
 
 interface WeekdayPickerProps {
   label: string;
@@ -20,6 +21,7 @@ export function WeekdayPicker(props: WeekdayPickerProps) {
   const { label, selection, weekdays, onChange, tint = 'accent' } = props;
   const { colors, tints } = useTheme();
   const formatter = useFormatter();
+  const isCompact = useIsCompact();
   const isSingle = selection === 'single';
   const unselectedStyle = {
     backgroundColor: colors.surfaceMuted,
@@ -48,18 +50,20 @@ export function WeekdayPicker(props: WeekdayPickerProps) {
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(isSingle ? [weekday] : toggleWeekday(weekday))}
-            style={[styles.cell, isSelected ? selectedStyle : unselectedStyle]}
+            style={[styles.touchTarget, isCompact && styles.compactTouchTarget]}
           >
-            <Text
-              variant="caption"
-              weight="600"
-              color="textSecondary"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              {...(isSelected && selectedText)}
-            >
-              {formatter.getBareWeekdayName(weekday)}
-            </Text>
+            <View style={[styles.cell, isSelected ? selectedStyle : unselectedStyle]}>
+              <Text
+                variant="caption"
+                weight="600"
+                color="textSecondary"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                {...(isSelected && selectedText)}
+              >
+                {formatter.getBareWeekdayName(weekday)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -68,11 +72,11 @@ export function WeekdayPicker(props: WeekdayPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  // The gaps count as touch target, so that seven cells fit in a card on a 360-point screen.
+  picker: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  touchTarget: { flexGrow: 1, flexBasis: 0, padding: 2 },
+  compactTouchTarget: { flexGrow: 0, flexBasis: '25%' },
   cell: {
-    flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: 32,
     minHeight: TOUCH_TARGET_SIZE,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   touchTarget: { maxWidth: '65%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   box: { paddingHorizontal: 10, borderWidth: 2, borderRadius: RADIUS.inlineField },
   error: { paddingBottom: SPACING.xs },
-  input: { flex: 1, minHeight: 32 },
+  input: { flex: 1, minHeight: TOUCH_TARGET_SIZE, marginVertical: -6 },
 });
