@@ -29,6 +29,8 @@ export async function startPreview(): Promise<void> {
     location.search,
   );
   await loadFonts();
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
   // react-native-web always reports 1. This changes layout decisions only, not the size of text.
   Object.assign(Dimensions.get('window'), { fontScale });
 

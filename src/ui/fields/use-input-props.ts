@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useTextStyle, type TextAppearance } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 
@@ -11,12 +13,10 @@ export function useInputProps(appearance: TextAppearance = {}) {
     cursorColor: colors.accentText,
     selectionColor: `${colors.accentText}66`,
     keyboardAppearance: scheme,
-    style: {
-      ...textStyle,
-      padding: 0,
-      minWidth: 0,
-      outlineWidth: 0,
-      outlineStyle: 'solid' as const,
-    },
+    style: [textStyle, styles.input],
   };
 }
+
+const styles = StyleSheet.create({
+  input: { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});

@@ -17,11 +17,13 @@ export function TaskTextFields({ control }: { control: Control<TaskDraft> }) {
     <Card gap={0} style={styles.card}>
       <TextInput
         {...titleProps}
+        multiline
+        submitBehavior="blurAndSubmit"
         aria-label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
         enterKeyHint="done"
         value={title.field.value}
-        onChangeText={title.field.onChange}
+        onChangeText={(text) => title.field.onChange(text.replace(/[\r\n]+/g, ' '))}
         style={[titleProps.style, styles.title]}
       />
       {titleError && (
@@ -50,7 +52,13 @@ export function TaskTextFields({ control }: { control: Control<TaskDraft> }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.sm },
-  title: { minHeight: TOUCH_TARGET_SIZE },
-  notes: { minHeight: TOUCH_TARGET_SIZE, maxHeight: 160, textAlignVertical: 'top' },
+  card: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  title: { minHeight: TOUCH_TARGET_SIZE, paddingTop: SPACING.sm },
+  notes: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    maxHeight: 160,
+    textAlignVertical: 'top',
+  },
 });

@@ -128,6 +128,14 @@ describe('task editor', () => {
     expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();
   });
 
+  it('keeps a pasted title on one line', async () => {
+    await renderWithTasks([], '/reminder/new');
+
+    await enterText('Title', 'Renew\r\npassport');
+
+    expect(screen.getByLabelText('Title').props.value).toBe('Renew passport');
+  });
+
   it('saves a task whose notification permission is then refused', async () => {
     const app = createPlatformApp();
     Object.assign(app.ports.notificationPermission, {
