@@ -1,4 +1,10 @@
+import { pressButton } from './scene-actions';
 import type { Scene, SceneContext } from './scene';
+
+const LONG_TITLES = [
+  'Take the registration papers to the traffic department before the office closes at noon',
+  'خذ أوراق الاستمارة إلى إدارة المرور قبل أن يغلق المكتب أبوابه عند الظهر يوم الخميس',
+] as const;
 
 async function openNewAlert({ page, selectText }: SceneContext) {
   await page.getByRole('button', { name: selectText('Add alert', 'إضافة تنبيه') }).click();
@@ -75,6 +81,20 @@ export const scenes: Scene[] = [
     prepare: async ({ page, selectText }) => {
       await page.getByRole('textbox').first().fill(selectText('Renew passport', 'تجديد الجواز'));
       await page.getByRole('button', { name: selectText('Close', 'إغلاق') }).click();
+    },
+  },
+  {
+    name: 'task-editor-long-text',
+    path: '/reminder/new?template=medicine',
+    prepare: async ({ page, selectText }) => {
+      await page
+        .getByRole('textbox')
+        .first()
+        .fill(selectText(...LONG_TITLES));
+      await page
+        .getByRole('textbox')
+        .last()
+        .fill(`${selectText(...LONG_TITLES)}. `.repeat(2));
     },
   },
   { name: 'task-deleted', path: '/reminder/unknown' },
@@ -168,6 +188,24 @@ export const scenes: Scene[] = [
       page.getByRole('searchbox').fill(selectText('family', 'العائله')),
   },
   {
+    name: 'reminders-search-no-match',
+    path: '/reminder/search',
+    prepare: ({ page, selectText }) =>
+      page.getByRole('searchbox').fill(selectText('dentist', 'طبيب الأسنان')),
+  },
+  {
+    name: 'reminders-mixed-languages',
+    path: '/',
+    prepare: ({ page }) =>
+      page.evaluate(() => {
+        const titles = ['تجديد Ooredoo غدًا', 'Netflix تجديد اشتراك', 'Call the garage'];
+        const { tasks } = window.preview.services.reminders;
+        tasks
+          .listRecords()
+          .forEach((task, index) => tasks.putRecord({ ...task, title: titles[index % 3] }));
+      }),
+  },
+  {
     name: 'reminders-long-text',
     path: '/',
     prepare: ({ page, selectText }) =>
@@ -178,10 +216,7 @@ export const scenes: Scene[] = [
             .listRecords()
             .forEach((task) => reminders.tasks.putRecord({ ...task, title }));
         },
-        selectText(
-          'Take the registration papers to the traffic department before the office closes at noon',
-          'خذ أوراق الاستمارة إلى إدارة المرور قبل أن يغلق المكتب أبوابه عند الظهر يوم الخميس',
-        ),
+        selectText(...LONG_TITLES),
       ),
   },
   { name: 'reminders-large', path: '/', scenario: 'large' },
@@ -193,6 +228,23 @@ export const scenes: Scene[] = [
     prepare: ({ page, selectText }) =>
       page.getByRole('button', { name: selectText('Family', 'العائلة') }).click(),
   },
+  {
+    name: 'categories-save-failed',
+    path: '/categories',
+    prepare: async (context) => {
+      await pressButton(context, 'Family', 'العائلة');
+      await context.page.evaluate(() => (window.preview.ports.keyValueStore.maxWriteCount = 0));
+      await pressButton(context, 'Save', 'حفظ');
+      await context.page.evaluate(
+        () => (window.preview.ports.keyValueStore.maxWriteCount = Infinity),
+      );
+    },
+  },
   { name: 'settings', path: '/settings' },
+  {
+    name: 'settings-snooze',
+    path: '/settings',
+    prepare: (context) => pressButton(context, 'Default snooze', 'مدة الغفوة'),
+  },
   { name: 'about', path: '/about' },
 ];

@@ -35,7 +35,13 @@ export function Banner({
       onPress={action.onPress}
       style={[styles.action, isCompact ? styles.actionBelow : styles.actionBeside]}
     >
-      <Text variant="subhead" weight="600" tint={tint} align="end" style={styles.actionLabel}>
+      <Text
+        variant="subhead"
+        weight="600"
+        tint={tint}
+        align={isCompact ? 'start' : 'end'}
+        style={styles.actionLabel}
+      >
         {action.label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GradientFill } from '../primitives/gradient-background';
 import { Icon, type IconComponent } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
@@ -45,33 +46,51 @@ function TabButton({ label, icon, isSelected, onPress }: Tab) {
   );
 }
 
-export function TabBar({ tabs, addAction }: TabBarProps) {
-  const { colors, shadow } = useTheme();
-  const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+/** Fades out the content that scrolls behind and below the bar. */
+function ContentFade({ height }: { height: number }) {
+  const stopColor = useTheme().colors.background;
+  const stops = [
+    { offset: 0, stopColor, stopOpacity: 0 },
+    { offset: 0.45, stopColor, stopOpacity: 1 },
+  ];
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <View
-        role="tablist"
-        style={[styles.tabs, { backgroundColor: colors.surfaceRaised, boxShadow: shadow }]}
-      >
-        {tabs.map((tab) => (
-          <TabButton key={tab.label} {...tab} />
-        ))}
-      </View>
-      {addAction && (
-        <Touchable
-          aria-label={addAction.label}
-          onPress={addAction.onPress}
-          style={[styles.addButton, { backgroundColor: colors.accent, boxShadow: shadow }]}
-        >
-          <Icon icon={Plus} size={26} color="onAccent" />
-        </Touchable>
-      )}
+    <View style={[styles.fade, { height }]}>
+      <GradientFill axis="vertical" stops={stops} />
     </View>
   );
 }
 
+export function TabBar({ tabs, addAction }: TabBarProps) {
+  const { colors, shadow } = useTheme();
+  const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+  return (
+    <>
+      <ContentFade height={bottom + TAB_BAR_HEIGHT + SPACING.xl} />
+      <View style={[styles.bar, { bottom }]}>
+        <View
+          role="tablist"
+          style={[styles.tabs, { backgroundColor: colors.surfaceRaised, boxShadow: shadow }]}
+        >
+          {tabs.map((tab) => (
+            <TabButton key={tab.label} {...tab} />
+          ))}
+        </View>
+        {addAction && (
+          <Touchable
+            aria-label={addAction.label}
+            onPress={addAction.onPress}
+            style={[styles.addButton, { backgroundColor: colors.accent, boxShadow: shadow }]}
+          >
+            <Icon icon={Plus} size={26} color="onAccent" />
+          </Touchable>
+        )}
+      </View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     start: SPACING.lg,

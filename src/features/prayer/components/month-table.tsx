@@ -30,6 +30,9 @@ import {
 import { TIME_NAMES, type PrayerCalendar } from '../domain/prayer-times';
 import { usePrayerName } from '../hooks/use-prayer-name';
 
+/** The longer names need wider columns on a small phone. */
+const COLUMN_WEIGHTS = { fajr: 0.9, sunrise: 1.1, dhuhr: 1, asr: 0.9, maghrib: 1.2, isha: 0.9 };
+
 const CELL_TEXT_PROPS = {
   variant: 'caption',
   numberOfLines: 1,
@@ -74,7 +77,13 @@ function DayRow({
         {`${parseDateFields(date).day} ${formatter.getBareWeekdayName(getWeekday(date))}`}
       </Text>
       {cells.map(({ name, digits }) => (
-        <Text key={name} {...CELL_TEXT_PROPS} align="center" {...emphasis} style={styles.cell}>
+        <Text
+          key={name}
+          {...CELL_TEXT_PROPS}
+          align="center"
+          {...emphasis}
+          style={{ flex: COLUMN_WEIGHTS[name] }}
+        >
           {digits}
         </Text>
       ))}
@@ -119,7 +128,7 @@ export function MonthTable({ calendar }: { calendar: PrayerCalendar }) {
             {...CELL_TEXT_PROPS}
             color="textSecondary"
             align="center"
-            style={[styles.cell, styles.columnTitle]}
+            style={[styles.columnTitle, { flex: COLUMN_WEIGHTS[name] }]}
           >
             {t(`names.${name}`)}
           </Text>
@@ -135,7 +144,6 @@ export function MonthTable({ calendar }: { calendar: PrayerCalendar }) {
 const styles = StyleSheet.create({
   card: { padding: SPACING.xs, paddingBottom: SPACING.sm },
   row: { minHeight: 32, paddingStart: SPACING.sm, borderRadius: RADIUS.inlineField },
-  dayCell: { flex: 1.2 },
-  cell: { flex: 1 },
+  dayCell: { flex: 1.25 },
   columnTitle: { fontSize: 11 },
 });

@@ -40,6 +40,7 @@ export function PrayerAlertFields({ form, error, onChange }: AlertFieldsProps) {
             range={OFFSET_MINUTES_RANGE}
             step={5}
             hasError={error === 'offset'}
+            style={styles.offset}
           />
           <SegmentedControl
             label={t('alert.relation')}
@@ -86,6 +87,7 @@ export function PrayerAlertFields({ form, error, onChange }: AlertFieldsProps) {
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   timing: { flexWrap: 'wrap' },
+  offset: { flexGrow: 1 },
   relation: { flexGrow: 1, flexBasis: 130 },
   separator: { marginHorizontal: -SPACING.md },
 });

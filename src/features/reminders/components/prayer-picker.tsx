@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getLocalEpochDay } from '../../../lib/calendar';
+import { getLocalDateTime, getLocalEpochDay, getTimePart } from '../../../lib/calendar';
 import {
   Icon,
   RADIUS,
@@ -11,6 +11,7 @@ import {
   Touchable,
   useCurrentTime,
   useFormatter,
+  useIsCompact,
   useTheme,
 } from '../../../ui';
 import { PRAYERS, usePrayerCalendar, type Prayer } from '../../prayer';
@@ -20,9 +21,12 @@ export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer)
   const { t } = useTranslation(['reminders', 'prayer']);
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const { nowMs } = useCurrentTime();
+  const { nowMs, timeZone } = useCurrentTime();
   const calendar = usePrayerCalendar();
   const times = calendar?.getTimes(getLocalEpochDay(nowMs, calendar.timeZone));
+  const isCompact = useIsCompact();
+  const formatDigits = (instant: Date) =>
+    formatter.getTimeParts(getTimePart(getLocalDateTime(instant.getTime(), timeZone))).digits;
 
   return (
     <Row
@@ -42,7 +46,11 @@ export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer)
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => props.onChange(prayer)}
-            style={[styles.cell, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+            style={[
+              styles.cell,
+              !isCompact && styles.equalCell,
+              { backgroundColor: isSelected ? colors.accent : colors.surface },
+            ]}
           >
             <Icon icon={PRAYER_ICONS[prayer]} color={detailColor} />
             <Text
@@ -62,7 +70,7 @@ export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer)
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {formatter.formatInstantTime(times[prayer].getTime())}
+                {formatDigits(times[prayer])}
               </Text>
             )}
           </Touchable>
@@ -74,11 +82,13 @@ export function PrayerPicker(props: { prayer: Prayer; onChange: (prayer: Prayer)
 
 const styles = StyleSheet.create({
   picker: { flexWrap: 'wrap' },
+  equalCell: { flexBasis: 0 },
   cell: {
     flexGrow: 1,
     minWidth: 48,
     minHeight: 76,
     paddingVertical: SPACING.sm,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -81,6 +81,7 @@ function ReminderRowContent(props: ReminderRowProps) {
     >
       <Touchable
         feedback="dim"
+        accessibilityHint={task.important ? t('editor.fullScreen') : undefined}
         onPress={() => router.push(getTaskRoute(task.id))}
         style={styles.labels}
       >

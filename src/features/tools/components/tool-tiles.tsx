@@ -51,7 +51,7 @@ export function ValueTile({
       onPress={() => router.push(route)}
       style={[styles.tile, styles.valueTile, { backgroundColor }]}
     >
-      <Column isFlexible gap={SPACING.sm}>
+      <Column isFlexible gap={SPACING.sm} style={styles.texts}>
         <Row>
           <IconTile icon={icon} tint={tint} size={28} />
           <Text variant="subhead" weight="600" numberOfLines={1} style={styles.shrinkingText}>
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
+  texts: { alignSelf: 'flex-start' },
   shrinkingText: { flexShrink: 1 },
   prominentValues: { flexWrap: 'wrap', rowGap: 0 },
 });
