@@ -4,7 +4,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { packTar } from 'modern-tar';
 
 import { createNodeFileSystem } from '../../dev/fakes/node-file-system';
@@ -170,13 +170,81 @@ describe('the archive screens', () => {
     await pressButton(/Language of names/);
     await pressControl('radio', 'Arabic');
 
-    expect(await screen.findByRole('checkbox', { name: 'Select تقرير' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('checkbox', { name: 'Select \u2068تقرير\u2069' }),
+    ).toBeOnTheScreen();
   });
 
   it('name a missing part', async () => {
     await renderViewer(Uint8Array.of(1), 'a.z01');
 
     expect(await screen.findByText(/The part .a\.zip. is missing/)).toBeOnTheScreen();
+  });
+
+  it('open a split ZIP once its missing part is picked too', async () => {
+    const app = createPlatformApp();
+    const { putArchive, fileSystem } = createArchiveApp(app);
+    const zip = buildZip({ 'a.txt': '1' });
+    const firstPath = putArchive(zip.subarray(0, 50), 'a.zip.001');
+    const secondPath = `${OUTPUT_DIRECTORY}/a.zip.002`;
+    fileSystem.putFile(secondPath, zip.subarray(50));
+    await renderApp(app, getViewerRoute(firstPath));
+    app.ports.filePicker.nextFilePaths = [firstPath, secondPath];
+
+    await pressButton('Select all the parts');
+
+    expect(await screen.findByRole('checkbox', { name: 'Select a.txt' })).toBeOnTheScreen();
+  });
+
+  it('open an archive on Retry once it can be read', async () => {
+    const app = createPlatformApp();
+    const { putArchive, fileSystem } = createArchiveApp(app);
+    const archivePath = putArchive(new Uint8Array(0));
+    fileSystem.removePath(archivePath);
+    await renderApp(app, getViewerRoute(archivePath));
+    await screen.findByText('Couldn’t open the archive');
+    putArchive(buildZip({ 'a.txt': '1' }));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('checkbox', { name: 'Select a.txt' })).toBeOnTheScreen();
+  });
+
+  it('say that a file in another encoding is not UTF-8', async () => {
+    await renderViewer(buildZip({ 'a.txt': Buffer.from('\ufeffhello', 'utf16le') }));
+
+    await pressButton(/a\.txt/);
+
+    expect(await screen.findByText(/isn’t UTF-8 text/)).toBeOnTheScreen();
+  });
+
+  it('preview an image', async () => {
+    await renderViewer(buildZip({ 'a.png': Uint8Array.of(1, 2, 3) }));
+
+    await pressButton(/a\.png/);
+
+    expect(await screen.findByLabelText('a.png')).toHaveProp('source', {
+      uri: 'data:image/png;base64,AQID',
+    });
+  });
+
+  it('leave a removed source out of a new ZIP', async () => {
+    const app = createPlatformApp();
+    const { putSources, openPath } = createArchiveApp(app);
+    const sources = await putSources({ 'a.txt': '1', 'b.txt': '2' });
+    app.ports.filePicker.nextFilePaths = sources.map((source) => source.path);
+    app.ports.filePicker.nextDirectoryPath = OUTPUT_DIRECTORY;
+    await renderApp(app, '/archives/create');
+    await pressButton('Add files');
+    await pressButton(/and 1 more/);
+
+    await pressButton('Remove a.txt');
+    await fireEvent(screen.getByLabelText('Selected files'), 'requestClose');
+    await pressButton('Create');
+
+    await screen.findByText(/is ready/);
+    const { entries } = await openPath(`${OUTPUT_DIRECTORY}/Archive.zip`);
+    expect(entries).toMatchObject([{ path: 'b.txt' }]);
   });
 
   it('refuse a part size below 1 MB', async () => {

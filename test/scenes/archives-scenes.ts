@@ -1,3 +1,5 @@
+import { strToU8, zipSync } from 'fflate';
+
 import type { Scene, SceneContext } from './scene';
 import { pressButton } from './scene-actions';
 
@@ -61,6 +63,14 @@ async function enableZipOptions({ page }: SceneContext) {
 }
 
 const EMPTY_ZIP = [0x50, 0x4b, 5, 6, ...new Array(18).fill(0)];
+const UTF16_ZIP = [...zipSync({ 'Export.csv': Uint8Array.of(0xff, 0xfe, 0x61, 0) })];
+
+/** The data of its first entry is damaged. */
+function buildDamagedZip(): number[] {
+  const files = { 'Lease.txt': strToU8('lease'), 'Receipt.txt': strToU8('receipt') };
+  const bytes = Buffer.from(zipSync(files, { level: 0 }));
+  return [...bytes.fill(0, bytes.indexOf('lease'), bytes.indexOf('lease') + 1)];
+}
 
 export const scenes: Scene[] = [
   { name: 'archives-home', path: '/archives', scenario: 'empty' },
@@ -169,6 +179,36 @@ export const scenes: Scene[] = [
     scenario: 'empty',
     platform: 'ios',
     prepare: (context) => pickNewFile(context, 'Wedding.z01', [1]),
+  },
+  {
+    name: 'archives-not-archive',
+    path: '/archives',
+    scenario: 'empty',
+    prepare: (context) =>
+      pickNewFile(context, 'Scanned tenancy contract for the West Bay apartment.rar', [1]),
+  },
+  {
+    name: 'archives-not-utf8',
+    path: '/archives',
+    scenario: 'empty',
+    prepare: async (context) => {
+      await pickNewFile(context, 'Bank.zip', UTF16_ZIP);
+      await pressButton(context, 'Export.csv', 'Export.csv');
+    },
+  },
+  {
+    name: 'archives-damaged-entry',
+    path: '/archives',
+    scenario: 'empty',
+    prepare: async (context) => {
+      await pickNewFile(context, 'Home.zip', buildDamagedZip());
+      await pressButton(context, 'Extract', 'استخراج');
+    },
+  },
+  {
+    name: 'archives-name-encoding',
+    path: getViewerRoute(OLD_PATH),
+    prepare: (context) => pressButton(context, 'Language of names', 'لغة الأسماء'),
   },
   {
     name: 'archives-create',

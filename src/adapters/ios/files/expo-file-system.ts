@@ -36,13 +36,14 @@ async function translateErrors<Value>(path: string, operation: () => Value | Pro
   }
 }
 
+/** `Paths.info` parses the decoded path as a URL again, and reports an unreadable file as absent. */
 function findItem(path: string): File | Directory | null {
-  const uri = toFileUri(path);
-  const { exists, isDirectory } = Paths.info(uri);
-  if (!exists) {
-    return null;
+  const directory = new Directory(toFileUri(path));
+  if (directory.exists) {
+    return directory;
   }
-  return isDirectory ? new Directory(uri) : new File(uri);
+  const file = new File(toFileUri(path));
+  return file.exists ? file : null;
 }
 
 function requireItem<Item>(path: string, itemClass: new (uri: string) => Item): Item {

@@ -72,7 +72,11 @@ export function EntryRow({ item, isSelecting, isSelected, onToggle, ...props }: 
               {item.kind === 'file' ? formatByteSize(summary.sizeBytes) : describeFiles(summary)}
             </Text>
           </Column>
-          {isEncrypted && <Icon icon={props.isUnlocked ? LockOpen : Lock} size={16} />}
+          {isEncrypted && (
+            <View role="img" aria-label={t('viewer.protected')}>
+              <Icon icon={props.isUnlocked ? LockOpen : Lock} size={16} />
+            </View>
+          )}
         </Touchable>
       </RowLayout>
     </View>

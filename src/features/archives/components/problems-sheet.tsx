@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { isolateLeftToRight } from '../../../lib/text';
-import { BottomSheet, Column, SPACING, Text, useContentPadding } from '../../../ui';
+import { Column, SPACING, Text } from '../../../ui';
 import type { EntryProblem } from '../domain/archive-listing';
-
-/** More rows than this fill the sheet, and are virtualized. */
-const MAX_STATIC_ROW_COUNT = 8;
+import { ListSheet } from './list-sheet';
 
 function ProblemRow({ problem }: { problem: EntryProblem }) {
   const { t } = useTranslation('archives');
@@ -25,23 +22,12 @@ function ProblemRow({ problem }: { problem: EntryProblem }) {
 
 export function ProblemsSheet(props: { problems: EntryProblem[]; onClose: () => void }) {
   const { t } = useTranslation('archives');
-  const { paddingBottom } = useContentPadding({ hasTabBar: false });
-  const isShort = props.problems.length <= MAX_STATIC_ROW_COUNT;
   return (
-    <BottomSheet title={t('problems.title')} isScrollable={isShort} onClose={props.onClose}>
-      {isShort ? (
-        <Column>
-          {props.problems.map((problem, index) => (
-            <ProblemRow key={index} problem={problem} />
-          ))}
-        </Column>
-      ) : (
-        <FlashList
-          data={props.problems}
-          renderItem={({ item }) => <ProblemRow problem={item} />}
-          contentContainerStyle={{ paddingHorizontal: SPACING.xl, paddingBottom }}
-        />
-      )}
-    </BottomSheet>
+    <ListSheet
+      title={t('problems.title')}
+      items={props.problems}
+      renderItem={(problem) => <ProblemRow problem={problem} />}
+      onClose={props.onClose}
+    />
   );
 }

@@ -6,21 +6,41 @@ import { useTranslation } from 'react-i18next';
 
 import { isolateLeftToRight } from '../../../lib/text';
 import {
-  BottomSheet,
   Column,
   FieldError,
-  GroupedList,
   IconButton,
   IconTile,
   ListGroup,
   ListRow,
+  Row,
   SPACING,
+  Text,
 } from '../../../ui';
 import type { NamedFile } from '../domain/archive-listing';
 import { useArchiveLabels } from '../hooks/use-archive-labels';
 import { useDescribeArchiveError } from '../hooks/use-describe-archive-error';
 import { usePickFiles } from '../hooks/use-pick-files';
 import type { SourceSummary } from '../hooks/use-source-summary';
+import { ListSheet } from './list-sheet';
+
+function SourceRow({ source, onRemove }: { source: NamedFile; onRemove: () => void }) {
+  const { t } = useTranslation('archives');
+  return (
+    <Row style={{ paddingVertical: SPACING.xs }}>
+      <Column isFlexible>
+        <Text weight="500" numberOfLines={2}>
+          {isolateLeftToRight(source.name)}
+        </Text>
+      </Column>
+      <IconButton
+        icon={X}
+        variant="plain"
+        label={t('create.remove', { name: source.name })}
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
 
 interface ZipSourcesRowProps {
   sources: NamedFile[];
@@ -77,29 +97,14 @@ export function ZipSourcesRow({ sources, summary, error, onChange }: ZipSourcesR
       </ListGroup>
       {errorMessage !== null && <FieldError message={errorMessage} />}
       {isSheetOpen && (
-        <BottomSheet
+        <ListSheet
           title={t('create.sources')}
-          isScrollable={false}
+          items={sources}
+          renderItem={(source) => (
+            <SourceRow source={source} onRemove={() => removeSource(source)} />
+          )}
           onClose={() => setIsSheetOpen(false)}
-        >
-          <GroupedList
-            sections={[{ id: 'sources', items: sources }]}
-            getItemKey={({ path }) => path}
-            renderItem={(source) => (
-              <ListRow
-                title={isolateLeftToRight(source.name)}
-                trailing={
-                  <IconButton
-                    icon={X}
-                    variant="plain"
-                    label={t('create.remove', { name: source.name })}
-                    onPress={() => removeSource(source)}
-                  />
-                }
-              />
-            )}
-          />
-        </BottomSheet>
+        />
       )}
     </Column>
   );

@@ -16,10 +16,8 @@ import {
   Screen,
   Section,
 } from '../../../ui';
-import { escapeRouteParameter } from '../../../ui/files/escape-route-parameter';
-import { isArchiveName } from '../domain/archive-name';
 import { useDescribeArchiveError } from '../hooks/use-describe-archive-error';
-import { usePickFiles } from '../hooks/use-pick-files';
+import { usePickArchive } from '../hooks/use-pick-archive';
 
 const CAPABILITIES = [
   { name: 'formats', icon: FileArchive },
@@ -31,19 +29,7 @@ export function ArchivesScreen() {
   const { t } = useTranslation('archives');
   const router = useRouter();
   const describeError = useDescribeArchiveError();
-  const { pickFiles, isPicking, failure } = usePickFiles();
-
-  async function pickArchive() {
-    const files = await pickFiles();
-    const archive = files.find(({ name }) => isArchiveName(name)) ?? files[0];
-    if (archive !== undefined) {
-      const params = {
-        path: escapeRouteParameter(archive.path),
-        files: escapeRouteParameter(JSON.stringify(files)),
-      };
-      router.push({ pathname: '/archives/view', params });
-    }
-  }
+  const { pickArchive, isPicking, failure } = usePickArchive('push');
 
   return (
     <Screen header={<NavigationHeader title={t('title')} />}>
