@@ -101,6 +101,22 @@ describe('car care', () => {
     expect(getVehicle().odometerKm).toBe(70_000);
   });
 
+  it('explains a refused save when the invalid field may be off screen', async () => {
+    await renderVehicle();
+    await pressButton(/^Oil change.*320 QAR/);
+    await enterText('Odometer', '56000');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Correct the marked fields, then save.')).toBeOnTheScreen();
+  });
+
+  it('shows the year of an expiry that is a year or more away', async () => {
+    await renderVehicle({ registrationExpiry: '2028-02-02' });
+
+    expect(screen.getByText('2 Feb 2028')).toBeOnTheScreen();
+  });
+
   it('asks before discarding a typed service', async () => {
     await renderVehicle();
     await pressButton('Add service');

@@ -8,16 +8,17 @@ import type { DocumentType, VehicleDocument } from '../domain/vehicle-document';
 
 /** Three tiles fit a 320 pt screen at the default text size, and wrap at larger ones. */
 const MIN_WIDTH = 90;
+const DAYS_PER_YEAR = 365;
 const STATE_TINTS = { valid: undefined, expiring: 'warning', expired: 'danger' } as const;
 
 function RemainingTime({ document }: { document: VehicleDocument }) {
   const { t } = useTranslation(['vehicles', 'common']);
-  const { remainingDays, state } = document;
+  const { type, remainingDays, state } = document;
   const tint = STATE_TINTS[state];
   if (remainingDays <= 0) {
     return (
       <Text variant="headline" tint={tint}>
-        {remainingDays === 0 ? t('common:date.today') : t('documents.expired')}
+        {remainingDays === 0 ? t('common:date.today') : t(`documents.expired.${type}`)}
       </Text>
     );
   }
@@ -47,6 +48,7 @@ export function DocumentTile({ type, document, onPress }: DocumentTileProps) {
   const { fontScale } = useWindowDimensions();
   const tint = document && STATE_TINTS[document.state];
   const backgroundColor = tint ? tints[tint].subtle : colors.surface;
+  const hasYear = document !== undefined && Math.abs(document.remainingDays) >= DAYS_PER_YEAR;
   return (
     <Touchable
       onPress={onPress}
@@ -61,7 +63,7 @@ export function DocumentTile({ type, document, onPress }: DocumentTileProps) {
         <Icon icon={Plus} size={24} tint="vehicles" />
       )}
       <Text variant="footnote" color="textSecondary">
-        {document ? formatter.formatDate(document.expiryDate) : t('documents.addDate')}
+        {document ? formatter.formatDate(document.expiryDate, { hasYear }) : t('documents.addDate')}
       </Text>
     </Touchable>
   );

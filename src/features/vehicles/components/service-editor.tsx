@@ -9,6 +9,7 @@ import { needsJumpConfirmation } from '../domain/odometer';
 import { createServiceForm, parseServiceForm, type ServiceForm } from '../domain/service-form';
 import type { ServiceDraft, ServiceRecord } from '../domain/service-record';
 import type { Vehicle } from '../domain/vehicle';
+import { useReportInvalidForm } from '../hooks/use-report-invalid-form';
 import { useVehiclesService } from '../hooks/use-vehicles-service';
 import { OdometerJumpDialog } from './odometer-jump-dialog';
 import { NextDueFields, ServiceDetailFields } from './service-fields';
@@ -24,6 +25,7 @@ export function ServiceEditor({ vehicle, savedRecord }: ServiceEditorProps) {
   const vehicles = useVehiclesService();
   const trySave = useTrySave();
   const saveUndoably = useUndoableSave();
+  const reportInvalidForm = useReportInvalidForm();
   const recordId = savedRecord?.id ?? null;
   const [lastReadingKm] = useState(() => vehicles.getOdometerWithout(vehicle, recordId));
   const context = { today: useCurrentTime().today, lastReadingKm, savedRecord };
@@ -49,6 +51,7 @@ export function ServiceEditor({ vehicle, savedRecord }: ServiceEditorProps) {
   function submitForm() {
     if (draft === null) {
       setStep('submitted');
+      reportInvalidForm();
     } else if (needsJumpConfirmation(vehicle, draft.odometerKm)) {
       setStep('confirmingJump');
     } else {

@@ -11,6 +11,7 @@ import { DeleteGroup } from '../../../ui/lists/delete-group';
 import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { VEHICLES_ROUTE, type Vehicle } from '../domain/vehicle';
 import { createVehicleForm, vehicleFormSchema, type VehicleForm } from '../domain/vehicle-form';
+import { useReportInvalidForm } from '../hooks/use-report-invalid-form';
 import { useVehiclesService } from '../hooks/use-vehicles-service';
 import { VehicleExpiryFields, VehicleIdentityFields } from './vehicle-fields';
 
@@ -21,6 +22,7 @@ export function VehicleEditor({ vehicle }: { vehicle: Vehicle | null }) {
   const vehicles = useVehiclesService();
   const trySave = useTrySave();
   const saveUndoably = useUndoableSave();
+  const reportInvalidForm = useReportInvalidForm();
   const [isDeleted, setIsDeleted] = useState(false);
   const { control, formState, handleSubmit } = useForm<VehicleForm>({
     defaultValues: createVehicleForm(vehicle),
@@ -54,7 +56,9 @@ export function VehicleEditor({ vehicle }: { vehicle: Vehicle | null }) {
 
   const title = vehicle === null ? t('editor.newTitle') : t('editor.editTitle');
   return (
-    <Screen header={<ModalHeader title={title} onSave={handleSubmit(saveVehicle)} />}>
+    <Screen
+      header={<ModalHeader title={title} onSave={handleSubmit(saveVehicle, reportInvalidForm)} />}
+    >
       <VehicleIdentityFields control={control} hasOdometer={vehicle === null} />
       <VehicleExpiryFields control={control} />
       {vehicle && (

@@ -12,6 +12,7 @@ export const ar: ArabicCatalog<typeof en> = {
   cost: '{{amount}} ر.ق',
   nothingDue: 'لا شيء مستحق',
   tooLong: 'الحد الأقصى لعدد الأحرف {{max}}.',
+  invalidForm: 'صحّح الحقول المشار إليها ثم احفظ.',
   tile: { start: 'أضف سيارتك', startDetail: 'الصيانة والتجديد' },
   empty: {
     title: 'لا سيارات بعد',
@@ -115,7 +116,7 @@ export const ar: ArabicCatalog<typeof en> = {
     dayUnit_few: 'أيام',
     dayUnit_many: 'يومًا',
     dayUnit_other: 'يوم',
-    expired: 'انتهت',
+    expired: { inspection: 'انتهى', registration: 'انتهت', insurance: 'انتهى' },
     addDate: 'أضف التاريخ',
     expiresOn: 'تنتهي الصلاحية في {{date}}',
     expiredOn: 'انتهت الصلاحية في {{date}}',

@@ -9,6 +9,7 @@ export const en = {
   cost: '{{amount}} QAR',
   nothingDue: 'Nothing due',
   tooLong: 'Use at most {{max}} characters.',
+  invalidForm: 'Correct the marked fields, then save.',
   tile: { start: 'Add your car', startDetail: 'Services and renewals' },
   empty: {
     title: 'No cars yet',
@@ -94,7 +95,7 @@ export const en = {
     },
     dayUnit_one: 'day',
     dayUnit_other: 'days',
-    expired: 'Expired',
+    expired: { inspection: 'Expired', registration: 'Expired', insurance: 'Expired' },
     addDate: 'Add date',
     expiresOn: 'Expires on {{date}}',
     expiredOn: 'Expired on {{date}}',
