@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LocalDate } from '../../../lib/calendar';
 import { Card, Column, IconTile, Row, SPACING, Text, Touchable } from '../../../ui';
@@ -9,6 +9,9 @@ import { useHabitsService } from '../hooks/use-habits-service';
 import { CheckInButton } from './check-in-button';
 import { HabitHistory } from './habit-history';
 import { HABIT_ICONS } from './habit-icons';
+
+/** From this text size, the name takes the icon's width and as many lines as it needs. */
+const LARGE_FONT_SCALE = 1.5;
 
 interface HabitCardProps {
   habit: Habit;
@@ -41,6 +44,7 @@ export function HabitCard(props: HabitCardProps) {
   const { habit, today, selectedDate, isInitiallyExpanded } = props;
   const { t } = useTranslation('habits');
   const router = useRouter();
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   return (
     <Card gap={SPACING.sm} style={styles.card}>
       <Row gap={SPACING.md}>
@@ -50,9 +54,9 @@ export function HabitCard(props: HabitCardProps) {
           onPress={() => router.push(getHabitEditorRoute(habit.id))}
           style={styles.summary}
         >
-          <IconTile icon={HABIT_ICONS[habit.icon]} tint="habits" size={44} />
+          {!hasLargeText && <IconTile icon={HABIT_ICONS[habit.icon]} tint="habits" size={44} />}
           <Column isFlexible>
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={hasLargeText ? undefined : 2}>
               {habit.name}
             </Text>
             <StreakSummary {...props} />

@@ -14,6 +14,7 @@ import {
   TOUCH_TARGET_SIZE,
   Touchable,
   useInputProps,
+  useIsCompact,
   useTheme,
 } from '../../../ui';
 import {
@@ -57,7 +58,7 @@ export function HabitIdentityFields({ control }: { control: Control<HabitDraft> 
     fieldState: { error },
   } = useController({ control, name: 'name' });
   const icon = useController({ control, name: 'icon' }).field;
-  const inputProps = useInputProps({ variant: 'title' });
+  const inputProps = useInputProps({ variant: useIsCompact() ? 'headline' : 'title' });
   const nameError =
     error?.type === 'max'
       ? t('editor.nameTooLong', { max: MAX_HABIT_NAME_LENGTH })

@@ -100,7 +100,7 @@ export function BackUpSheet({ onClose }: { onClose: () => void }) {
   return (
     <BottomSheet title={t('backUp.title')} onClose={onClose}>
       <Text color="textSecondary">{t('backUp.message')}</Text>
-      {passwordFields}
+      {progress === null && passwordFields}
       {errorMessage !== null && (
         <Banner tint="danger" title={t('backUp.failed')} message={errorMessage} />
       )}
@@ -115,7 +115,9 @@ export function BackUpSheet({ onClose }: { onClose: () => void }) {
           />
         </Column>
       ) : (
-        <ProgressPanel label={t('backUp.progress')} fraction={progress} />
+        <SheetRows>
+          <ProgressPanel label={t('backUp.progress')} fraction={progress} />
+        </SheetRows>
       )}
     </BottomSheet>
   );

@@ -24,7 +24,7 @@ const SUMMARIZED_COLLECTIONS = [
   'codeRecords',
   'zakatEntries',
 ] as const;
-/** In a lower window, the icon and full-height rows would push Cancel out of view. */
+/** In a shorter window, the icon and full-height rows would push Cancel out of view. */
 const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 interface RestoreConfirmationProps {
@@ -37,7 +37,7 @@ export function RestoreConfirmation({ backup, onConfirm, onCancel }: RestoreConf
   const { t } = useTranslation('backup');
   const formatter = useFormatter();
   const { timeZone } = useCurrentTime();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const date = formatter.formatDate(getLocalDate(Date.parse(backup.createdAt), timeZone), {
     hasYear: true,
   });
@@ -48,7 +48,7 @@ export function RestoreConfirmation({ backup, onConfirm, onCancel }: RestoreConf
 
   return (
     <ConfirmDialog
-      icon={isCompact ? undefined : History}
+      icon={isShortWindow ? undefined : History}
       title={t('restore.confirmTitle')}
       message={t('restore.confirmMessage', { date })}
       actions={[{ label: t('restore.confirm'), variant: 'destructive', onPress: onConfirm }]}
@@ -60,7 +60,11 @@ export function RestoreConfirmation({ backup, onConfirm, onCancel }: RestoreConf
           .map(({ name, rowCount }) => (
             <Fragment key={name}>
               <Separator />
-              <Row accessible justify="space-between" style={{ minHeight: isCompact ? 32 : 36 }}>
+              <Row
+                accessible
+                justify="space-between"
+                style={{ minHeight: isShortWindow ? 32 : 36 }}
+              >
                 <Text variant="subhead" color="textSecondary">
                   {t(`contents.${name}`)}
                 </Text>

@@ -5,7 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PickedFile } from '../../../ports/file-picker';
-import { BottomSheet, ConfirmDialog, ListRow, ProgressPanel, useShowToast } from '../../../ui';
+import {
+  BottomSheet,
+  ConfirmDialog,
+  ListRow,
+  ProgressPanel,
+  SheetRows,
+  useShowToast,
+} from '../../../ui';
 import { InvalidBackupError, useBackupService, type BackupFile } from '../../backup';
 import { useDescribeBackupError } from '../hooks/use-describe-backup-error';
 import { BackupPasswordSheet } from './backup-password-sheet';
@@ -80,7 +87,9 @@ export function RestoreRow({ onUndo }: { onUndo: () => void }) {
       {'fraction' in state && (
         // Closing is ignored: an edit made while the data is being replaced would be lost.
         <BottomSheet title={t('restore.title')} onClose={() => undefined}>
-          <ProgressPanel label={t(`restore.${state.step}`)} fraction={state.fraction} />
+          <SheetRows>
+            <ProgressPanel label={t(`restore.${state.step}`)} fraction={state.fraction} />
+          </SheetRows>
         </BottomSheet>
       )}
       {state.step === 'locked' && (

@@ -54,7 +54,7 @@ export function GoalField({ control }: { control: Control<WaterForm> }) {
           <Text variant="subhead" color="textSecondary" align="center">
             {label}
           </Text>
-          <Row justify="center" align="baseline" gap={2}>
+          <Row justify="center" align="baseline" gap={2} style={styles.amount}>
             <TextInput
               {...inputProps}
               ref={ref}
@@ -66,7 +66,6 @@ export function GoalField({ control }: { control: Control<WaterForm> }) {
               onChangeText={field.onChange}
               style={[
                 inputProps.style,
-                styles.input,
                 { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
               ]}
             />
@@ -90,4 +89,4 @@ export function GoalField({ control }: { control: Control<WaterForm> }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { flexShrink: 1 } });
+const styles = StyleSheet.create({ amount: { flexWrap: 'wrap' } });

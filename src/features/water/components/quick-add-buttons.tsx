@@ -2,7 +2,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatDecimal } from '../../../lib/numbers';
 import {
@@ -22,6 +22,9 @@ import { useWaterService } from '../hooks/use-water-service';
 import { AmountSheet } from './amount-sheet';
 import { CONTAINER_ICONS } from './container-icons';
 
+/** Below this window width at the default text size, the four buttons form two rows. */
+const MIN_SINGLE_ROW_WIDTH = 300;
+
 interface QuickAddButtonProps {
   icon: ReactNode;
   label: string;
@@ -31,11 +34,13 @@ interface QuickAddButtonProps {
 
 function QuickAddButton({ icon, label, accessibilityLabel, onPress }: QuickAddButtonProps) {
   const backgroundColor = useTheme().colors.surface;
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : 0;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
+      style={[styles.button, { backgroundColor, flexBasis }]}
     >
       {icon}
       <Text variant="subhead" weight="600" align="center">
@@ -69,7 +74,7 @@ export function QuickAddButtons({ remainingMl }: { remainingMl: number }) {
   }
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" style={styles.buttons}>
       {QUICK_ADD_CONTAINERS.map((container) => {
         const amount = formatDecimal(quickAddAmountsMl[container]);
         return (
@@ -101,8 +106,9 @@ export function QuickAddButtons({ remainingMl }: { remainingMl: number }) {
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexWrap: 'wrap' },
   button: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 76,
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,6 +19,8 @@ const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const BOWL_SIZE = 172;
 const WAVE_HEIGHT = 12;
 const LEVEL_HEIGHT = BOWL_SIZE + WAVE_HEIGHT;
+/** Any larger, and the curve of the bowl clips the goal. */
+const MAX_GOAL_FONT_SCALE = 1.5;
 const SPRING = { damping: 18, stiffness: 180, mass: 1 };
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -69,7 +71,12 @@ export function WaterGauge({ totalMl, goalMl }: { totalMl: number; goalMl: numbe
         <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {total}
         </Text>
-        <Text variant="subhead" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="subhead"
+          maxFontSizeMultiplier={MAX_GOAL_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {t('ofGoal', { amount: goal })}
         </Text>
       </View>
