@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { router } from 'expo-router';
@@ -304,6 +305,18 @@ describe('the creator', () => {
     expect(services.codes.history.listRecords()).toEqual([]);
   });
 
+  it('removes the failure banner when the keyboard opens', async () => {
+    const { ports } = await renderRoute('/codes/create');
+    ports.photoSavePermission.status = 'denied';
+    await enterText('Link', 'example.com');
+    await pressButton('Save PNG');
+    await screen.findByText('Saving to photos is off');
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+    expect(screen.queryByText('Saving to photos is off')).not.toBeOnTheScreen();
+  });
+
   it('explains an invalid field when it loses focus', async () => {
     await renderRoute('/codes/create');
     await enterText('Link', 'example,com');
@@ -330,6 +343,14 @@ describe('the history', () => {
 
     expect(screen.getByText('Majlis-Guest')).toBeOnTheScreen();
     expect(screen.queryByText('example.com/souq-waqif/menu')).not.toBeOnTheScreen();
+  });
+
+  it('names a query that matches nothing', async () => {
+    await renderHistory();
+
+    await enterText('Search codes', 'Lusail');
+
+    expect(screen.getByText(/^Nothing matches.*Lusail/)).toBeOnTheScreen();
   });
 
   it('narrows to the records that match a search', async () => {

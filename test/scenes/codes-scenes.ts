@@ -24,18 +24,20 @@ function setCameraPermission({ page }: SceneContext, status: PermissionStatus) {
   }, status);
 }
 
+async function showCode(context: SceneContext, code: ScannedCode) {
+  await setCameraPermission(context, 'granted');
+  await context.page.evaluate(
+    (value) => window.preview.ports.camera.codeInView.setValue(value),
+    code,
+  );
+  await context.page.getByRole('dialog').waitFor();
+}
+
 function createResultScene(name: string, code: ScannedCode): Scene {
   return {
     name: `codes-result-${name}`,
     path: SCANNER,
-    prepare: async (context) => {
-      await setCameraPermission(context, 'granted');
-      await context.page.evaluate(
-        (value) => window.preview.ports.camera.codeInView.setValue(value),
-        code,
-      );
-      await context.page.getByRole('dialog').waitFor();
-    },
+    prepare: (context) => showCode(context, code),
   };
 }
 
@@ -92,6 +94,20 @@ export const scenes: Scene[] = [
   createResultScene('link', SAMPLE_SCANS.link),
   createResultScene('deceptive-link', SAMPLE_SCANS.deceptiveLink),
   createResultScene('wifi', SAMPLE_SCANS.wifi),
+  {
+    name: 'codes-result-wifi-failed',
+    path: SCANNER,
+    prepare: async (context) => {
+      await showCode(context, SAMPLE_SCANS.wifi);
+      await context.page.evaluate(() => (window.preview.ports.wifiConnector.outcome = 'failed'));
+      await pressButton(context, 'Join Wi-Fi', 'الاتصال بالشبكة');
+    },
+  },
+  createResultScene('wifi-enterprise', {
+    format: 'qr',
+    content: 'WIFI:T:WPA2-EAP;S:Office;P:secret12;H:true;;',
+  }),
+  createResultScene('sms', { format: 'qr', content: 'SMSTO:+97400000001:موقف 12' }),
   createResultScene('contact', SAMPLE_SCANS.contact),
   {
     name: 'codes-result-email-from-image',
@@ -123,6 +139,7 @@ export const scenes: Scene[] = [
     prepare: async (context) => {
       await selectOption(context, 'Text', 'نص');
       await fillField(context, ['Text', 'النص'], LONG_TEXT);
+      await context.page.getByText(context.selectText('too long', 'أطول مما')).waitFor();
     },
   },
   {
@@ -149,6 +166,17 @@ export const scenes: Scene[] = [
     name: 'codes-history-clear',
     path: HISTORY,
     prepare: (context) => pressButton(context, 'Clear all', 'حذف الكل'),
+  },
+  {
+    name: 'codes-history-no-favorites',
+    path: HISTORY,
+    scenario: 'empty',
+    prepare: async (context) => {
+      await context.page.evaluate(() =>
+        window.preview.services.codes.history.addCreatedCode('Doha'),
+      );
+      await selectOption(context, 'Favourites', 'المفضلة');
+    },
   },
   {
     name: 'codes-history-no-matches',

@@ -1,13 +1,7 @@
 import type { Scene, SceneContext } from './scene';
+import { pressButton } from './scene-actions';
 
 const MS_PER_HOUR = 3_600_000;
-
-async function pressButton({ page, selectText }: SceneContext, english: string, arabic: string) {
-  await page
-    .getByRole('button', { name: selectText(english, arabic) })
-    .last()
-    .click();
-}
 
 async function pressDigits({ page }: SceneContext, digits: string) {
   for (const digit of digits) {
@@ -90,6 +84,12 @@ export const scenes: Scene[] = [
   { name: 'currency', path: '/currency', prepare: (context) => pressDigits(context, '100') },
   { name: 'currency-stale', path: '/currency', prepare: expireOffline },
   { name: 'currency-failed', path: '/currency', prepare: failRefresh },
+  {
+    name: 'currency-no-rate',
+    path: '/currency',
+    prepare: ({ page }) =>
+      page.evaluate(() => window.preview.services.currency.selectCurrency('to', 'SYP')),
+  },
   { name: 'currency-never-fetched', ...openWithoutCache(['Currency', 'العملات'], 'offline') },
   { name: 'currency-loading', ...openWithoutCache(['Currency', 'العملات'], 'stalled') },
   {
@@ -152,6 +152,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'zakat-manual-price', ...openWithoutCache(['Zakat', 'الزكاة'], 'offline') },
+  { name: 'zakat-loading', ...openWithoutCache(['Zakat', 'الزكاة'], 'stalled') },
   {
     name: 'zakat-breakdown',
     path: '/zakat',

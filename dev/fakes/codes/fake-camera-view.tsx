@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: 240,
+    paddingBottom: 190,
   },
   hint: { width: 170, color: '#E5D8CF', textAlign: 'center' },
   tilted: { transform: [{ rotate: '-4deg' }] },

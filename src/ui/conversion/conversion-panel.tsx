@@ -33,14 +33,14 @@ function UnitButton({ label, title, detail, onPress }: UnitChoice & { label: str
       onPress={onPress}
       style={styles.unitButton}
     >
-      <Text variant="headline" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.detail}>
-          {detail}
-        </Text>
-      )}
+      <View style={styles.unitLabels}>
+        <Text variant="headline">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="subhead" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Icon icon={ChevronDown} size={18} />
     </Touchable>
   );
@@ -121,8 +121,13 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     marginBottom: -SPACING.xs,
   },
-  title: { flexShrink: 1 },
-  detail: { flexShrink: 100 },
+  unitLabels: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   divider: {
     zIndex: 1,
     pointerEvents: 'box-none',

@@ -2,7 +2,7 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Column, Icon, RADIUS, SPACING, Text, useTheme } from '../../../ui';
+import { Column, Icon, RADIUS, SPACING, Text, useIsCompact, useTheme } from '../../../ui';
 import { getPayloadTitle } from '../domain/describe-payload';
 import { parsePayload } from '../domain/parse-payload';
 import type { QrCode } from '../domain/qr-code';
@@ -17,6 +17,7 @@ const MAX_WINDOW_HEIGHT_FRACTION = 0.27;
 function Caption({ content }: { content: string | null }) {
   const { t } = useTranslation('codes');
   const isolate = useIsolate();
+  const lineCount = useIsCompact() ? 2 : 1;
 
   function getCaption(): string {
     if (content === null) {
@@ -30,7 +31,7 @@ function Caption({ content }: { content: string | null }) {
   }
 
   return (
-    <Text variant="footnote" color="textSecondary" align="center" numberOfLines={1}>
+    <Text variant="footnote" color="textSecondary" align="center" numberOfLines={lineCount}>
       {getCaption()}
     </Text>
   );

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { parseDateFields } from '../../../lib/calendar';
 import { EmptyState, GroupedList, useCurrentTime, useFormatter } from '../../../ui';
@@ -12,6 +13,30 @@ import { HistoryRow } from './history-row';
 interface HistoryListProps extends HistoryFilter {
   records: readonly CodeRecord[];
   onOpen: (record: CodeRecord) => void;
+}
+
+/** With an empty `query`, the filter that leaves no records is Favourites. */
+function NoRecordsState({ query }: { query: string }) {
+  const { t } = useTranslation(['codes', 'common']);
+  return (
+    <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.emptyContent}>
+      {query === '' ? (
+        <EmptyState
+          icon={Star}
+          tint="codes"
+          title={t('history.noFavoritesTitle')}
+          message={t('history.noFavoritesMessage')}
+        />
+      ) : (
+        <EmptyState
+          icon={Search}
+          tint="codes"
+          title={t('common:noSearchResults', { query })}
+          message={t('history.noMatchesMessage')}
+        />
+      )}
+    </ScrollView>
+  );
 }
 
 /** Memoized, so that with a deferred `query` a keystroke does not wait for the search. */
@@ -38,21 +63,7 @@ export const HistoryList = memo(function HistoryList(props: HistoryListProps) {
   }
 
   if (groups.length === 0) {
-    return query.trim() === '' ? (
-      <EmptyState
-        icon={Star}
-        tint="codes"
-        title={t('history.noFavoritesTitle')}
-        message={t('history.noFavoritesMessage')}
-      />
-    ) : (
-      <EmptyState
-        icon={Search}
-        tint="codes"
-        title={t('common:noSearchResults', { query: query.trim() })}
-        message={t('history.noMatchesMessage')}
-      />
-    );
+    return <NoRecordsState query={query.trim()} />;
   }
   return (
     <GroupedList
@@ -76,3 +87,5 @@ export const HistoryList = memo(function HistoryList(props: HistoryListProps) {
     />
   );
 });
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -64,7 +64,7 @@ export const en = {
     },
     labels: { mobile: 'Mobile', work: 'Work', home: 'Home', fax: 'Fax' },
   },
-  security: { wpa: 'WPA', wpa3: 'WPA3', wep: 'WEP', enterprise: 'Enterprise', none: 'No password' },
+  security: { wpa: 'WPA', wpa3: 'WPA3', wep: 'WEP', enterprise: 'Enterprise', none: 'None' },
   notices: {
     credentials: {
       title: 'This link may be misleading',

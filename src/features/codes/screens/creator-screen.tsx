@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -18,6 +18,7 @@ import {
   SPACING,
   Screen,
   useDiscardGuard,
+  useIsCompact,
   useShowToast,
 } from '../../../ui';
 import { CreatorFields } from '../components/creator-fields';
@@ -35,6 +36,7 @@ import { usePreviewCode } from '../hooks/use-preview-code';
 export function CreatorScreen() {
   const { t } = useTranslation(['codes', 'common']);
   const showToast = useShowToast();
+  const isCompact = useIsCompact();
   const form = useCodeForm();
   const preview = usePreviewCode(form.content);
   const isTooLong = preview.content !== null && preview.qrCode === null;
@@ -46,6 +48,12 @@ export function CreatorScreen() {
     hasChanges: JSON.stringify(form.values) !== JSON.stringify(exportedValues),
   });
 
+  // Above the keyboard, the footer's banner would leave no room for the form.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => setFailure(null));
+    return () => subscription.remove();
+  }, []);
+
   async function exportCode(target: 'photos' | 'share') {
     const qrCode = form.content === null ? null : createQrCode(form.content);
     if (qrCode === null) {
@@ -56,6 +64,7 @@ export function CreatorScreen() {
     }
     const outcome = await exportPng(qrCode, target);
     if (outcome !== 'pngSaved' && outcome !== 'pngShared') {
+      Keyboard.dismiss();
       setFailure(outcome);
       return;
     }
@@ -88,14 +97,14 @@ export function CreatorScreen() {
       {failure !== null && <NoticeBanner notice={failure} />}
       <Row gap={10} align="stretch">
         <Button
-          icon={Download}
+          icon={isCompact ? undefined : Download}
           label={t('savePng')}
           onPress={() => exportCode('photos')}
           style={styles.button}
         />
         <Button
           variant="secondary"
-          icon={Share2}
+          icon={isCompact ? undefined : Share2}
           label={t('common:share')}
           onPress={() => exportCode('share')}
           style={styles.button}

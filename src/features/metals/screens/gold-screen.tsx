@@ -14,6 +14,7 @@ import {
   Screen,
   Skeleton,
   SkeletonRows,
+  useIsCompact,
 } from '../../../ui';
 import { FreshnessLine } from '../../../ui/feedback/freshness-line';
 import { useFormatAsOfTime, useRemoteCache } from '../../currency';
@@ -37,6 +38,8 @@ export function GoldScreen() {
   const formatAsOfTime = useFormatAsOfTime();
   const { priceCache } = useMetalsService();
   const { value: price, hasFailed, isRefreshing, isStale } = useRemoteCache(priceCache);
+  // The header's subtitle has one line, which large text would truncate.
+  const isStatusInHeader = !useIsCompact() && !isStale;
 
   if (price === null) {
     return (
@@ -71,7 +74,7 @@ export function GoldScreen() {
       header={
         <NavigationHeader
           title={t('title')}
-          subtitle={isStale ? undefined : statusText}
+          subtitle={isStatusInHeader ? statusText : undefined}
           actions={refreshButton}
         />
       }
@@ -83,7 +86,9 @@ export function GoldScreen() {
         />
       }
     >
-      {isStale && <FreshnessLine isStale text={statusText} staleLabel={t('stale')} />}
+      {!isStatusInHeader && (
+        <FreshnessLine isStale={isStale} text={statusText} staleLabel={t('stale')} />
+      )}
       {hasFailed && (
         <ErrorState
           icon={CloudOff}

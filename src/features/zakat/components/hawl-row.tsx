@@ -39,8 +39,10 @@ export function HawlRow() {
     hawl === null
       ? t('hawl.notSet')
       : formatter.joinDetails(
-          formatter.formatHijriDate(hawl.nextDate, { hasYear: true }),
-          formatter.formatDate(hawl.nextDate, { hasLongMonth: true }),
+          t('hawl.dates', {
+            hijri: formatter.formatHijriDate(hawl.nextDate, { hasYear: true }),
+            gregorian: formatter.formatDate(hawl.nextDate, { hasLongMonth: true }),
+          }),
           hawl.isReminderEnabled ? null : t('hawl.reminderOff'),
         );
   return (

@@ -68,6 +68,7 @@ export const ar: ArabicCatalog<typeof en> = {
   hawl: {
     title: 'تذكير الحول',
     notSet: 'اختر يوم بلوغ مالك النصاب',
+    dates: '{{hijri}}، الموافق {{gregorian}}',
     pickerTitle: 'تاريخ الحول',
     reminderOff: 'التذكير متوقف',
     saved: 'يصلك تذكير في {{date}} من كل عام',

@@ -66,6 +66,7 @@ export const en = {
   hawl: {
     title: 'Hawl reminder',
     notSet: 'Pick the day your wealth reached nisab',
+    dates: '{{hijri}} · {{gregorian}}',
     pickerTitle: 'Hawl date',
     reminderOff: 'Reminder off',
     saved: 'You’ll be reminded every {{date}}',

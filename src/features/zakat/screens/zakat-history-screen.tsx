@@ -17,6 +17,7 @@ import {
   useCurrentTime,
   useFormatter,
   useGoBack,
+  useIsCompact,
   useRecords,
 } from '../../../ui';
 import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
@@ -38,14 +39,23 @@ function EntryRow({ entry, onPress }: { entry: ZakatEntry; onPress: () => void }
   const { t } = useTranslation('zakat');
   const { formatQar } = useZakatLabels();
   const dates = useEntryDates(entry);
+  const isCompact = useIsCompact();
   const isDue = entry.dueQar > 0;
+  const amountText = isDue ? formatQar(entry.dueQar) : t('belowNisab');
+  const tint = isDue ? 'zakat' : 'neutral';
+  if (isCompact) {
+    const subtitle = `${dates.hijri}\n${dates.gregorian}`;
+    return (
+      <ListRow title={amountText} tint={tint} subtitle={subtitle} hasChevron onPress={onPress} />
+    );
+  }
   return (
     <ListRow
       title={dates.hijri}
       subtitle={dates.gregorian}
       trailing={
-        <Text weight={isDue ? '600' : '400'} tint={isDue ? 'zakat' : 'neutral'}>
-          {isDue ? formatQar(entry.dueQar) : t('belowNisab')}
+        <Text weight={isDue ? '600' : '400'} tint={tint}>
+          {amountText}
         </Text>
       }
       hasChevron
