@@ -14,6 +14,8 @@ import {
   renderApp,
 } from '../render-app';
 
+/** iOS isolates a title that starts in Arabic on an English screen. */
+const ISOLATED_SSID = /^\u2068?مجلس;Guest\u2069?$/;
 const ESCAPED_WIFI = String.raw`WIFI:T:WPA;S:Cafe\;Doha;P:a\:b\,c\\d1234;;`;
 
 async function renderScan(content: string) {
@@ -67,13 +69,13 @@ describe('QR round trip', () => {
     await act(async () => router.push('/codes/scan'));
     await pickImage();
 
-    expect(await screen.findByText('مجلس;Guest')).toBeOnTheScreen();
+    expect(await screen.findByText(ISOLATED_SSID)).toBeOnTheScreen();
     expect(screen.getByText('abc;defgh')).toBeOnTheScreen();
     await pressButton('Done');
     await act(async () => router.push('/codes/history'));
     expect(await screen.findByText(/^Wi-Fi from image/)).toBeOnTheScreen();
     expect(screen.getByText(/^Wi-Fi you created/)).toBeOnTheScreen();
-    expect(screen.getAllByText('مجلس;Guest')).toHaveLength(2);
+    expect(screen.getAllByText(ISOLATED_SSID)).toHaveLength(2);
   });
 });
 

@@ -1,4 +1,4 @@
-import { removeDirectionMarks } from '../text/direction-marks.ts';
+import { removeDirectionMarks } from '../text/direction.ts';
 
 const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;

@@ -3,9 +3,19 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Direction controls and the zero-width space, which copied Arabic text often contains. */
+const MARK = '[\\u061c\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2066-\\u2069]';
+const ALL_MARKS = new RegExp(MARK, 'g');
+const OUTER_MARKS = new RegExp(`^\\s*${MARK}+|${MARK}+\\s*$`, 'g');
+
 /** Removes the invisible characters that reorder text, and that could disguise an extension. */
 export function removeDirectionMarks(text: string): string {
-  return text.replace(/[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');
+  return text.replace(ALL_MARKS, '');
+}
+
+/** Removes the marks at the start and the end of `text`, with any whitespace outside them. */
+export function trimDirectionMarks(text: string): string {
+  return text.replace(OUTER_MARKS, '');
 }
 
 const ARABIC_LETTER = /[\u0621-\u064A]/;

@@ -1,7 +1,7 @@
 import { ValidationError, object, string, type AnyObjectSchema } from 'yup';
 
 import { normalizeDigits, parseDecimal } from '../../../lib/numbers/index.ts';
-import { removeDirectionMarks } from '../../../lib/text/direction-marks.ts';
+import { removeDirectionMarks } from '../../../lib/text/index.ts';
 import { MAX_LATITUDE, MAX_LONGITUDE, formatGeoUri } from './formats/geo.ts';
 import { parseTypedLink } from './formats/link.ts';
 import {

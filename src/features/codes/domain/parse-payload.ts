@@ -1,5 +1,5 @@
 import type { CodeFormat, ContactCard } from '../../../lib/codes/index.ts';
-import { trimDirectionMarks } from '../../../lib/text/direction-marks.ts';
+import { trimDirectionMarks } from '../../../lib/text/index.ts';
 import { parseGeoUri } from './formats/geo.ts';
 import { parseBookmark, parseLink, parseTypedLink } from './formats/link.ts';
 import { parseMecard } from './formats/mecard.ts';
