@@ -278,6 +278,16 @@ describe('damaged archives', () => {
     });
   });
 
+  it('extracts an empty file that is marked as deflated and has no data', async () => {
+    const zip = Buffer.from(buildZip({ a: '' }, { isStored: true }));
+    zip.writeUInt16LE(8, 8);
+    zip.writeUInt16LE(8, findText(zip, CENTRAL_HEADER) + 10);
+
+    await app.extractPath(app.putArchive(zip));
+
+    expect(app.readOutput()).toEqual({ a: '' });
+  });
+
   it('opens a gzip file that has the wrong extension', async () => {
     await app.extractPath(app.putArchive(gzipSync('text'), 'notes.zip'));
 

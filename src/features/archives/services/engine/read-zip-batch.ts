@@ -53,13 +53,18 @@ export async function readZipBatch(
   return rawFiles;
 }
 
+/** Some tools mark an empty file as deflated, and write no data for it. */
+function isDeflated({ compressionMethod, compressedSize }: ZipFileEntry): boolean {
+  return compressionMethod === DEFLATED_METHOD && compressedSize > 0;
+}
+
 /** Inflates all of `files` in one call, and verifies the size and CRC of each. */
 export async function decodeZipBatch(
   codecs: StreamCodecs,
   files: RawZipFile[],
 ): Promise<DecodedEntry[]> {
   const inputs = files.flatMap(({ entry, zipEntry, data }) =>
-    data !== null && zipEntry.compressionMethod === DEFLATED_METHOD
+    data !== null && isDeflated(zipEntry)
       ? [{ entry, bytes: data, maxBytes: entry.sizeBytes }]
       : [],
   );
@@ -67,7 +72,7 @@ export async function decodeZipBatch(
   const outputByEntry = new Map(inputs.map(({ entry }, index) => [entry, outputs[index]]));
 
   return files.map(({ entry, zipEntry, data }) => {
-    const bytes = zipEntry.compressionMethod === STORED_METHOD ? data : outputByEntry.get(entry);
+    const bytes = isDeflated(zipEntry) ? outputByEntry.get(entry) : data;
     const isIntact =
       bytes?.length === entry.sizeBytes && codecs.updateCrc32(0, bytes) === zipEntry.crc32;
     return { entry, bytes: isIntact ? bytes : null };
