@@ -127,6 +127,7 @@ export const scenes: Scene[] = [
   ...createReadScenes('apk-extractor', EXTRACTOR),
 
   { name: 'app-permissions', path: PERMISSIONS },
+  { name: 'app-permissions-large', path: PERMISSIONS, scenario: 'large' },
   {
     name: 'app-permissions-location',
     path: PERMISSIONS,

@@ -17,13 +17,13 @@ async function selectRows(context: SceneContext, rowPatterns: RegExp[]) {
 const selectDocuments = (context: SceneContext) =>
   selectRows(context, [/Tenancy|الإيجار/, /Istimara|الاستمارة/, /insurance|تأمين/]);
 
+const openDestination = ({ page }: SceneContext, name: RegExp) =>
+  page.getByRole('dialog').getByRole('button', { name }).click();
+
 async function copyToSchool(context: SceneContext) {
   await selectDocuments(context);
   await pressButton(context, 'Copy', 'نسخ');
-  await context.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /School|المدرسة/ })
-    .click();
+  await openDestination(context, /School|المدرسة/);
   await pressButton(context, 'Copy here', 'نسخ إلى هنا');
 }
 
@@ -72,6 +72,19 @@ const fileManagerScenes: Scene[] = [
       await pressButton(context, 'Retry', 'إعادة المحاولة');
     },
   },
+  {
+    name: 'files-denied',
+    path: DOCUMENTS,
+    prepare: async ({ page, selectText }) => {
+      const name = selectText('School', 'المدرسة');
+      await page.evaluate(
+        (path) => window.preview.ports.fileSystem.denyAccess(path),
+        `${ROOT}/Documents/${name}`,
+      );
+      await page.getByRole('button', { name }).click();
+    },
+  },
+  { name: 'files-only-hidden', path: getBrowsePath('Pictures') },
   { name: 'files-selection', path: DOCUMENTS, prepare: selectDocuments },
   {
     name: 'files-sort',
@@ -110,6 +123,15 @@ const fileManagerScenes: Scene[] = [
     prepare: async (context) => {
       await selectDocuments(context);
       await pressButton(context, 'Copy', 'نسخ');
+    },
+  },
+  {
+    name: 'files-destination-inside-source',
+    path: DOCUMENTS,
+    prepare: async (context) => {
+      await selectRows(context, [/School|المدرسة/]);
+      await pressButton(context, 'Move', 'نقل');
+      await openDestination(context, /School|المدرسة/);
     },
   },
   {
@@ -197,6 +219,27 @@ const cleanerScenes: Scene[] = [
     prepare: async (context) => {
       await scanStorage(context);
       await context.page.getByRole('checkbox', { name: /old-phone/ }).click();
+    },
+  },
+  {
+    name: 'cleaner-review-junk',
+    path: '/cleaner',
+    prepare: async (context) => {
+      await scanStorage(context);
+      await pressButton(context, 'Junk files', 'ملفات مؤقتة');
+    },
+  },
+  {
+    name: 'cleaner-deleting',
+    path: '/cleaner',
+    prepare: async (context) => {
+      await scanStorage(context);
+      await context.page.evaluate(() => {
+        window.preview.ports.sharedStorage.compareRange = () => new Promise(() => {});
+      });
+      await askToDelete(context);
+      await pressButton(context, 'Delete permanently', 'حذف نهائي');
+      await context.page.getByText(/313 (of|من) 313/).waitFor();
     },
   },
   {

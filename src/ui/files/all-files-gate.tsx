@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -12,6 +13,7 @@ import { EmptyState } from '../feedback/empty-state';
 import { usePermission } from '../hooks';
 import { ListGroup } from '../lists/list-group';
 import { ListRow } from '../lists/list-row';
+import { useShowToast } from '../overlays/toast';
 import { Icon, type IconComponent } from '../primitives/icon';
 import { NavigationHeader } from '../screens/headers';
 import { Screen } from '../screens/screen';
@@ -28,6 +30,7 @@ interface AllFilesGateProps {
 export function AllFilesGate({ title, tool, permission, children }: AllFilesGateProps) {
   const { t } = useTranslation(['files', 'common']);
   const goBack = useGoBack();
+  const showToast = useShowToast();
   const { status, requestPermission, openSettings } = usePermission(permission);
   const header = <NavigationHeader title={title} />;
   if (status === 'granted') {
@@ -37,15 +40,21 @@ export function AllFilesGate({ title, tool, permission, children }: AllFilesGate
     return <Screen header={header}>{null}</Screen>;
   }
 
+  async function requestAccess() {
+    try {
+      await (status === 'denied' ? openSettings() : requestPermission());
+    } catch {
+      // A vendor's Android may lack the settings page.
+      showToast({ icon: CircleAlert, message: t('access.settingsFailed') });
+    }
+  }
+
   const renderPoint = (icon: IconComponent, text: string) => (
     <ListRow leading={<Icon icon={icon} tint={tool} />} title={text} />
   );
   const footer = (
     <>
-      <Button
-        label={t('common:openSettings')}
-        onPress={status === 'denied' ? openSettings : requestPermission}
-      />
+      <Button label={t('common:openSettings')} onPress={requestAccess} />
       <Button variant="neutral" label={t('common:notNow')} onPress={goBack} />
     </>
   );

@@ -21,7 +21,7 @@ export const ar: ArabicCatalog<typeof en> = {
   scan: {
     listing: 'جارٍ فحص ملفاتك',
     comparing: 'جارٍ البحث عن المكررات',
-    fileCount: 'عدد الملفات: {{number}}',
+    fileCount: 'الملفات المفحوصة: {{number}}',
     failedTitle: 'تعذّر فحص وحدة التخزين',
     failedMessage: 'لم يُحذف شيء. حاول مجددًا.',
   },

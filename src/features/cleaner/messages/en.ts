@@ -18,7 +18,7 @@ export const en = {
   scan: {
     listing: 'Looking through your files',
     comparing: 'Looking for duplicates',
-    fileCount: 'Files found: {{number}}',
+    fileCount: 'Files scanned: {{number}}',
     failedTitle: 'Couldn’t scan your storage',
     failedMessage: 'Nothing was deleted. Try again.',
   },

@@ -13,6 +13,7 @@ import {
   Touchable,
   type IconComponent,
 } from '../../../ui';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { listAncestorPaths } from '../domain/locations';
 import { useGetDirectoryLabel } from '../hooks/use-directory';
 
@@ -45,26 +46,43 @@ function Crumb({
   );
 }
 
+/** Beyond `maxLabelCount` ancestors, the volume is an icon and an ellipsis opens the last hidden one. */
+function listCrumbs(
+  ancestorPaths: string[],
+  maxLabelCount: number,
+): { path: string; icon?: IconComponent }[] {
+  const crumbs = ancestorPaths.map((path) => ({ path }));
+  if (crumbs.length <= maxLabelCount) {
+    return crumbs;
+  }
+  const volumeCrumbs = crumbs.slice(0, 1).map((crumb) => ({ ...crumb, icon: HardDrive }));
+  const directoryCrumbs = crumbs.slice(1);
+  if (directoryCrumbs.length <= 1) {
+    return [...volumeCrumbs, ...directoryCrumbs];
+  }
+  const nearestCrumbs = directoryCrumbs
+    .slice(-maxLabelCount)
+    .map((crumb, index) => (index === 0 ? { ...crumb, icon: Ellipsis } : crumb));
+  return [...volumeCrumbs, ...nearestCrumbs];
+}
+
 interface BreadcrumbsProps {
   volume: StorageVolume;
   path: string;
   onOpen: (path: string) => void;
 }
 
-/** A deep path shows the volume as an icon, an ellipsis that opens the grandparent, and the parent. */
 export function Breadcrumbs({ volume, path, onOpen }: BreadcrumbsProps) {
   const getLabel = useGetDirectoryLabel();
   const ancestorPaths = listAncestorPaths(volume.path, path).slice(0, -1);
-  const isCollapsed = ancestorPaths.length > 2;
-  const visiblePaths = isCollapsed ? [volume.path, ...ancestorPaths.slice(-2)] : ancestorPaths;
-  const icons = isCollapsed ? [HardDrive, Ellipsis] : [];
+  const crumbs = listCrumbs(ancestorPaths, useIsCompact() ? 1 : 2);
   return (
     <Row isFlexible gap={SPACING.xs} style={styles.row}>
-      {visiblePaths.map((ancestorPath, index) => (
+      {crumbs.map(({ path: ancestorPath, icon }) => (
         <Crumb
           key={ancestorPath}
           label={getLabel(ancestorPath, volume)}
-          icon={icons[index]}
+          icon={icon}
           onPress={() => onOpen(ancestorPath)}
         />
       ))}

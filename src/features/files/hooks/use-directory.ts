@@ -23,12 +23,15 @@ export function useDirectory(path: string) {
   );
 }
 
-/** Returns a function that names a directory, and a volume's root by its label. */
+/** The last segment of these paths is a user id or a serial number. */
+const VOLUME_ROOT_PATTERN = /^\/storage\/(emulated\/)?[^/]+$/;
+
+/** Returns a function that names a directory, and a volume's root by its label once that is known. */
 export function useGetDirectoryLabel(): (path: string, volume?: StorageVolume) => string {
   const { t } = useTranslation('files');
   return (path, volume) => {
     if (path !== volume?.path) {
-      return getBaseName(path);
+      return VOLUME_ROOT_PATTERN.test(path) ? t('title') : getBaseName(path);
     }
     return volume.isPrimary ? t('internalStorage') : volume.label;
   };

@@ -33,6 +33,7 @@ export const ar: ArabicCatalog<typeof en> = {
     },
     privacy: 'لا يُرفع أي ملف إلى الإنترنت',
     revocable: 'يمكنك سحب الإذن متى شئت',
+    settingsFailed: 'تعذّر فتح الإعدادات. امنح إذن «الوصول إلى كل الملفات» من إعدادات هاتفك.',
   },
   shortcuts: {
     title: 'المجلدات',

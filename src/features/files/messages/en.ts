@@ -22,6 +22,8 @@ export const en = {
     },
     privacy: 'No file is ever uploaded',
     revocable: 'You can turn it off at any time',
+    settingsFailed:
+      'Couldn’t open settings. Allow “All files access” in your phone’s Settings app.',
   },
   shortcuts: {
     title: 'Folders',

@@ -81,7 +81,7 @@ function DirectoryBrowser({ path }: { path: string }) {
     <SelectionHeader {...selection} onToggleAll={selection.toggleAll} onClose={endSelection} />
   ) : (
     <NavigationHeader
-      title={state.status === 'loading' ? t('title') : directoryLabel}
+      title={directoryLabel}
       actions={
         listing && (
           <>
@@ -163,9 +163,9 @@ function DirectoryBrowser({ path }: { path: string }) {
 }
 
 export function DirectoryScreen({ path }: { path: string }) {
-  const { t } = useTranslation('files');
+  const title = useGetDirectoryLabel()(path);
   return (
-    <AllFilesGate title={t('title')} tool="files" permission={useFilesService().permission}>
+    <AllFilesGate title={title} tool="files" permission={useFilesService().permission}>
       <DirectoryBrowser key={path} path={path} />
     </AllFilesGate>
   );

@@ -21,6 +21,7 @@ import {
   useTheme,
   type IconComponent,
 } from '../../../ui';
+import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { PERMISSION_GROUPS, type PermissionGroup } from '../domain/permission-groups';
 
 const PERMISSION_ICONS: Record<PermissionGroup, IconComponent> = {
@@ -49,6 +50,7 @@ function PermissionTile({ group, appCount, isSelected, onPress }: PermissionTile
   const { t } = useTranslation('installedApps');
   const { colors, tints } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const titleVariant = useIsCompact() ? 'footnote' : 'subhead';
   const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   const tileColors = isSelected
     ? { backgroundColor: tints.appPermissions.subtle, borderColor: tints.appPermissions.graphic }
@@ -63,7 +65,7 @@ function PermissionTile({ group, appCount, isSelected, onPress }: PermissionTile
     >
       <Icon icon={PERMISSION_ICONS[group]} tint="appPermissions" size={22} />
       <Column>
-        <Text variant="subhead" weight="600" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={titleVariant} weight="600" numberOfLines={1} adjustsFontSizeToFit>
           {t(`permissions.groups.${group}`)}
         </Text>
         {appCount === undefined ? (

@@ -38,6 +38,34 @@ describe('the file manager', () => {
     expect(await screen.findByText('37 GB free of 128 GB')).toBeVisible();
   });
 
+  it('says so when system settings do not open', async () => {
+    const app = createPlatformApp();
+    app.ports.allFilesPermission.requestPermission = () => Promise.reject(new Error('no activity'));
+    await renderApp(app, '/files');
+
+    await pressButton('Open settings');
+
+    expect(await screen.findByText(/Couldn’t open settings/)).toBeVisible();
+  });
+
+  it('shows the name of a directory while it loads', async () => {
+    const app = await openRoot({ 'Receipts/a.txt': '' });
+    await screen.findByRole('button', { name: /Receipts/ });
+    app.ports.fileSystem.listDirectory = () => new Promise(() => {});
+
+    await pressButton(/Receipts/);
+
+    expect(await screen.findByRole('heading', { name: 'Receipts' })).toBeVisible();
+  });
+
+  it('keeps the volume and the parent in the breadcrumbs of a deep path', async () => {
+    await openRoute(`/files/browse?path=${ROOT}/A/B/C/D`, { 'A/B/C/D/a.txt': '' });
+
+    expect(await screen.findByRole('button', { name: 'C' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Internal storage' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'A' })).toBeNull();
+  });
+
   it.each(['My%20Docs', '100% Docs', 'Docs #1', 'Docs?a=1&b', 'Docs+%2F'])(
     'opens a directory named %s',
     async (name) => {
