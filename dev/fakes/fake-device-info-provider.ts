@@ -16,7 +16,7 @@ const ANDROID_REPORT: DeviceReport = {
   apiLevel: 36,
   securityPatchDate: '2026-12-05',
   buildId: 'EX1A.261205.004',
-  kernelVersion: '6.1.145-android14-11',
+  kernelVersion: '6.1.145-android14-11-g3f2a9c41d7e0-ab13958210',
   uptimeMs: (3 * 24 + 5) * 3_600_000,
   totalMemoryBytes: 8e9,
   availableMemoryBytes: 3.36e9,

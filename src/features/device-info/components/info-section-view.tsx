@@ -1,7 +1,22 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ListGroup, ListRow, Section } from '../../../ui';
 import type { InfoSection } from '../services/describe-device';
+
+/** Past either limit a value goes below its label, because beside it the two would be cut. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+const MAX_INLINE_VALUE_LENGTH = 30;
+
+function InfoRow({ label, value }: InfoSection['rows'][number]) {
+  const { fontScale } = useWindowDimensions();
+  const isInline = fontScale <= MAX_INLINE_FONT_SCALE && value.length <= MAX_INLINE_VALUE_LENGTH;
+  return isInline ? (
+    <ListRow title={label} value={value} />
+  ) : (
+    <ListRow title={label} subtitle={value} />
+  );
+}
 
 /** `children` are further rows. */
 export function InfoSectionView(props: { section: InfoSection; children?: ReactNode }) {
@@ -12,8 +27,8 @@ export function InfoSectionView(props: { section: InfoSection; children?: ReactN
   return (
     <Section title={section.title}>
       <ListGroup>
-        {section.rows.map(({ label, value }) => (
-          <ListRow key={label} title={label} value={value} />
+        {section.rows.map((row) => (
+          <InfoRow key={row.label} {...row} />
         ))}
         {children}
       </ListGroup>

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatDecimal } from '../../../lib/numbers';
 import type { DeviceReport } from '../../../ports/device-info-provider';
 import { Card, Column, ProgressRing, Row, SPACING, Text, useFormatter } from '../../../ui';
 
 const RING_SIZE = 68;
+/** At a font scale of 1. Larger text wraps the gauges onto further lines. */
+const MIN_GAUGE_WIDTH = 84;
 
 function Gauge({ label, fraction, detail }: { label: string; fraction: number; detail?: string }) {
   const formatter = useFormatter();
+  const flexBasis = MIN_GAUGE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card align="center" gap={6} style={styles.gauge}>
+    <Card align="center" gap={6} style={[styles.gauge, { flexBasis }]}>
       <ProgressRing
         size={RING_SIZE}
         strokeWidth={7}
@@ -61,7 +64,7 @@ export function UsageGauges({ report }: { report: DeviceReport }) {
     batteryHealth && t('healthSummary', { health: t(`batteryHealth.${batteryHealth}`) });
   const stateText = batteryState && t(`batteryStates.${batteryState}`);
   return (
-    <Row align="stretch">
+    <Row align="stretch" style={styles.row}>
       {batteryLevel !== undefined && (
         <Gauge label={t('battery')} fraction={batteryLevel} detail={healthText ?? stateText} />
       )}
@@ -80,5 +83,6 @@ export function UsageGauges({ report }: { report: DeviceReport }) {
 }
 
 const styles = StyleSheet.create({
-  gauge: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: 14 },
+  row: { flexWrap: 'wrap' },
+  gauge: { flexGrow: 1, paddingHorizontal: SPACING.xs, paddingVertical: 14 },
 });

@@ -46,43 +46,29 @@ function Crumb({
   );
 }
 
-/** Beyond `maxLabelCount` ancestors, the volume is an icon and an ellipsis opens the last hidden one. */
-function listCrumbs(
-  ancestorPaths: string[],
-  maxLabelCount: number,
-): { path: string; icon?: IconComponent }[] {
-  const crumbs = ancestorPaths.map((path) => ({ path }));
-  if (crumbs.length <= maxLabelCount) {
-    return crumbs;
-  }
-  const volumeCrumbs = crumbs.slice(0, 1).map((crumb) => ({ ...crumb, icon: HardDrive }));
-  const directoryCrumbs = crumbs.slice(1);
-  if (directoryCrumbs.length <= 1) {
-    return [...volumeCrumbs, ...directoryCrumbs];
-  }
-  const nearestCrumbs = directoryCrumbs
-    .slice(-maxLabelCount)
-    .map((crumb, index) => (index === 0 ? { ...crumb, icon: Ellipsis } : crumb));
-  return [...volumeCrumbs, ...nearestCrumbs];
-}
-
 interface BreadcrumbsProps {
   volume: StorageVolume;
   path: string;
   onOpen: (path: string) => void;
 }
 
+/** A deep path shows the volume as an icon, and an ellipsis that opens the last omitted ancestor. */
 export function Breadcrumbs({ volume, path, onOpen }: BreadcrumbsProps) {
   const getLabel = useGetDirectoryLabel();
   const ancestorPaths = listAncestorPaths(volume.path, path).slice(0, -1);
-  const crumbs = listCrumbs(ancestorPaths, useIsCompact() ? 1 : 2);
+  const isCompact = useIsCompact();
+  const isDeep = ancestorPaths.length > 2;
+  const visiblePaths = isDeep
+    ? [volume.path, ...ancestorPaths.slice(isCompact ? -1 : -2)]
+    : ancestorPaths;
+  const icons = [isDeep || isCompact ? HardDrive : undefined, isDeep ? Ellipsis : undefined];
   return (
     <Row isFlexible gap={SPACING.xs} style={styles.row}>
-      {crumbs.map(({ path: ancestorPath, icon }) => (
+      {visiblePaths.map((ancestorPath, index) => (
         <Crumb
           key={ancestorPath}
           label={getLabel(ancestorPath, volume)}
-          icon={icon}
+          icon={icons[index]}
           onPress={() => onOpen(ancestorPath)}
         />
       ))}

@@ -1,3 +1,4 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ interface DirectoryPlaceholderProps {
   isSearching: boolean;
   onRetry: () => void;
   onCreateDirectory: () => void;
+  onShowHiddenEntries: () => void;
 }
 
 /** What a directory shows while it has no rows. */
@@ -33,13 +35,23 @@ export function DirectoryPlaceholder({ state, query, ...props }: DirectoryPlaceh
       />
     );
   }
-  const hasHiddenEntries = state.value.entries.length > 0;
+  if (state.value.entries.length > 0) {
+    return (
+      <EmptyState
+        icon={EyeOff}
+        tint="files"
+        title={t('empty.hiddenTitle')}
+        message={t('empty.hiddenMessage')}
+        action={{ label: t('sort.showHidden'), onPress: props.onShowHiddenEntries }}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={FolderOpen}
       tint="files"
-      title={t(hasHiddenEntries ? 'empty.hiddenTitle' : 'empty.title')}
-      message={t(hasHiddenEntries ? 'empty.hiddenMessage' : 'empty.message')}
+      title={t('empty.title')}
+      message={t('empty.message')}
       action={{ label: t('empty.action'), onPress: props.onCreateDirectory }}
     />
   );

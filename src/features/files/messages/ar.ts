@@ -52,7 +52,7 @@ export const ar: ArabicCatalog<typeof en> = {
     title: 'هذا المجلد فارغ',
     message: 'انسخ ملفات أو انقلها إلى هنا من مجلد آخر.',
     hiddenTitle: 'لا يوجد هنا سوى ملفات مخفية',
-    hiddenMessage: 'فعّل «إظهار الملفات المخفية» من قائمة الترتيب لرؤيتها.',
+    hiddenMessage: 'تُخفى العناصر التي يبدأ اسمها بنقطة.',
     action: 'إنشاء مجلد',
   },
   search: {

@@ -42,7 +42,7 @@ export const en = {
     title: 'This folder is empty',
     message: 'Copy or move files here from another folder.',
     hiddenTitle: 'Only hidden files here',
-    hiddenMessage: 'Turn on “Show hidden files” in the sort menu to see them.',
+    hiddenMessage: 'Names that start with a dot are hidden.',
     action: 'Create a folder',
   },
   search: {

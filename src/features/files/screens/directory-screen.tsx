@@ -46,7 +46,8 @@ function SearchStatus({ isSearching, matchCount }: { isSearching: boolean; match
 
 function DirectoryBrowser({ path }: { path: string }) {
   const { t } = useTranslation('files');
-  const options = useObservableValue(useFilesService().listingOptions);
+  const { listingOptions } = useFilesService();
+  const options = useObservableValue(listingOptions);
   const { state, refresh } = useDirectory(path);
   const listing = state.status === 'loaded' ? state.value : undefined;
   const directoryLabel = useGetDirectoryLabel()(path, listing?.volume);
@@ -153,6 +154,9 @@ function DirectoryBrowser({ path }: { path: string }) {
               isSearching={isSearching}
               onRetry={refresh}
               onCreateDirectory={() => operations.askForName(null)}
+              onShowHiddenEntries={() =>
+                listingOptions.setValue({ ...options, showsHiddenEntries: true })
+              }
             />
           }
         />

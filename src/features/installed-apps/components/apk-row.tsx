@@ -21,36 +21,33 @@ import { AppIcon } from './app-icon';
 import { AppLabels } from './app-labels';
 import { ExtractionAction } from './extraction-action';
 
+/** A system app's version can fill several lines; the details sheet shows all of it. */
+const MAX_VERSION_LENGTH = 10;
+
+function shortenVersion(version: string): string {
+  return version.length > MAX_VERSION_LENGTH ? `${version.slice(0, MAX_VERSION_LENGTH)}…` : version;
+}
+
 function ApkSummary({ app, extraction }: { app: ListedApp; extraction?: Extraction }) {
   const { t } = useTranslation(['installedApps', 'common']);
   const formatter = useFormatter();
   const size = formatter.formatByteSize(app.sizeBytes);
-  const version = isolateLeftToRight(app.versionName ?? String(app.versionCode));
+  const version = isolateLeftToRight(shortenVersion(app.versionName ?? String(app.versionCode)));
+  const progressOrVersion =
+    extraction?.status === 'running'
+      ? t('extractor.progress', { percent: formatter.formatPercent(extraction.percent / 100) })
+      : t('extractor.version', { version });
   return (
-    <Row gap={0}>
+    <Text variant="footnote" color="textSecondary">
       {extraction?.status === 'exported' ? (
-        <Text
-          variant="footnote"
-          weight="600"
-          tint="success"
-          numberOfLines={1}
-          style={styles.status}
-        >
+        <Text variant="footnote" weight="600" tint="success">
           {t('extractor.extracted')}
         </Text>
       ) : (
-        <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.status}>
-          {extraction === undefined
-            ? t('extractor.version', { version })
-            : t('extractor.progress', {
-                percent: formatter.formatPercent(extraction.percent / 100),
-              })}
-        </Text>
+        progressOrVersion
       )}
-      <Text variant="footnote" color="textSecondary" style={styles.size}>
-        {t('common:detailSeparator') + size}
-      </Text>
-    </Row>
+      {t('common:detailSeparator') + size}
+    </Text>
   );
 }
 
@@ -76,8 +73,6 @@ export function ApkRow({ app, onPress }: { app: ListedApp; onPress: () => void }
 
 const styles = StyleSheet.create({
   labels: { flex: 1, minWidth: 0, marginEnd: -SPACING.sm },
-  size: { flexShrink: 0 },
-  status: { flexShrink: 1 },
   action: { paddingEnd: SPACING.lg },
   separator: { position: 'absolute', top: 0, start: 0, end: 0 },
 });

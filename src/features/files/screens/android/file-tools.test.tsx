@@ -147,6 +147,14 @@ describe('the file manager', () => {
     expect(await screen.findByText(/\.secret/)).toBeVisible();
   });
 
+  it('offers to show the files of a directory that has only hidden ones', async () => {
+    await openRoute(`/files/browse?path=${ROOT}/A`, { 'A/.secret': '' });
+
+    await pressButton('Show hidden files');
+
+    expect(await screen.findByText(/\.secret/)).toBeVisible();
+  });
+
   it('says when no app can open a file', async () => {
     const app = await openRoot({ 'a.xyz': '' });
     app.ports.sharedStorage.canOpenFiles = false;
