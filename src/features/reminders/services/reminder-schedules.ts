@@ -31,6 +31,10 @@ export function createReminderSchedules(dependencies: ReminderScheduleDependenci
   const tasks = database.getCollection(tasksDefinition);
   const alerts = database.getCollection(alertsDefinition);
   const getRevision = memoizeByIdentity((alert: Alert) => getRuleRevision(getAlertRule(alert)));
+  // The formatter is replaced when the language changes, and each one gets a cache of its own.
+  const getDescriptionCache = memoizeByIdentity(() =>
+    memoizeByIdentity((alert: Alert) => describeRepetition(alert, localizer)),
+  );
 
   function createSchedule(task: Task, alert: Alert, timeZone: string): NotificationSchedule {
     return {
@@ -44,10 +48,11 @@ export function createReminderSchedules(dependencies: ReminderScheduleDependenci
         hijriAdjustmentDays: localizer.getFormatter().hijriAdjustmentDays,
         prayerCalendar: prayer.getCalendar(),
       }),
+      isImportant: task.important,
       followUpMin: task.followUpMin ?? undefined,
       getContent: () => ({
         title: task.title,
-        body: task.notes.trim() || describeRepetition(alert, localizer),
+        body: task.notes.trim() || getDescriptionCache(localizer.getFormatter())(alert),
         tone: task.tone,
         vibrate: task.vibrate,
         important: task.important,

@@ -15,6 +15,7 @@ function buildSchedule(id: string, rule, { important = false, ...fields } = {}) 
     rule,
     findNextFireTime: (afterMs: number) => findNextFireTime(rule, afterMs, TIME_ZONE),
     getContent: () => buildContent({ title: id, important }),
+    isImportant: important,
     ...fields,
   };
 }

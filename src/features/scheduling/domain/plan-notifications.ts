@@ -82,15 +82,16 @@ function isInfrequent(candidate: Candidate): boolean {
 
 /** Takes the next occurrence of infrequent schedules that have no request, important first. */
 function takeExtras(queue: CandidateQueue): Candidate[] {
-  const important: Candidate[] = [];
-  const normal: Candidate[] = [];
-  for (const candidate of queue.candidates) {
-    if (candidate.kind === 'first' && isInfrequent(candidate)) {
-      const content = candidate.schedule.getContent(candidate.fireTime);
-      (content.important ? important : normal).push(candidate);
+  const unrequested = queue.candidates.filter(({ kind }) => kind === 'first');
+  const important = unrequested.filter(({ schedule }) => schedule.isImportant);
+  const normal = unrequested.filter(({ schedule }) => !schedule.isImportant);
+  const extras: Candidate[] = [];
+  for (const candidate of [...important, ...normal]) {
+    if (extras.length < EXTRA_REQUEST_COUNT && isInfrequent(candidate)) {
+      extras.push(queue.takeCandidate(candidate));
     }
   }
-  return [...important, ...normal].slice(0, EXTRA_REQUEST_COUNT).map(queue.takeCandidate);
+  return extras;
 }
 
 /** Returns the requests that should be pending. docs/reminders.md states the rules. */

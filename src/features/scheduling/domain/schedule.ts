@@ -18,6 +18,8 @@ export interface NotificationSchedule {
   rule: RecurrenceRule | null;
   findNextFireTime: FireTimeFinder;
   getContent(fireTime: FireTime): NotificationContent;
+  /** Equals `important` of the content, which is too slow to translate for every schedule. */
+  isImportant?: boolean;
   /** True when the source's own data makes the occurrence done, such as a habit's check-in. */
   isSatisfied?(localDue: string): boolean;
   /** The minutes between the follow-ups that repeat an occurrence until it is handled. */
