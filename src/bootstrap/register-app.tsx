@@ -41,8 +41,11 @@ export function registerApp(ports: AppPorts): void {
   try {
     registerRootComponents(ports, createServices(ports));
   } catch (error) {
-    registerRootComponent(() => (
+    const FailureRoot = () => (
       <StartupFailureScreen error={error} deviceLocale={ports.deviceLocale} />
-    ));
+    );
+    registerRootComponent(FailureRoot);
+    // An alarm that was scheduled earlier still opens the lock-screen activity.
+    AppRegistry.registerComponent(ALERT_COMPONENT_NAME, () => FailureRoot);
   }
 }

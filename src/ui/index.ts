@@ -46,4 +46,5 @@ export * from './theme/metrics';
 export * from './theme/motion';
 export * from './theme/theme';
 export type * from './theme/tints';
+export * from './theme/use-has-large-text';
 export * from './theme/use-is-compact';

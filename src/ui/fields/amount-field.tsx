@@ -7,6 +7,7 @@ import { Column, Row } from '../primitives/layout';
 import { Text } from '../primitives/text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { FieldError } from './field-error';
 import { useInputProps } from './use-input-props';
 
@@ -35,6 +36,7 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
   const inputProps = useInputProps({ weight: '500', align: 'end' });
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
+  const isLabelAbove = useHasLargeText();
   const inputWidth = Math.max(MIN_INPUT_WIDTH, text.length * DIGIT_WIDTH);
   const width = (inputWidth + UNIT_AND_PADDING_WIDTH) * fontScale;
   const visibleError = isFocused ? null : error;
@@ -61,8 +63,8 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
   return (
     <RowLayout minHeight={52}>
       <Column isFlexible gap={SPACING.xs} style={styles.content}>
-        <Row gap={SPACING.xs}>
-          <Column isFlexible style={styles.content}>
+        <Row gap={SPACING.xs} style={isLabelAbove && styles.wrappingRow}>
+          <Column style={[styles.content, isLabelAbove ? styles.labelAbove : styles.labelBeside]}>
             <Text aria-hidden>{label}</Text>
             {subtitle !== undefined && (
               <Text variant="footnote" color="textSecondary">
@@ -75,7 +77,10 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
             accessible={false}
             tabIndex={-1}
             onPress={() => inputRef.current?.focus()}
-            style={[styles.touchTarget, { width }]}
+            style={[
+              styles.touchTarget,
+              isLabelAbove ? styles.inputBelow : { width, maxWidth: '65%' },
+            ]}
           >
             <Row gap={6} style={[styles.box, { backgroundColor: colors.background, borderColor }]}>
               <TextInput
@@ -111,7 +116,11 @@ export function AmountField({ label, subtitle, unit, text, error, ...props }: Am
 
 const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.xs },
-  touchTarget: { maxWidth: '65%', minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  wrappingRow: { flexWrap: 'wrap' },
+  labelAbove: { width: '100%' },
+  labelBeside: { flex: 1 },
+  inputBelow: { flex: 1 },
+  touchTarget: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   box: { paddingHorizontal: 10, borderWidth: 2, borderRadius: RADIUS.inlineField },
   error: { paddingBottom: SPACING.xs },
   input: { flex: 1, minHeight: TOUCH_TARGET_SIZE, marginVertical: -6 },

@@ -10,6 +10,7 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { SPACING } from '../theme/metrics';
 import type { TintName } from '../theme/tints';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { RowLayout } from './row-layout';
 
 interface RowContentProps {
@@ -30,6 +31,7 @@ function RowContent(props: RowContentProps) {
   const { title, subtitle, tint, icon, value } = props;
   const leading = props.leading ?? (icon && <Icon icon={icon} tint={tint} />);
   const isEmphasized = subtitle !== undefined || tint !== undefined;
+  const isValueBelow = useHasLargeText();
   return (
     <RowLayout leading={leading} minHeight={subtitle === undefined ? 52 : 60}>
       <Column style={styles.labels}>
@@ -41,9 +43,10 @@ function RowContent(props: RowContentProps) {
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isValueBelow && <Text color="textSecondary">{value}</Text>}
       </Column>
       {props.trailing}
-      {value !== undefined && (
+      {value !== undefined && !isValueBelow && (
         <Text color="textSecondary" align="end" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

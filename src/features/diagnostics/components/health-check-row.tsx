@@ -1,34 +1,25 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Icon,
-  ListRow,
-  MAX_LARGE_TEXT_SCALE,
-  SPACING,
-  useFormatter,
-  useTrySave,
-} from '../../../ui';
+import { Button, Icon, ListRow, SPACING, useFormatter, useHasLargeText } from '../../../ui';
 import type { HealthCheck } from '../domain/health-check';
 
 export function ProblemRow({ check: { id, fixProblem } }: { check: HealthCheck }) {
   const { t } = useTranslation('diagnostics');
   const { joinDetails } = useFormatter();
-  const trySave = useTrySave();
   const title = t(`checks.${id}.title`);
   const label = t(`checks.${id}.action`);
   // Beside large text, the button would leave the title only a few letters.
-  const isStacked = useWindowDimensions().fontScale > MAX_LARGE_TEXT_SCALE;
+  const isStacked = useHasLargeText();
   const button = (
     <Button
       size="small"
       variant="secondary"
       label={label}
       accessibilityLabel={joinDetails(label, title)}
-      onPress={() => trySave(fixProblem)}
+      onPress={fixProblem}
       style={isStacked ? styles.buttonBelow : styles.buttonBeside}
     />
   );

@@ -11,6 +11,7 @@ import {
   Text,
   useCurrentTime,
   useFormatter,
+  useHasLargeText,
   useTheme,
 } from '../../../ui';
 
@@ -22,10 +23,10 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 export function AlertDetails({ request }: { request: NotificationRequest }) {
   const { colors } = useTheme();
   const { formatDate, getTimeParts, getWeekdayName } = useFormatter();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   // With large text, the bell and a full-size clock would push the title out of view.
-  const hasLargeText = fontScale > MAX_LARGE_TEXT_SCALE;
+  const hasLargeText = useHasLargeText();
   const dueDateTime = getLocalDateTime(request.dueAtMs, useCurrentTime().timeZone);
   const dueDate = getDatePart(dueDateTime);
   const { digits, dayPeriod } = getTimeParts(getTimePart(dueDateTime));
