@@ -11,7 +11,7 @@ import { useCurrentTime, useFormatter } from '../hooks';
 import { BottomSheet } from '../overlays/bottom-sheet';
 import type { IconComponent } from '../primitives/icon';
 import { Column, Row } from '../primitives/layout';
-import { Text } from '../primitives/text';
+import { MAX_LARGE_TEXT_SCALE, Text } from '../primitives/text';
 import { SPACING } from '../theme/metrics';
 import { MonthGrid, type DateSelection } from './month-grid';
 
@@ -62,9 +62,16 @@ export function DatePickerSheet({
         <Column isFlexible aria-live="polite">
           <Text
             variant="headline"
+            maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
             align="center"
           >{`${formatter.getMonthName(month)} ${year}`}</Text>
-          <Text variant="caption" weight="400" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+            weight="400"
+            color="textSecondary"
+            align="center"
+          >
             {`${hijriMonthNames.join(' – ')} ${lastHijri.year}`}
           </Text>
         </Column>

@@ -19,6 +19,8 @@ import { useIsCompact } from '../theme/use-is-compact';
 // A constant row count keeps the sheet's height, and so its buttons, in place between months.
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
 
+const MAX_CELL_TEXT_SCALE = 1.4;
+
 export interface DateSelection {
   selectedDate: LocalDate | null;
   minDate?: LocalDate;
@@ -56,7 +58,7 @@ function DayCell({
       <Text
         weight="500"
         color={isSelected ? 'onAccent' : 'textPrimary'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
       >
         {parseDateFields(date).day}
       </Text>
@@ -64,7 +66,7 @@ function DayCell({
         variant="caption"
         weight="400"
         color={isSelected ? 'onAccent' : 'textSecondary'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
         style={styles.hijriDay}
       >
         {toHijriDate(date, formatter.hijriAdjustmentDays).day}
@@ -100,6 +102,8 @@ export function MonthGrid({ firstDate, ...selection }: DateSelection & { firstDa
             color="textSecondary"
             align="center"
             numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
             style={styles.weekdayName}
           >
             {formatter.getBareWeekdayName(weekday)}

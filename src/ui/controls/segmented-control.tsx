@@ -7,6 +7,7 @@ import { Touchable } from '../primitives/touchable';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTransitionStyle } from '../theme/motion';
 import { useTheme } from '../theme/theme';
+import { useHasLargeText } from '../theme/use-has-large-text';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number | boolean>(
   props: SegmentedControlProps<Value>,
 ) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const transitionStyle = useTransitionStyle('backgroundColor');
   return (
     <View
@@ -41,7 +43,7 @@ export function SegmentedControl<Value extends string | number | boolean>(
             style={styles.touchTarget}
           >
             <Animated.View style={[styles.segment, transitionStyle, { backgroundColor }]}>
-              {icon && <Icon icon={icon} size={16} color={color} />}
+              {icon && !hasLargeText && <Icon icon={icon} size={16} color={color} />}
               <Text
                 variant="subhead"
                 weight={isSelected ? '600' : '500'}

@@ -31,11 +31,15 @@ function RowContent(props: RowContentProps) {
   const { title, subtitle, tint, icon, value } = props;
   const leading = props.leading ?? (icon && <Icon icon={icon} tint={tint} />);
   const isEmphasized = subtitle !== undefined || tint !== undefined;
-  const isValueBelow = useHasLargeText();
+  const hasLargeText = useHasLargeText();
   return (
     <RowLayout leading={leading} minHeight={subtitle === undefined ? 52 : 60}>
       <Column style={styles.labels}>
-        <Text weight={isEmphasized ? '500' : '400'} tint={tint} numberOfLines={2}>
+        <Text
+          weight={isEmphasized ? '500' : '400'}
+          tint={tint}
+          numberOfLines={hasLargeText ? 4 : 2}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -43,10 +47,10 @@ function RowContent(props: RowContentProps) {
             {subtitle}
           </Text>
         )}
-        {value !== undefined && isValueBelow && <Text color="textSecondary">{value}</Text>}
+        {value !== undefined && hasLargeText && <Text color="textSecondary">{value}</Text>}
       </Column>
       {props.trailing}
-      {value !== undefined && !isValueBelow && (
+      {value !== undefined && !hasLargeText && (
         <Text color="textSecondary" align="end" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '../controls/button';
 import { Column, Row } from '../primitives/layout';
-import { Text } from '../primitives/text';
+import { MAX_LARGE_TEXT_SCALE, Text } from '../primitives/text';
 import { SPACING } from '../theme/metrics';
 import { useIsCompact } from '../theme/use-is-compact';
 import { useGoBack } from './use-go-back';
@@ -31,6 +31,7 @@ export function NavigationHeader({ title, subtitle, actions, onBack }: Navigatio
           role="heading"
           variant={isCompact ? 'headline' : 'title'}
           numberOfLines={isCompact ? 2 : 1}
+          maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
         >
           {title}
         </Text>
@@ -65,6 +66,7 @@ export function ModalHeader({ title, onSave, saveLabel, isSaveDisabled }: ModalH
         variant="headline"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
         style={styles.modalTitle}
       >
         {title}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from '../primitives/gradient-background';
 import { Icon, type IconComponent } from '../primitives/icon';
-import { Text } from '../primitives/text';
+import { MAX_LARGE_TEXT_SCALE, Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -38,7 +38,8 @@ function TabButton({ label, icon, isSelected, onPress }: Tab) {
         weight={isSelected ? '600' : '500'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
       >
         {label}
       </Text>

@@ -1,7 +1,15 @@
 import { View } from 'react-native';
 
 import { getLocalEpochDay } from '../../../lib/calendar';
-import { ListGroup, ListRow, Text, useCurrentTime, useFormatter, useTheme } from '../../../ui';
+import {
+  ListGroup,
+  ListRow,
+  Text,
+  useCurrentTime,
+  useFormatter,
+  useHasLargeText,
+  useTheme,
+} from '../../../ui';
 import { findNextPrayer } from '../domain/prayer-rule';
 import { TIME_NAMES, type PrayerCalendar } from '../domain/prayer-times';
 import { usePrayerName } from '../hooks/use-prayer-name';
@@ -12,6 +20,7 @@ export function DayTimes({ calendar }: { calendar: PrayerCalendar }) {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const getPrayerName = usePrayerName();
+  const hasLargeText = useHasLargeText();
   const { nowMs } = useCurrentTime();
   const today = getLocalEpochDay(nowMs, calendar.timeZone);
   const nextMs = findNextPrayer(calendar, nowMs)?.instantMs;
@@ -23,7 +32,7 @@ export function DayTimes({ calendar }: { calendar: PrayerCalendar }) {
         return (
           <View key={name} accessible style={tint && { backgroundColor: colors.accentSubtle }}>
             <ListRow
-              icon={PRAYER_ICONS[name]}
+              icon={hasLargeText ? undefined : PRAYER_ICONS[name]}
               title={getPrayerName(name, today)}
               tint={tint}
               trailing={

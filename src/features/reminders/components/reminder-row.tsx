@@ -5,7 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { countDaysBetween, getLocalDate, type LocalDate } from '../../../lib/calendar';
-import { Icon, Row, RowLayout, SPACING, Switch, Text, Touchable, useLocalizer } from '../../../ui';
+import {
+  Icon,
+  Row,
+  RowLayout,
+  SPACING,
+  Switch,
+  Text,
+  Touchable,
+  useHasLargeText,
+  useLocalizer,
+} from '../../../ui';
 import type { CategoryColor } from '../domain/category';
 import { getTaskRoute } from '../domain/task';
 import { isFinished, type TaskListItem } from '../domain/task-list';
@@ -62,6 +72,7 @@ function ReminderRowContent(props: ReminderRowProps) {
   const { setTaskEnabled } = useRemindersService();
   const { status, summary } = useRowDetails(props);
   const { task, occurrence } = props.item;
+  const maxLineCount = useHasLargeText() ? 4 : 2;
   const hasFinished = isFinished(props.item);
   const titleColor = task.enabled && !hasFinished ? 'textPrimary' : 'textSecondary';
   const statusColor =
@@ -86,12 +97,12 @@ function ReminderRowContent(props: ReminderRowProps) {
         style={styles.labels}
       >
         <Row gap={6}>
-          <Text weight="500" color={titleColor} numberOfLines={2} style={styles.title}>
+          <Text weight="500" color={titleColor} numberOfLines={maxLineCount} style={styles.title}>
             {task.title}
           </Text>
           {task.important && <Icon icon={BellRing} size={15} color="accentText" />}
         </Row>
-        <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+        <Text variant="footnote" color="textSecondary" numberOfLines={maxLineCount}>
           {status !== null && (
             <Text variant="footnote" weight="500" color={statusColor}>
               {status}

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { isolateLeftToRight } from '../../../lib/text';
 import { Badge, Card, Icon, ProgressBar, Row, SPACING, Text, useTheme } from '../../../ui';
@@ -27,7 +28,7 @@ function DueCard({ assessment }: { assessment: ZakatAssessment }) {
   const backgroundColor = scheme === 'light' ? tints.zakat.text : tints.zakat.subtle;
   return (
     <Card gap={2} aria-live="polite" style={{ backgroundColor }}>
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.heading}>
         <Text variant="subhead" weight="600" color={color}>
           {t('due')}
         </Text>
@@ -57,7 +58,7 @@ function BelowNisabCard({ assessment }: { assessment: ZakatAssessment }) {
   const amounts = useSummaryAmounts(assessment);
   return (
     <Card gap={SPACING.xs} aria-live="polite">
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.heading}>
         <Text variant="subhead" weight="600" color="textSecondary">
           {t('due')}
         </Text>
@@ -111,3 +112,5 @@ export function ResultCard({ result }: { result: ZakatResult }) {
     <BelowNisabCard assessment={result} />
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexWrap: 'wrap', rowGap: 0 } });
