@@ -281,6 +281,15 @@ describe('replaceDataset', () => {
     expect(store.listKeys()).toEqual(originalKeys);
   });
 
+  it('deletes the data that an earlier replacement kept for undo', async () => {
+    const { store, database } = createSeededDatabase();
+    await database.replaceDataset(REPLACEMENT);
+
+    await database.replaceDataset(REPLACEMENT);
+
+    expect(store.listKeys().filter((key) => key.endsWith('parents/a'))).toEqual([]);
+  });
+
   it('keeps data that is not backed up', async () => {
     const { database } = createSeededDatabase();
     database.deviceState.setValue({ count: 3 });

@@ -109,10 +109,9 @@ export function createGenerationManager(
           current,
           previous: { ...pointer.current, replacedAtMs: clock.getNowMs(), cause: 'restore' },
         });
-      } catch (error) {
-        // On a full disk, the partial generation holds the space that later saves need.
+      } finally {
+        // Frees the partial generation after a failure, and the earlier undo point after a success.
         deleteUnreferencedGenerations(store, pointer);
-        throw error;
       }
     },
 
