@@ -70,6 +70,6 @@ describe('formatter', () => {
   });
 
   it('moves to the next size unit instead of rounding up to 1,000', () => {
-    expect(createTestFormatter('en').formatByteSize(999_900)).toBe('1 MB');
+    expect(createTestFormatter('en').formatByteSize(999_900)).toBe('1\u00a0MB');
   });
 });

@@ -96,10 +96,10 @@ export const ar: ArabicCatalog<typeof en> = {
     hoursAndMinutes: '{{hours}} و{{minutes}}',
   },
   size: {
-    bytes: '{{amount}} بايت',
-    kilobytes: '{{amount}} ك.ب',
-    megabytes: '{{amount}} م.ب',
-    gigabytes: '{{amount}} غ.ب',
-    terabytes: '{{amount}} ت.ب',
+    bytes: '{{amount}}\u00a0بايت',
+    kilobytes: '{{amount}}\u00a0ك.ب',
+    megabytes: '{{amount}}\u00a0م.ب',
+    gigabytes: '{{amount}}\u00a0غ.ب',
+    terabytes: '{{amount}}\u00a0ت.ب',
   },
 };

@@ -81,10 +81,10 @@ export const en = {
     hoursAndMinutes: '{{hours}} {{minutes}}',
   },
   size: {
-    bytes: '{{amount}} B',
-    kilobytes: '{{amount}} KB',
-    megabytes: '{{amount}} MB',
-    gigabytes: '{{amount}} GB',
-    terabytes: '{{amount}} TB',
+    bytes: '{{amount}}\u00a0B',
+    kilobytes: '{{amount}}\u00a0KB',
+    megabytes: '{{amount}}\u00a0MB',
+    gigabytes: '{{amount}}\u00a0GB',
+    terabytes: '{{amount}}\u00a0TB',
   },
 } as const;

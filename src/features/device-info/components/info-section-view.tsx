@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ListGroup, ListRow, Section } from '../../../ui';
 import type { InfoSection } from '../services/describe-device';
 
-/** Past either limit a value goes below its label, because beside it the two would be cut. */
-const MAX_INLINE_FONT_SCALE = 1.3;
+/** A longer value goes below its label, because beside it the two would be cut. */
 const MAX_INLINE_VALUE_LENGTH = 30;
 
 function InfoRow({ label, value }: InfoSection['rows'][number]) {
-  const { fontScale } = useWindowDimensions();
-  const isInline = fontScale <= MAX_INLINE_FONT_SCALE && value.length <= MAX_INLINE_VALUE_LENGTH;
-  return isInline ? (
+  return value.length <= MAX_INLINE_VALUE_LENGTH ? (
     <ListRow title={label} value={value} />
   ) : (
     <ListRow title={label} subtitle={value} />
