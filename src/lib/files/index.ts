@@ -5,3 +5,4 @@ export * from './file-types.ts';
 export * from './names.ts';
 export * from './paths.ts';
 export * from './reports.ts';
+export * from './sort-by-name.ts';

@@ -1,3 +1,4 @@
+import { sortByName } from '../../../lib/files/index.ts';
 import type { ArchiveEntry } from './archive-listing.ts';
 
 /** A row of the viewer: a file, or a directory with everything below it. */
@@ -7,12 +8,6 @@ export interface BrowserItem {
   name: string;
   kind: ArchiveEntry['kind'];
   entries: ArchiveEntry[];
-}
-
-/** Gives numbers a fixed width, so that `2` sorts before `10` without a slow `Intl.Collator`. */
-function getSortKey({ kind, name }: BrowserItem): string {
-  const nameKey = name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
-  return `${kind === 'directory' ? 0 : 1}${nameKey}`;
 }
 
 /**
@@ -32,10 +27,9 @@ export function listBrowserItems(entries: ArchiveEntry[], directoryNames: string
       itemByKey.set(key, item);
     }
   }
-  return [...itemByKey.values()]
-    .map((item) => ({ item, sortKey: getSortKey(item) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ item }) => item);
+  const items = sortByName([...itemByKey.values()]);
+  const directories = items.filter(({ kind }) => kind === 'directory');
+  return directories.concat(items.filter(({ kind }) => kind !== 'directory'));
 }
 
 /** Returns the entries of `items` in archive order. */

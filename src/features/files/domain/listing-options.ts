@@ -1,7 +1,8 @@
 import { boolean, object, string, type ObjectSchema } from 'yup';
 
+import { sortByName } from '../../../lib/files/index.ts';
 import type { FileEntry } from '../../../ports/file-system.ts';
-import { sortByName, sortByRank } from './sort-entries.ts';
+import { sortByRank } from './sort-by-rank.ts';
 
 export const SORT_ORDERS = ['name', 'newest', 'oldest', 'largest'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
