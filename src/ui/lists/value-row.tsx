@@ -6,6 +6,7 @@ import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { SPACING } from '../theme/metrics';
 import type { TintName } from '../theme/tints';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { RowLayout } from './row-layout';
 
 export const VALUE_ROW_CODE_WIDTH = 36;
@@ -32,10 +33,21 @@ export function ValueRow({
   tint,
   onPress,
 }: ValueRowProps) {
+  const isAmountBelow = useHasLargeText();
   const numberText = amountText.startsWith('-') ? isolateLeftToRight(amountText) : amountText;
   const leading = code !== undefined && (
     <Text variant="footnote" weight="600" tint={tint} style={styles.code}>
       {code}
+    </Text>
+  );
+  const amount = (
+    <Text
+      weight="500"
+      align={isAmountBelow ? 'start' : 'end'}
+      tint={leading ? undefined : tint}
+      style={!isAmountBelow && styles.amountBeside}
+    >
+      {unit === undefined ? numberText : `${numberText} ${unit}`}
     </Text>
   );
   const row = (
@@ -47,10 +59,9 @@ export function ValueRow({
             {subtitle}
           </Text>
         )}
+        {isAmountBelow && amount}
       </Column>
-      <Text weight="500" align="end" tint={leading ? undefined : tint} style={styles.amount}>
-        {unit === undefined ? numberText : `${numberText} ${unit}`}
-      </Text>
+      {!isAmountBelow && amount}
     </RowLayout>
   );
   return onPress === undefined ? (
@@ -65,5 +76,5 @@ export function ValueRow({
 const styles = StyleSheet.create({
   code: { minWidth: VALUE_ROW_CODE_WIDTH },
   labels: { paddingVertical: SPACING.sm },
-  amount: { maxWidth: '65%' },
+  amountBeside: { maxWidth: '65%' },
 });

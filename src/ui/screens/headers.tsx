@@ -36,7 +36,13 @@ export function NavigationHeader({ title, subtitle, actions, onBack }: Navigatio
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+            style={styles.subtitle}
+          >
             {subtitle}
           </Text>
         )}

@@ -64,7 +64,7 @@ function PermissionTile({ group, appCount, isSelected, onPress }: PermissionTile
       style={[styles.tile, { flexBasis }, tileColors]}
     >
       <Icon icon={PERMISSION_ICONS[group]} tint="appPermissions" size={22} />
-      <Column>
+      <Column style={{ alignSelf: 'stretch' }}>
         <Text variant={titleVariant} weight="600" numberOfLines={1} adjustsFontSizeToFit>
           {t(`permissions.groups.${group}`)}
         </Text>

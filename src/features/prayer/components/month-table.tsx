@@ -37,6 +37,8 @@ const CELL_TEXT_PROPS = {
   variant: 'caption',
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
+  // Seven columns leave no room to grow; the list of today's times above does.
+  maxFontSizeMultiplier: 1,
 } as const;
 
 function DayRow({

@@ -13,6 +13,7 @@ import {
   Text,
   useCurrentTime,
   useFormatter,
+  useHasLargeText,
   useLocalizer,
   useTheme,
 } from '../../../ui';
@@ -27,20 +28,27 @@ function PreviewRow({ instantMs, isNext }: { instantMs: number; isNext: boolean 
   const { colors } = useTheme();
   const formatter = useFormatter();
   const { today, timeZone } = useCurrentTime();
+  const hasLargeText = useHasLargeText();
   const date = getLocalDate(instantMs, timeZone);
   const emphasis = isNext ? ({ color: 'accentText', weight: '600' } as const) : {};
   const markerStyle = isNext
     ? { backgroundColor: colors.accentText, borderColor: colors.accentText }
     : { borderColor: colors.borderStrong };
+  const hijriDate = (
+    <Text variant="footnote" color="textSecondary" style={!hasLargeText && styles.hijriDate}>
+      {formatter.formatHijriDate(date)}
+    </Text>
+  );
   return (
     <Row accessible role="listitem" style={styles.row}>
       <View style={[styles.marker, markerStyle]} />
-      <Text variant="subhead" {...emphasis} style={styles.date}>
-        {formatter.formatRelativeDate(date, today, { hasWeekday: true })}
-      </Text>
-      <Text variant="footnote" color="textSecondary" style={styles.hijriDate}>
-        {formatter.formatHijriDate(date)}
-      </Text>
+      <View style={styles.date}>
+        <Text variant="subhead" {...emphasis}>
+          {formatter.formatRelativeDate(date, today, { hasWeekday: true })}
+        </Text>
+        {hasLargeText && hijriDate}
+      </View>
+      {!hasLargeText && hijriDate}
       <Text variant="subhead" align="end" {...emphasis} style={styles.time}>
         {formatter.formatInstantTime(instantMs)}
       </Text>
