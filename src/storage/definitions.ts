@@ -34,6 +34,8 @@ export interface CollectionDefinition<Row extends StoredRecord> extends BaseDefi
 /** Stored as one key per day. */
 export interface LogDefinition<Row extends LogEntry> extends BaseDefinition<Row> {
   kind: 'log';
+  /** Backups validate an entry field by field, so no rule may read more than one field. */
+  schema: Schema<Row> & { fields: object };
 }
 
 /** Stored as a single key. */

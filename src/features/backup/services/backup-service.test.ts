@@ -242,6 +242,14 @@ describe('an invalid file', () => {
       { cause: 'invalidField', collection: 'alerts', rowNumber: 1, field: 'startAt' },
     ],
     [
+      'holding an invalid log entry after a valid one',
+      edit(({ data }) => {
+        const entry = { id: 'a', date: '2027-01-10', at: '2027-01-10T08:00:00Z', ml: 250 };
+        data.waterLogs.push(entry, { ...entry, id: 'b', ml: 2001 });
+      }),
+      { cause: 'invalidField', collection: 'waterLogs', rowNumber: 2, field: 'ml' },
+    ],
+    [
       'repeating an id',
       edit(({ data }) => data.tasks.push(data.tasks[0])),
       { cause: 'duplicateId', collection: 'tasks', rowNumber: 2 },

@@ -3,8 +3,7 @@ import { ValidationError } from 'yup';
 import { runInBatches, type BatchOptions } from '../../../lib/async';
 import type { Dataset, StorageDefinition } from '../../../storage';
 import { InvalidBackupError, type RowDefect, type RowProblem } from '../domain/backup-file';
-
-const VALIDATION_OPTIONS = { strict: true };
+import { VALIDATION_OPTIONS, createEntryValidator } from './entry-validator';
 
 interface ValidationOptions extends BatchOptions {
   /** The row is left out of the result, unless this throws. */
@@ -45,6 +44,7 @@ async function validateRows(
   const validRows: Row[] = [];
   const ids = new Set<unknown>();
   idsByCollection.set(definition.name, ids);
+  const isValidEntry = definition.kind === 'log' ? createEntryValidator(definition.schema) : null;
 
   /** A document is one row, so a second one duplicates the first. A log entry may have no id. */
   function registerId(row: Row): RowDefect | null {
@@ -57,10 +57,9 @@ async function validateRows(
   }
 
   function validateRow(row: Row, index: number): void {
+    const schemaDefect = isValidEntry?.(row) ? null : findSchemaDefect(definition, row);
     const defect =
-      findSchemaDefect(definition, row) ??
-      findDanglingReference(definition, row, idsByCollection) ??
-      registerId(row);
+      schemaDefect ?? findDanglingReference(definition, row, idsByCollection) ?? registerId(row);
     if (defect === null) {
       validRows.push(row);
     } else {
