@@ -23,6 +23,8 @@ interface BaseDefinition<Row> {
   schema: Schema<Row> | Lazy<Row>;
   /** Data that is not backed up belongs to the device and survives a restore unchanged. */
   isBackedUp: boolean;
+  /** For device data about the backed-up rows: a restore empties it, and its undo returns it. */
+  isResetByRestore?: boolean;
   foreignKeys?: readonly ForeignKey[];
 }
 

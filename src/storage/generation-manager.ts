@@ -29,6 +29,10 @@ export interface DatabaseOptions {
   migrations: readonly Migration[];
 }
 
+function survivesRestore({ isBackedUp, isResetByRestore }: StorageDefinition): boolean {
+  return !isBackedUp && !isResetByRestore;
+}
+
 /** Owns the pointer to the current generation. Migrates at creation when that one is outdated. */
 export function createGenerationManager(
   options: DatabaseOptions,
@@ -67,10 +71,10 @@ export function createGenerationManager(
   writePointer(store, pointer);
   deleteUnreferencedGenerations(store, pointer);
 
-  /** Makes the keys of `target` that are not backed up equal to the current ones. */
+  /** Makes the keys of `target` that survive a restore equal to the current ones. */
   function copyDeviceData(target: Generation): void {
     const keys = store.listKeys();
-    for (const { name } of definitions.filter(({ isBackedUp }) => !isBackedUp)) {
+    for (const { name } of definitions.filter(survivesRestore)) {
       const sourcePrefix = getKeyPrefix(pointer.current, name);
       const targetPrefix = getKeyPrefix(target, name);
       keys.filter((key) => key.startsWith(targetPrefix)).forEach((key) => store.removeKey(key));

@@ -79,7 +79,7 @@ export function createBackupRestorer(dependencies: BackupDependencies) {
     async restoreBackup(backup: BackupFile, options?: BatchOptions): Promise<void> {
       await scheduling.applyStoredResponses();
       await database.replaceDataset(backup.data, options);
-      await scheduling.restartSchedules();
+      await scheduling.reconcile();
     },
 
     /** Returns when the last restore happened, or null when it can no longer be undone. */
@@ -87,7 +87,7 @@ export function createBackupRestorer(dependencies: BackupDependencies) {
 
     async undoRestore(): Promise<void> {
       database.undoReplacement();
-      await scheduling.restartSchedules();
+      await scheduling.reconcile();
     },
   };
 }

@@ -122,6 +122,21 @@ describe('restore', () => {
     ).toEqual(['Old']);
   });
 
+  it('returns a pending snooze when it is undone', async () => {
+    const app = createAppWithTasks('Old');
+    await advanceClockTo(app, '2027-02-01T09:00+03:00');
+    await pressNotification(app, 'snooze');
+    await restoreBackupFile(app, await createBackupText(createAppWithTasks('New')));
+
+    await app.services.backup.undoRestore();
+    await advanceClockTo(app, '2027-02-01T09:15+03:00');
+
+    expect(listDeliveryTimes(app)).toEqual([
+      new Date('2027-02-01T09:00+03:00'),
+      new Date('2027-02-01T09:10+03:00'),
+    ]);
+  });
+
   it('cannot be undone after 7 days', async () => {
     const app = createAppWithTasks('Old');
     await restoreBackupFile(app, await createBackupText(app));

@@ -147,9 +147,5 @@ export function createOccurrenceTracker(database: Database) {
         }
       }
     },
-
-    deleteAllStates(): void {
-      database.runTransaction(() => states.listRecords().forEach(deleteState));
-    },
   };
 }

@@ -176,12 +176,6 @@ export function createSchedulingService(dependencies: SchedulingDependencies) {
       void reconcile();
     },
 
-    /** Call after replacing the data, so that nothing from before now is overdue or snoozed. */
-    restartSchedules(): Promise<void> {
-      tracker.deleteAllStates();
-      return reconcile();
-    },
-
     async requestNotificationPermission(): Promise<void> {
       await notificationPermission.requestPermission();
       await reconcile();

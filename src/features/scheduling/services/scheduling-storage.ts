@@ -21,6 +21,7 @@ export const scheduleStatesDefinition: CollectionDefinition<ScheduleState> = {
   name: 'scheduleStates',
   schema: scheduleStateSchema,
   isBackedUp: false,
+  isResetByRestore: true,
 };
 
 export const occurrencesDefinition: LogDefinition<Occurrence> = {
@@ -36,6 +37,7 @@ export const pauseDefinition: DocumentDefinition<{ startedAtMs: number }> = {
   name: 'pause',
   schema: object({ startedAtMs: number().required() }),
   isBackedUp: false,
+  isResetByRestore: true,
 };
 
 /** The latest test reminder that the user asked for. */
