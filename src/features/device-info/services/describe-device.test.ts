@@ -26,7 +26,7 @@ describe('describeDevice', () => {
     [{ securityPatchDate: '2026-12-05' }, 'System\nSecurity update: 5 Dec 2026'],
     [{ uptimeMs: 125 * 60_000 }, 'System\nLast restart: 2 h 5 min ago'],
     [{ uptimeMs: 77 * 3_600_000 }, 'System\nLast restart: 3 days ago'],
-    [{ availableStorageBytes: 0 }, 'Memory and storage\nAvailable storage: 0 B'],
+    [{ availableStorageBytes: 0 }, 'Memory and storage\nAvailable storage: 0\u00a0B'],
     [{ batteryLevel: 0 }, 'Battery\nLevel: 0%'],
     [{ batteryTemperatureCelsius: -3.5 }, 'Battery\nTemperature: -3.5 °C'],
     [{ isLowPowerMode: false }, 'Battery\nPower saving: Off'],
