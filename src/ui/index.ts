@@ -27,6 +27,7 @@ export * from './overlays/confirm-dialog';
 export * from './overlays/option-row';
 export * from './overlays/option-sheet';
 export * from './overlays/toast';
+export * from './overlays/use-undoable-save';
 export * from './primitives/bell-mark';
 export * from './primitives/gradient-background';
 export * from './primitives/icon';

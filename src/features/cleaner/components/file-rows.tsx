@@ -7,18 +7,18 @@ import type { FileEntry } from '../../../ports/file-system';
 import {
   Badge,
   RowLayout,
+  SPACING,
   SelectionMark,
   Separator,
-  SPACING,
   Text,
   Touchable,
   useFormatter,
+  useIsCompact,
   type TintName,
 } from '../../../ui';
 import { FileLabels } from '../../../ui/files/file-labels';
 import { FileThumbnail } from '../../../ui/files/file-thumbnail';
 import { useOpenFile } from '../../../ui/files/use-open-file';
-import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { useFilesService } from '../../files';
 import { PRIMARY_VOLUME_PATTERN } from '../domain/classify-file';
 

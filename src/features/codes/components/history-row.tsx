@@ -14,7 +14,6 @@ import {
   Text,
   Touchable,
   useFormatter,
-  useTrySave,
 } from '../../../ui';
 import { SwipeToDeleteRow } from '../../../ui/lists/swipe-to-delete-row';
 import type { CodeRecord } from '../domain/code-record';
@@ -31,14 +30,13 @@ const NO_BREAK_SPACE = '\u00a0';
 function FavoriteButton({ record, title }: { record: CodeRecord; title: string }) {
   const { t } = useTranslation('codes');
   const { history } = useCodesService();
-  const trySave = useTrySave();
   return (
     <Touchable
       role="checkbox"
       aria-label={t('history.favoriteLabel', { title })}
       aria-checked={record.favorite}
       haptic="selection"
-      onPress={() => trySave(() => history.setFavorite(record, !record.favorite))}
+      onPress={() => history.setFavorite(record, !record.favorite)}
       style={styles.favoriteButton}
     >
       <Icon

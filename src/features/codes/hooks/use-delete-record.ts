@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast, useTrySave } from '../../../ui';
+import { useUndoableSave } from '../../../ui';
 import type { CodeRecord } from '../domain/code-record';
 import { useCodesService } from './use-codes-service';
 
@@ -9,15 +9,11 @@ import { useCodesService } from './use-codes-service';
 export function useDeleteRecord(): (record: CodeRecord) => void {
   const { t } = useTranslation('codes');
   const { history } = useCodesService();
-  const showToast = useShowToast();
-  const trySave = useTrySave();
+  const saveUndoably = useUndoableSave();
   return (record) =>
-    trySave(() => {
-      const restoreRecord = history.deleteRecord(record);
-      showToast({
-        icon: Trash,
-        message: t('history.deleted'),
-        onUndo: () => trySave(restoreRecord),
-      });
+    saveUndoably({
+      icon: Trash,
+      message: t('history.deleted'),
+      writeChanges: () => history.deleteRecord(record),
     });
 }

@@ -8,12 +8,12 @@ import {
   Icon,
   Row,
   SPACING,
-  Text,
   TOUCH_TARGET_SIZE,
+  Text,
   Touchable,
+  useIsCompact,
   type IconComponent,
 } from '../../../ui';
-import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { listAncestorPaths } from '../domain/locations';
 import { useGetDirectoryLabel } from '../hooks/use-directory';
 

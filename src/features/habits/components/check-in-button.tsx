@@ -11,7 +11,6 @@ import {
   Touchable,
   useTheme,
   useTransitionStyle,
-  useTrySave,
 } from '../../../ui';
 import type { Habit } from '../domain/habit';
 import { useHabitsService } from '../hooks/use-habits-service';
@@ -22,7 +21,6 @@ export function CheckInButton({ habit, date }: { habit: Habit; date: LocalDate }
   const { t } = useTranslation('habits');
   const { colors, tints } = useTheme();
   const habits = useHabitsService();
-  const trySave = useTrySave();
   const transitionStyle = useTransitionStyle('transform', FILL_DURATION_MS);
   const isChecked = habits.isCheckedIn(habit.id, date);
   const fillStyle = {
@@ -36,7 +34,7 @@ export function CheckInButton({ habit, date }: { habit: Habit; date: LocalDate }
       aria-label={t('list.checkIn', { name: habit.name })}
       aria-checked={isChecked}
       haptic={isChecked ? 'selection' : 'success'}
-      onPress={() => trySave(() => habits.toggleCheckIn(habit.id, date))}
+      onPress={() => habits.toggleCheckIn(habit.id, date)}
       style={[
         styles.button,
         { borderColor: isChecked ? tints.habits.graphic : colors.borderStrong },

@@ -1,9 +1,18 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { LocalDate } from '../../../lib/calendar';
-import { Card, Column, IconTile, Row, SPACING, Text, Touchable } from '../../../ui';
+import {
+  Card,
+  Column,
+  IconTile,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+  useHasLargeText,
+} from '../../../ui';
 import { getHabitEditorRoute, isScheduledOn, type Habit } from '../domain/habit';
 import { useHabitsService } from '../hooks/use-habits-service';
 import { CheckInButton } from './check-in-button';
@@ -11,7 +20,6 @@ import { HabitHistory } from './habit-history';
 import { HABIT_ICONS } from './habit-icons';
 
 /** From this text size, the name takes the icon's width and as many lines as it needs. */
-const LARGE_FONT_SCALE = 1.5;
 
 interface HabitCardProps {
   habit: Habit;
@@ -44,7 +52,7 @@ export function HabitCard(props: HabitCardProps) {
   const { habit, today, selectedDate, isInitiallyExpanded } = props;
   const { t } = useTranslation('habits');
   const router = useRouter();
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Card gap={SPACING.sm} style={styles.card}>
       <Row gap={SPACING.md}>

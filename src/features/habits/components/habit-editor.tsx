@@ -3,9 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ModalHeader, Screen, useDiscardGuard, useTrySave } from '../../../ui';
+import { ModalHeader, Screen, useDiscardGuard, useTrySave, useUndoableSave } from '../../../ui';
 import { DeleteGroup } from '../../../ui/lists/delete-group';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { habitDraftSchema, type HabitDraft } from '../domain/habit';
 import { useHabitsService } from '../hooks/use-habits-service';
 import { HabitIdentityFields } from './habit-identity-fields';

@@ -2,7 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '../../../ui/screens/missing-record-screen';
+import { MissingRecordScreen } from '../../../ui';
 import { HabitEditor } from '../components/habit-editor';
 import { EMPTY_HABIT_DRAFT, HABITS_ROUTE } from '../domain/habit';
 import { useHabitsService } from '../hooks/use-habits-service';

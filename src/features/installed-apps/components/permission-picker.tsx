@@ -18,10 +18,10 @@ import {
   Skeleton,
   Text,
   Touchable,
+  useIsCompact,
   useTheme,
   type IconComponent,
 } from '../../../ui';
-import { useIsCompact } from '../../../ui/theme/use-is-compact';
 import { PERMISSION_GROUPS, type PermissionGroup } from '../domain/permission-groups';
 
 const PERMISSION_ICONS: Record<PermissionGroup, IconComponent> = {

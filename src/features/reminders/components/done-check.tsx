@@ -7,10 +7,9 @@ import Animated from 'react-native-reanimated';
 import {
   Icon,
   Touchable,
-  useShowToast,
   useTheme,
   useTransitionStyle,
-  useTrySave,
+  useUndoableSave,
   type TintName,
 } from '../../../ui';
 import { useSchedulingService, type OccurrenceReference } from '../../scheduling';
@@ -30,8 +29,7 @@ export function DoneCheck({ taskTitle, tint, occurrence, isFinished }: DoneCheck
   const { t } = useTranslation('reminders');
   const { colors, tints } = useTheme();
   const scheduling = useSchedulingService();
-  const showToast = useShowToast();
-  const trySave = useTrySave();
+  const saveUndoably = useUndoableSave();
   const transitionStyle = useTransitionStyle('transform', 200);
   const [completingKey, setCompletingKey] = useState<string | null>(null);
   const isChecked = isFinished || (occurrence !== null && occurrence.key === completingKey);
@@ -43,12 +41,10 @@ export function DoneCheck({ taskTitle, tint, occurrence, isFinished }: DoneCheck
     }
     setCompletingKey(occurrence.key);
     setTimeout(() => {
-      trySave(() =>
-        showToast({
-          message: t('list.markedDone'),
-          onUndo: scheduling.completeOccurrence(occurrence),
-        }),
-      );
+      saveUndoably({
+        message: t('list.markedDone'),
+        writeChanges: () => scheduling.completeOccurrence(occurrence),
+      });
       setCompletingKey(null);
     }, COMPLETION_DELAY_MS);
   }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LocalDate } from '../../../lib/calendar';
-import { DatePickerSheet, Row, Section, useFormatter } from '../../../ui';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
+import { DatePickerSheet, Row, Section, useFormatter, useUndoableSave } from '../../../ui';
 import { DOCUMENT_TYPES, getExpiryField, type DocumentType } from '../domain/vehicle-document';
 import type { VehicleStatus } from '../domain/vehicle-status';
 import { useVehiclesService } from '../hooks/use-vehicles-service';

@@ -1,7 +1,7 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '../../../ui/screens/missing-record-screen';
+import { MissingRecordScreen } from '../../../ui';
 import { VEHICLES_ROUTE } from '../domain/vehicle';
 
 export function MissingVehicle() {

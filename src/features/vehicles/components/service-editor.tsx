@@ -2,9 +2,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ModalHeader, Screen, useCurrentTime, useDiscardGuard, useTrySave } from '../../../ui';
+import {
+  ModalHeader,
+  Screen,
+  useCurrentTime,
+  useDiscardGuard,
+  useTrySave,
+  useUndoableSave,
+} from '../../../ui';
 import { DeleteGroup } from '../../../ui/lists/delete-group';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { needsJumpConfirmation } from '../domain/odometer';
 import { createServiceForm, parseServiceForm, type ServiceForm } from '../domain/service-form';
 import type { ServiceDraft, ServiceRecord } from '../domain/service-record';

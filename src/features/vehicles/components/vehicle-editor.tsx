@@ -6,9 +6,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { parseDecimal } from '../../../lib/numbers';
-import { ModalHeader, Screen, useDiscardGuard, useTrySave } from '../../../ui';
+import { ModalHeader, Screen, useDiscardGuard, useTrySave, useUndoableSave } from '../../../ui';
 import { DeleteGroup } from '../../../ui/lists/delete-group';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { VEHICLES_ROUTE, type Vehicle } from '../domain/vehicle';
 import { createVehicleForm, vehicleFormSchema, type VehicleForm } from '../domain/vehicle-form';
 import { useReportInvalidForm } from '../hooks/use-report-invalid-form';

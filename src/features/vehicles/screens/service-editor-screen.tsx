@@ -2,7 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '../../../ui/screens/missing-record-screen';
+import { MissingRecordScreen } from '../../../ui';
 import { MissingVehicle } from '../components/missing-vehicle';
 import { ServiceEditor } from '../components/service-editor';
 import { getVehicleRoute } from '../domain/vehicle';

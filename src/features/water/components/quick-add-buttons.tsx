@@ -15,8 +15,8 @@ import {
   useObservableValue,
   useTheme,
   useUiPorts,
+  useUndoableSave,
 } from '../../../ui';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { QUICK_ADD_CONTAINERS } from '../domain/water';
 import { useWaterService } from '../hooks/use-water-service';
 import { AmountSheet } from './amount-sheet';

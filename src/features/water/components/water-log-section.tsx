@@ -12,8 +12,8 @@ import {
   Section,
   Text,
   useFormatter,
+  useUndoableSave,
 } from '../../../ui';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import type { WaterLog } from '../domain/water';
 import { useWaterService } from '../hooks/use-water-service';
 

@@ -4,15 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '../../../lib/calendar';
 import { formatDecimal } from '../../../lib/numbers';
-import {
-  Button,
-  Footnote,
-  ListGroup,
-  Section,
-  useCurrentTime,
-  useRecords,
-  useTrySave,
-} from '../../../ui';
+import { Button, Footnote, ListGroup, Section, useCurrentTime, useRecords } from '../../../ui';
 import { ValueRow } from '../../../ui/lists/value-row';
 import type { ZakatAssessment } from '../domain/calculate-zakat';
 import { getLineId } from '../domain/worksheet';
@@ -25,7 +17,6 @@ export function BreakdownSection({ assessment }: { assessment: ZakatAssessment }
   const { qarUnit, getLineLabel } = useZakatLabels();
   const { timeZone, today } = useCurrentTime();
   const zakat = useZakatService();
-  const trySave = useTrySave();
   const totalsRows = useTotalsRows(assessment);
   const assetLines = assessment.countedLines.filter(({ line }) => line.kind !== 'debts');
   const isSaved = useRecords(zakat.entries).some(
@@ -58,7 +49,7 @@ export function BreakdownSection({ assessment }: { assessment: ZakatAssessment }
         icon={isSaved ? Check : Bookmark}
         label={t(isSaved ? 'breakdown.saved' : 'breakdown.save')}
         isDisabled={isSaved}
-        onPress={() => trySave(() => zakat.saveEntry(assessment))}
+        onPress={() => zakat.saveEntry(assessment)}
       />
     </>
   );

@@ -11,8 +11,8 @@ import {
   useFormatter,
   useShowToast,
   useTrySave,
+  useUndoableSave,
 } from '../../../ui';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import { useHawl } from '../hooks/use-hawl';
 import { useZakatService } from '../hooks/use-zakat-service';
 

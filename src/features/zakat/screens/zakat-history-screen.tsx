@@ -19,8 +19,8 @@ import {
   useGoBack,
   useIsCompact,
   useRecords,
+  useUndoableSave,
 } from '../../../ui';
-import { useUndoableSave } from '../../../ui/overlays/use-undoable-save';
 import type { ZakatEntry } from '../domain/records';
 import { useTotalsRows } from '../hooks/use-totals-rows';
 import { useZakatLabels } from '../hooks/use-zakat-labels';

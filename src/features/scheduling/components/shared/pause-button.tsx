@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useTrySave } from '../../../../ui';
+import { Button } from '../../../../ui';
 import { usePreferences } from '../../../preferences';
 import { useSchedulingService } from '../../hooks/use-scheduling-service';
 
@@ -10,7 +10,6 @@ export function PauseButton() {
   const { t } = useTranslation('scheduling');
   const { pauseAll, resumeAll } = useSchedulingService();
   const { paused } = usePreferences();
-  const trySave = useTrySave();
   return (
     <Button
       size="small"
@@ -18,7 +17,7 @@ export function PauseButton() {
       icon={paused ? Play : Pause}
       isIconFilled
       label={paused ? t('resume') : t('pauseAll')}
-      onPress={() => trySave(paused ? resumeAll : pauseAll)}
+      onPress={paused ? resumeAll : pauseAll}
     />
   );
 }
