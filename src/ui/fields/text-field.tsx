@@ -125,6 +125,12 @@ const styles = StyleSheet.create({
   },
   emphasizedBox: { borderWidth: 2, paddingHorizontal: 13 },
   input: { flex: 1, minHeight: 44 },
-  multilineInput: { minHeight: 88, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // Past `maxHeight` the text scrolls, so that the error below it stays in view.
+  multilineInput: {
+    minHeight: 88,
+    maxHeight: 176,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
   value: { flex: 1 },
 });
