@@ -21,6 +21,12 @@ const apps = indexApps([
 ]);
 
 describe('indexApps', () => {
+  it('orders the numbers in names by value', () => {
+    const numberedApps = ['Game 10', 'Game 2'].map((name) => buildInstalledApp({ name }));
+
+    expect(indexApps(numberedApps).map(({ name }) => name)).toEqual(['Game 2', 'Game 10']);
+  });
+
   it('sums the sizes of the base and split APKs', () => {
     expect(apps.find(({ name }) => name === 'bank').sizeBytes).toBe(6000);
   });

@@ -1,3 +1,4 @@
+import { sortByName } from '../../../lib/files/index.ts';
 import type { InstalledApp } from '../../../lib/packages/installed-app.ts';
 import { createSearchMatcher, normalizeSearchText } from '../../../lib/text/index.ts';
 
@@ -7,7 +8,7 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 export interface ListedApp extends InstalledApp {
   /** The sum of all APK files. */
   sizeBytes: number;
-  /** The normalized name and package name. Also the sort key, since collation is slow on Hermes. */
+  /** The normalized name and package name. */
   searchText: string;
 }
 
@@ -17,13 +18,11 @@ export function getTotalSizeBytes({ apkFiles }: InstalledApp): number {
 
 /** Returns `apps` sorted by name, with the text for searching them. */
 export function indexApps(apps: readonly InstalledApp[]): ListedApp[] {
-  return apps
-    .map((app) => ({
-      ...app,
-      sizeBytes: getTotalSizeBytes(app),
-      searchText: `${normalizeSearchText(app.name)}\n${app.packageName.toLowerCase()}`,
-    }))
-    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+  return sortByName(apps).map((app) => ({
+    ...app,
+    sizeBytes: getTotalSizeBytes(app),
+    searchText: `${normalizeSearchText(app.name)}\n${app.packageName.toLowerCase()}`,
+  }));
 }
 
 /** `apps` must be sorted by name, which remains the order of ties. */
