@@ -3,6 +3,11 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Isolates `text` in the direction of its first letter. */
+export function isolateFirstStrong(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 /** Direction controls and the zero-width space, which copied Arabic text often contains. */
 const MARK = '[\\u061c\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2066-\\u2069]';
 const ALL_MARKS = new RegExp(MARK, 'g');
@@ -30,7 +35,7 @@ export function markRightToLeft(text: string): string {
 
 /** Keeps an Arabic `value` from reordering the English words and numbers around it. */
 export function isolateArabic(value: string): string {
-  return ARABIC_LETTER.test(value.replace(ISOLATED_RUNS, '')) ? `\u2068${value}\u2069` : value;
+  return ARABIC_LETTER.test(value.replace(ISOLATED_RUNS, '')) ? isolateFirstStrong(value) : value;
 }
 
 /** Keeps `text` that starts in Arabic and has Latin words in order inside an English screen. */

@@ -1,4 +1,4 @@
-import { isolateLeftToRight } from '../../../lib/text';
+import { isolateFirstStrong, isolateLeftToRight } from '../../../lib/text';
 import { useTheme } from '../../../ui';
 import type { PayloadTitle } from '../domain/describe-payload';
 
@@ -9,6 +9,6 @@ export function useIsolate(): (title: PayloadTitle) => string {
     if (!isRtl) {
       return text;
     }
-    return isLeftToRight ? isolateLeftToRight(text) : `\u2068${text}\u2069`;
+    return isLeftToRight ? isolateLeftToRight(text) : isolateFirstStrong(text);
   };
 }
