@@ -19,8 +19,6 @@ import { CheckInButton } from './check-in-button';
 import { HabitHistory } from './habit-history';
 import { HABIT_ICONS } from './habit-icons';
 
-/** From this text size, the name takes the icon's width and as many lines as it needs. */
-
 interface HabitCardProps {
   habit: Habit;
   today: LocalDate;
@@ -52,6 +50,7 @@ export function HabitCard(props: HabitCardProps) {
   const { habit, today, selectedDate, isInitiallyExpanded } = props;
   const { t } = useTranslation('habits');
   const router = useRouter();
+  // With large text, the name takes the icon's width and as many lines as it needs.
   const hasLargeText = useHasLargeText();
   return (
     <Card gap={SPACING.sm} style={styles.card}>

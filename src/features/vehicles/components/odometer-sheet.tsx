@@ -24,7 +24,7 @@ export function OdometerSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose:
   const trySave = useTrySave();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  // The sheet covers the toast of a failed save.
+  // Keeps the message of a failed save beside the field after its toast has gone.
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [unconfirmedKm, setUnconfirmedKm] = useState<number | null>(null);
   const odometerKm = parseIntegerInRange(text, ODOMETER_KM_RANGE);
